@@ -1,0 +1,22 @@
+export const KEY_MANAGER_MESSAGES = {
+  keyManagerUnavailable: 'Key manager not available',
+  keyManagerTimeout: 'Key manager not available',
+  keyManagerFailed: 'OpenKeychain could not finish the request. Open it and try again.',
+  promptRequired: 'OpenKeychain needs your passphrase or permission first.',
+  noRecipients: 'Choose at least one person who can open this file.',
+  recipientKeyUnusable:
+    'A recipient’s key has expired, was revoked or is no longer in OpenKeychain.',
+  ownerKeyUnusable: 'Your key has expired, was revoked or is no longer in OpenKeychain.',
+  signingFailed: 'Your key could not sign this file. Choose your key again in Settings.',
+  encryptionFailed: 'OpenKeychain could not encrypt this file.',
+  notEncryptedToOwner: 'This file was not encrypted to your key.',
+  secretKeyMissing: 'The key that opens this file is no longer in OpenKeychain.',
+  fileDamaged: 'This file is damaged or was changed after it was saved.',
+  fileEmpty: 'This file is empty.',
+  notOpenPgp: 'This is not an OpenPGP file.',
+  hiddenRecipient: 'The recipient of this file is hidden, so OpenKeychain cannot open it.',
+  passphraseOnly: 'This file is locked with a password, not with a key.',
+  ocbUnsupported: 'This file uses OCB mode, which OpenKeychain cannot open.',
+  formatUnsupported: 'This file uses a newer OpenPGP format, which OpenKeychain cannot open.',
+  contentTooLarge: 'This file is too large to open here.',
+};

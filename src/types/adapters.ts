@@ -1,0 +1,86 @@
+import type { DocumentStore, IncomingFileSource, ShareSheet, SystemPicker } from './documents';
+import type { FileStore, StoragePaths } from './fileStore';
+import type { Camera, ImageProcessor, PermissionStatus } from './imaging';
+import type { OpenKeychainLauncher, OpenKeychainModule } from './openKeychain';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Parameters are positional. A full disk rejects with `diskFull`. */
+export interface SqlConnection {
+  /** Runs one or more statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+  runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
+  queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** Primitives for IDs, key fingerprints and the caches. OpenPGP ciphers run in OpenKeychain. */
+export interface CryptoProvider {
+  createUuid(): string;
+  computeSha1(bytes: Uint8Array): Promise<Uint8Array>;
+  /** Returns a random 256-bit key as hex. */
+  generateAesKey(): Promise<string>;
+  /** Returns the random 12-byte nonce, the ciphertext and the 16-byte tag, concatenated. */
+  encryptAesGcm(keyHex: string, plaintext: Uint8Array): Promise<Uint8Array>;
+  /** Returns null when `ciphertext` fails authentication under `keyHex`. */
+  decryptAesGcm(keyHex: string, ciphertext: Uint8Array): Promise<Uint8Array | null>;
+}
+
+/** A native job, which runs while JS timers are stopped and after the process has died. */
+export interface PurgeScheduler {
+  /** Empties each of `directoryPaths` after `delayMs`. It replaces a pending purge. */
+  schedulePurge(directoryPaths: string[], delayMs: number): Promise<void>;
+  cancelPurge(): Promise<void>;
+}
+
+export interface Device {
+  appVersion: string;
+  vibrateOnce(): Promise<void>;
+  openAppSettings(): Promise<void>;
+  /** Applies only where `StoragePaths.legacyDirectories` is set. */
+  getStoragePermission(): Promise<PermissionStatus>;
+  requestStoragePermission(): Promise<PermissionStatus>;
+  /** Sets or clears FLAG_SECURE. Every launch starts with it set. */
+  setScreenCaptureBlocked(isBlocked: boolean): Promise<void>;
+}
+
+export type AuthenticationResult = 'success' | 'canceled' | 'lockedOut' | 'failed';
+
+/** The device's biometrics, with its screen lock as the fallback. */
+export interface Authenticator {
+  hasScreenLock(): Promise<boolean>;
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}
+
+/** Everything that the app needs from the device. An entry point creates it. */
+export interface Adapters {
+  authenticator: Authenticator;
+  camera: Camera;
+  clock: Clock;
+  cryptoProvider: CryptoProvider;
+  device: Device;
+  documentStore: DocumentStore;
+  fileStore: FileStore;
+  imageProcessor: ImageProcessor;
+  incomingFileSource: IncomingFileSource;
+  openKeychain: OpenKeychainModule;
+  openKeychainLauncher: OpenKeychainLauncher;
+  /** async-storage. */
+  preferenceStore: KeyValueStore;
+  purgeScheduler: PurgeScheduler;
+  /** expo-secure-store. */
+  secretStore: KeyValueStore;
+  shareSheet: ShareSheet;
+  sqlConnection: SqlConnection;
+  storagePaths: StoragePaths;
+  systemPicker: SystemPicker;
+}
