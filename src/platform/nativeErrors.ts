@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { ERROR_MESSAGES, type ErrorCode } from '@/constants/errorMessages';
+import { AppError, OperationCanceled } from '@/utils/errors';
+
+// Libraries report a full volume only in the message: errno text or SQLITE_FULL.
+const DISK_FULL_PATTERN = /\bENOSPC\b|No space left on device|database or disk is full/;
+
+const nativeErrorSchema = z.object({ code: z.unknown().optional(), message: z.string() });
+
+function isErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === 'string' && Object.keys(ERROR_MESSAGES).includes(code);
+}
+
+function convertToAppError(cause: unknown, fallbackCode: ErrorCode): AppError {
+  const { code, message } = nativeErrorSchema.catch({ message: String(cause) }).parse(cause);
+  if (isErrorCode(code)) return new AppError(code, message, { cause });
+  if (DISK_FULL_PATTERN.test(message)) return new AppError('diskFull', message, { cause });
+  return new AppError(fallbackCode, message, { cause });
+}
+
+/**
+ * Runs `operation` and converts what it throws to an `AppError`. The local modules reject with an
+ * `ErrorCode`, which is kept. Any other failure gets `diskFull` or `fallbackCode`.
+ */
+export async function mapNativeErrors<T>(
+  operation: () => Promise<T>,
+  fallbackCode: ErrorCode,
+): Promise<T> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (error instanceof AppError || error instanceof OperationCanceled) throw error;
+    throw convertToAppError(error, fallbackCode);
+  }
+}
