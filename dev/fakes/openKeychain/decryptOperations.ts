@@ -1,0 +1,157 @@
+import { Buffer } from 'buffer';
+import * as openpgp from 'openpgp';
+
+import type { OpenKeychainRequest } from '@/types/openKeychain';
+
+import type { KeychainState } from './KeychainState';
+import { getKeyId, isInsecure } from './keyProperties';
+import {
+  parseMessage,
+  parseMessageAsStream,
+  parseSignature,
+  toBytes,
+  type OpenPgpMessage,
+} from './openPgpData';
+import {
+  createFailure,
+  createSuccess,
+  requirePrompt,
+  type OperationResult,
+} from './operationResult';
+import { toCandidateKey } from './prompts';
+import { verifySignatures } from './verifySignatures';
+
+/** The values of `OpenPgpDecryptionResult.getResult()`. */
+const DECRYPTION_RESULT = { notEncrypted: -1, insecure: 0, encrypted: 1 };
+
+const SECURE_CIPHERS = ['aes128', 'aes192', 'aes256', 'twofish'];
+const NO_KEY_MESSAGE = 'No encrypted data with known secret key found in stream';
+const PACKET_TAG = openpgp.enums.packet;
+
+async function readContent(
+  state: KeychainState,
+  message: OpenPgpMessage,
+  decryptionResult: number,
+): Promise<OperationResult> {
+  const content = message.unwrapCompressed();
+  const verifications = await content.verify([]);
+  const signatures = await Promise.all(verifications.map(({ signature }) => signature));
+  const signaturePackets = signatures.flatMap(({ packets }) => [...packets]);
+  const fileName = content.getFilename() ?? '';
+  const extras = {
+    ...(await verifySignatures(state, content, signaturePackets)),
+    decryptionResult,
+    originalFilename: fileName.includes('/') ? '' : fileName,
+  };
+  return createSuccess(extras, toBytes(content.getLiteralData() ?? ''));
+}
+
+/** OpenKeychain streams the plaintext out before it reaches the integrity check. */
+async function failAfterStreaming(
+  input: Uint8Array,
+  sessionKey: openpgp.SessionKey,
+): Promise<OperationResult> {
+  const chunks: Uint8Array[] = [];
+  const collectChunks = async () => {
+    const { data } = await openpgp.decrypt({
+      message: await parseMessageAsStream(input),
+      sessionKeys: sessionKey,
+      format: 'binary',
+      config: { allowUnauthenticatedStream: true },
+    });
+    const reader = data.getReader();
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      chunks.push(chunk.value);
+    }
+  };
+  const errorMessage = await collectChunks().then(() => 'Integrity check error', String);
+  return createFailure(errorMessage, toBytes(Buffer.concat(chunks)));
+}
+
+async function decryptWithKey(
+  state: KeychainState,
+  input: Uint8Array,
+  message: OpenPgpMessage,
+  key: openpgp.PrivateKey,
+): Promise<OperationResult> {
+  const [decryptedKey] = await openpgp.decryptSessionKeys({ message, decryptionKeys: key });
+  if (!decryptedKey?.algorithm) return createFailure(NO_KEY_MESSAGE);
+  const sessionKey = { data: decryptedKey.data, algorithm: decryptedKey.algorithm };
+
+  let content: OpenPgpMessage;
+  try {
+    const config = { ...openpgp.config, allowUnauthenticatedMessages: true };
+    content = await message.decrypt(undefined, undefined, [sessionKey], undefined, config);
+  } catch {
+    return failAfterStreaming(input, sessionKey);
+  }
+
+  const hasMdc = !message.packets.findPacket(PACKET_TAG.symmetricallyEncryptedData);
+  const hasKnownSigner = content.getSigningKeyIDs().some((keyId) => state.findKeyBySubkeyId(keyId));
+  const hasInsecureKey = message
+    .getEncryptionKeyIDs()
+    .some((keyId) => key.getKeys(keyId).some(isInsecure));
+  const isSecure =
+    SECURE_CIPHERS.includes(sessionKey.algorithm) && !hasInsecureKey && (hasMdc || hasKnownSigner);
+  return readContent(
+    state,
+    content,
+    isSecure ? DECRYPTION_RESULT.encrypted : DECRYPTION_RESULT.insecure,
+  );
+}
+
+async function decryptInput(state: KeychainState, input: Uint8Array): Promise<OperationResult> {
+  const message = await parseMessage(input);
+  const [dataPacket] = message.packets.filterByTag(
+    PACKET_TAG.symEncryptedIntegrityProtectedData,
+    PACKET_TAG.symmetricallyEncryptedData,
+    PACKET_TAG.aeadEncryptedData,
+  );
+  if (!dataPacket) return readContent(state, message, DECRYPTION_RESULT.notEncrypted);
+  const isSeipdV2 = 'version' in dataPacket && dataPacket.version === 2;
+  if (isSeipdV2) return createFailure(NO_KEY_MESSAGE);
+
+  const recipientKeys = message
+    .getEncryptionKeyIDs()
+    .flatMap((keyId) => state.findKeyBySubkeyId(keyId) ?? []);
+  const isAllowed = (key: openpgp.Key) => state.allowedKeyIds.has(getKeyId(key));
+  const secretKey = recipientKeys.filter(isAllowed).find((key) => key.isPrivate());
+  if (!secretKey) {
+    // The permission is checked before the secret part, so a public key also causes the prompt.
+    const candidateKeys = recipientKeys
+      .filter((key) => !isAllowed(key))
+      .map((key) => toCandidateKey(key, key.isPrivate()));
+    if (candidateKeys.length === 0) return createFailure(NO_KEY_MESSAGE);
+    return requirePrompt('allowKey', candidateKeys);
+  }
+  if (state.isLocked) return requirePrompt('passphrase', [toCandidateKey(secretKey, true)]);
+  if (dataPacket instanceof openpgp.AEADEncryptedDataPacket) {
+    return createFailure('Encountered OpenPGP Exception during operation');
+  }
+  return decryptWithKey(state, input, message, secretKey);
+}
+
+async function verifyDetachedSignature(
+  state: KeychainState,
+  input: Uint8Array,
+  signatureBytes: Uint8Array,
+): Promise<OperationResult> {
+  const { packets } = await parseSignature(signatureBytes);
+  const message = await openpgp.createMessage({ binary: input });
+  const extras = await verifySignatures(state, message, packets);
+  return createSuccess({ ...extras, decryptionResult: DECRYPTION_RESULT.notEncrypted }, input);
+}
+
+export async function decryptAndVerify(
+  state: KeychainState,
+  { detachedSignature }: OpenKeychainRequest,
+  input: Uint8Array,
+): Promise<OperationResult> {
+  try {
+    return detachedSignature
+      ? await verifyDetachedSignature(state, input, detachedSignature)
+      : await decryptInput(state, input);
+  } catch (error) {
+    return createFailure(String(error));
+  }
+}
