@@ -1,0 +1,32 @@
+import type { Device } from '@/types/adapters';
+import type { PermissionStatus } from '@/types/imaging';
+
+import { FakePermission } from './FakePermission';
+
+export class FakeDevice implements Device {
+  readonly appVersion = '0.1.0';
+  readonly storagePermission = new FakePermission('granted');
+  vibrationCount = 0;
+  appSettingsOpenCount = 0;
+  isScreenCaptureBlocked = true;
+
+  async vibrateOnce(): Promise<void> {
+    this.vibrationCount += 1;
+  }
+
+  async openAppSettings(): Promise<void> {
+    this.appSettingsOpenCount += 1;
+  }
+
+  async getStoragePermission(): Promise<PermissionStatus> {
+    return this.storagePermission.status;
+  }
+
+  requestStoragePermission(): Promise<PermissionStatus> {
+    return this.storagePermission.requestPermission();
+  }
+
+  async setScreenCaptureBlocked(isBlocked: boolean): Promise<void> {
+    this.isScreenCaptureBlocked = isBlocked;
+  }
+}

@@ -1,0 +1,151 @@
+import { createHash } from 'node:crypto';
+import { constants, createReadStream, type Stats } from 'node:fs';
+import * as fs from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { pipeline } from 'node:stream/promises';
+import { pathToFileURL } from 'node:url';
+
+import type { ErrorCode } from '@/constants/errorMessages';
+import type {
+  AtomicCopyOptions,
+  ByteRange,
+  DirectoryItem,
+  FileStat,
+  FileStore,
+} from '@/types/fileStore';
+import { AppError } from '@/utils/errors';
+import { getParentPath, joinPath } from '@/utils/paths';
+
+const ERROR_CODES: Record<string, ErrorCode> = { ENOENT: 'fileNotFound', ENOSPC: 'diskFull' };
+
+function getErrnoName(error: unknown): string {
+  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+}
+
+function throwAppError(error: unknown): never {
+  const code = ERROR_CODES[getErrnoName(error)] ?? 'storageFailed';
+  throw new AppError(code, String(error), { cause: error });
+}
+
+function toFileStat(stats: Stats): FileStat {
+  const isDirectory = stats.isDirectory();
+  return {
+    isDirectory,
+    sizeBytes: isDirectory ? 0 : stats.size,
+    modifiedAtMs: Math.round(stats.mtimeMs),
+  };
+}
+
+function findStats(path: string): Promise<Stats | null> {
+  return fs
+    .stat(path)
+    .catch((error: unknown) =>
+      ['ENOENT', 'ENOTDIR'].includes(getErrnoName(error)) ? null : throwAppError(error),
+    );
+}
+
+async function withFileHandle<Result>(
+  path: string,
+  flags: string | number,
+  operation: (handle: fs.FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const handle = await fs.open(path, flags).catch(throwAppError);
+  return operation(handle)
+    .catch(throwAppError)
+    .finally(() => handle.close());
+}
+
+/** Returns a new directory to pass as `storageRoot`. The caller deletes it. */
+export function createTemporaryDirectory(): Promise<string> {
+  return fs.mkdtemp(joinPath(tmpdir(), 'sealfolio-'));
+}
+
+/** The host's file system. Paths are used as given. */
+export class NodeFileStore implements FileStore {
+  async listDirectory(path: string): Promise<DirectoryItem[]> {
+    const names = await fs.readdir(path).catch(throwAppError);
+    const items = await Promise.all(
+      names.map(async (name) => {
+        const stats = await findStats(joinPath(path, name));
+        return stats ? [{ name, ...toFileStat(stats) }] : [];
+      }),
+    );
+    return items.flat();
+  }
+
+  async getFileStat(path: string): Promise<FileStat | null> {
+    const stats = await findStats(path);
+    return stats && toFileStat(stats);
+  }
+
+  async createDirectory(path: string): Promise<void> {
+    await fs.mkdir(path, { recursive: true }).catch(throwAppError);
+  }
+
+  readBytes(path: string, range?: ByteRange): Promise<Uint8Array> {
+    return withFileHandle(path, 'r', async (handle) => {
+      if (!range) return new Uint8Array(await handle.readFile());
+      const bytes = new Uint8Array(range.length);
+      const { bytesRead } = await handle.read(bytes, 0, range.length, range.offset);
+      return bytes.slice(0, bytesRead);
+    });
+  }
+
+  writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return fs.writeFile(path, bytes).catch(throwAppError);
+  }
+
+  appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    const flags = constants.O_WRONLY | constants.O_APPEND;
+    return withFileHandle(path, flags, (handle) => handle.appendFile(bytes));
+  }
+
+  async copyFileAtomically(
+    sourcePath: string,
+    targetPath: string,
+    { temporaryPath, overwrite, modifiedAtMs }: AtomicCopyOptions,
+  ): Promise<FileStat> {
+    try {
+      await fs.copyFile(sourcePath, temporaryPath).catch(throwAppError);
+      await withFileHandle(temporaryPath, 'r+', async (handle) => {
+        if (modifiedAtMs !== undefined) await handle.utimes(new Date(), new Date(modifiedAtMs));
+        await handle.sync();
+      });
+      if (overwrite) await fs.rename(temporaryPath, targetPath).catch(throwAppError);
+      else await this.renamePath(temporaryPath, targetPath);
+    } catch (error) {
+      await this.deletePath(temporaryPath);
+      throw error;
+    }
+    await withFileHandle(getParentPath(targetPath), 'r', (handle) => handle.sync());
+    return toFileStat(await fs.stat(targetPath).catch(throwAppError));
+  }
+
+  async renamePath(sourcePath: string, targetPath: string): Promise<void> {
+    const sourceStats = await fs.stat(sourcePath).catch(throwAppError);
+    const targetStats = await findStats(targetPath);
+    if (targetStats && targetStats.ino !== sourceStats.ino) {
+      throw new AppError('fileExists', `targetPath exists (targetPath=${targetPath})`);
+    }
+    await fs.rename(sourcePath, targetPath).catch(throwAppError);
+  }
+
+  deletePath(path: string): Promise<void> {
+    return fs.rm(path, { recursive: true, force: true }).catch(throwAppError);
+  }
+
+  async computeSha256(path: string): Promise<string> {
+    const hash = createHash('sha256');
+    await pipeline(createReadStream(path), hash).catch(throwAppError);
+    return hash.digest('hex');
+  }
+
+  async getFreeBytes(path: string): Promise<number> {
+    const { bavail, bsize } = await fs.statfs(path).catch(throwAppError);
+    return bavail * bsize;
+  }
+
+  getImageUri(path: string): string {
+    return pathToFileURL(path).href;
+  }
+}

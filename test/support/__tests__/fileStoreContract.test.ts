@@ -1,0 +1,147 @@
+import type { FileStore } from '@/types/fileStore';
+import { MemoryFileStore } from '@dev/fakes/MemoryFileStore';
+import { createTemporaryDirectory, NodeFileStore } from '@test/support/NodeFileStore';
+
+const CONTENT = new TextEncoder().encode('abc');
+const OTHER_CONTENT = Uint8Array.of(9);
+
+describe.each([
+  { name: 'MemoryFileStore', Store: MemoryFileStore, createRoot: async () => '/root' },
+  { name: 'NodeFileStore', Store: NodeFileStore, createRoot: createTemporaryDirectory },
+])('$name', ({ Store, createRoot }) => {
+  let store: FileStore;
+  let root: string;
+
+  function copyFile(targetName: string, options: { overwrite: boolean; modifiedAtMs?: number }) {
+    const temporaryPath = `${root}/temporary`;
+    return store.copyFileAtomically(`${root}/file`, `${root}/${targetName}`, {
+      temporaryPath,
+      ...options,
+    });
+  }
+
+  async function listNames() {
+    return (await store.listDirectory(root)).map((item) => item.name).sort();
+  }
+
+  beforeEach(async () => {
+    store = new Store();
+    root = await createRoot();
+    await store.createDirectory(`${root}/directory`);
+    await store.writeBytes(`${root}/file`, CONTENT);
+    await store.writeBytes(`${root}/other`, OTHER_CONTENT);
+  });
+
+  afterEach(() => store.deletePath(root));
+
+  test('lists each entry with its stat', async () => {
+    expect(await store.listDirectory(root)).toEqual(
+      expect.arrayContaining([
+        { name: 'file', isDirectory: false, sizeBytes: 3, modifiedAtMs: expect.any(Number) },
+        expect.objectContaining({ name: 'directory', isDirectory: true }),
+      ]),
+    );
+  });
+
+  test.each(['missing', 'file/child'])('returns no stat for %s', async (relativePath) => {
+    expect(await store.getFileStat(`${root}/${relativePath}`)).toBeNull();
+  });
+
+  test.each<[string, (path: string) => Promise<unknown>]>([
+    ['listDirectory', (path) => store.listDirectory(path)],
+    ['readBytes', (path) => store.readBytes(path)],
+    ['writeBytes', (path) => store.writeBytes(`${path}/child`, CONTENT)],
+    ['appendBytes', (path) => store.appendBytes(path, CONTENT)],
+    ['renamePath', (path) => store.renamePath(path, `${root}/target`)],
+    ['computeSha256', (path) => store.computeSha256(path)],
+  ])('%s rejects a missing path with fileNotFound', async (_, runOperation) => {
+    await expect(runOperation(`${root}/missing`)).rejects.toMatchObject({ code: 'fileNotFound' });
+  });
+
+  test('keeps the entries of a directory that is created again', async () => {
+    await store.createDirectory(root);
+
+    expect(await listNames()).toEqual(['directory', 'file', 'other']);
+  });
+
+  test.each([
+    { offset: 1, length: 1, expected: [98] },
+    { offset: 1, length: 10, expected: [98, 99] },
+    { offset: 5, length: 1, expected: [] },
+  ])('reads up to $length bytes at offset $offset', async ({ expected, ...range }) => {
+    expect([...(await store.readBytes(`${root}/file`, range))]).toEqual(expected);
+  });
+
+  test('truncates a file that is written again', async () => {
+    await store.writeBytes(`${root}/file`, OTHER_CONTENT);
+
+    expect(await store.readBytes(`${root}/file`)).toEqual(OTHER_CONTENT);
+  });
+
+  test('appends to the end of a file', async () => {
+    await store.appendBytes(`${root}/file`, OTHER_CONTENT);
+
+    expect([...(await store.readBytes(`${root}/file`))]).toEqual([...CONTENT, ...OTHER_CONTENT]);
+  });
+
+  test('returns the stat of a copy, with the requested modification time', async () => {
+    const stat = await copyFile('copy', { overwrite: false, modifiedAtMs: 1_700_000_000_123 });
+
+    expect(stat).toEqual({ isDirectory: false, sizeBytes: 3, modifiedAtMs: 1_700_000_000_123 });
+    expect(await store.getFileStat(`${root}/copy`)).toEqual(stat);
+  });
+
+  test('replaces the target with overwrite and leaves no temporary file', async () => {
+    await copyFile('other', { overwrite: true });
+
+    expect([...(await store.readBytes(`${root}/other`))]).toEqual([...CONTENT]);
+    expect(await listNames()).toEqual(['directory', 'file', 'other']);
+  });
+
+  test.each<[string, () => Promise<unknown>]>([
+    ['a copy without overwrite', () => copyFile('other', { overwrite: false })],
+    ['a rename', () => store.renamePath(`${root}/file`, `${root}/other`)],
+  ])('%s onto an existing file rejects and changes nothing', async (_, runOperation) => {
+    await expect(runOperation()).rejects.toMatchObject({ code: 'fileExists' });
+
+    expect(await store.readBytes(`${root}/other`)).toEqual(OTHER_CONTENT);
+    expect(await listNames()).toEqual(['directory', 'file', 'other']);
+  });
+
+  test('renames a directory with its content', async () => {
+    await store.writeBytes(`${root}/directory/child`, OTHER_CONTENT);
+
+    await store.renamePath(`${root}/directory`, `${root}/renamed`);
+
+    expect(await store.readBytes(`${root}/renamed/child`)).toEqual(OTHER_CONTENT);
+    expect(await listNames()).toEqual(['file', 'other', 'renamed']);
+  });
+
+  test('renames a file to another letter case', async () => {
+    await store.renamePath(`${root}/file`, `${root}/FILE`);
+
+    expect(await listNames()).toEqual(['FILE', 'directory', 'other']);
+  });
+
+  test('deletes a directory recursively', async () => {
+    await store.writeBytes(`${root}/directory/child`, CONTENT);
+
+    await store.deletePath(`${root}/directory`);
+
+    expect(await listNames()).toEqual(['file', 'other']);
+  });
+
+  test('ignores the deletion of a missing path', async () => {
+    await expect(store.deletePath(`${root}/missing`)).resolves.toBeUndefined();
+  });
+
+  test('computes the SHA-256 of a file', async () => {
+    expect(await store.computeSha256(`${root}/file`)).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+  });
+
+  test('reports free space', async () => {
+    expect(await store.getFreeBytes(root)).toBeGreaterThan(0);
+  });
+});
