@@ -7,6 +7,8 @@ export const KEY_MANAGER_MESSAGES = {
   recipientKeyUnusable:
     'A recipient’s key has expired, was revoked or is no longer in OpenKeychain.',
   ownerKeyUnusable: 'Your key has expired, was revoked or is no longer in OpenKeychain.',
+  keyMissing: 'This key is no longer in OpenKeychain.',
+  keyUnreadable: 'This key is damaged, too large or in a format that Sealfolio cannot read.',
   signingFailed: 'Your key could not sign this file. Choose your key again in Settings.',
   encryptionFailed: 'OpenKeychain could not encrypt this file.',
   notEncryptedToOwner: 'This file was not encrypted to your key.',
@@ -14,9 +16,11 @@ export const KEY_MANAGER_MESSAGES = {
   fileDamaged: 'This file is damaged or was changed after it was saved.',
   fileEmpty: 'This file is empty.',
   notOpenPgp: 'This is not an OpenPGP file.',
+  notOpenPgpMessage: 'This file is a key or a signature, so there is nothing to decrypt.',
   hiddenRecipient: 'The recipient of this file is hidden, so OpenKeychain cannot open it.',
   passphraseOnly: 'This file is locked with a password, not with a key.',
-  ocbUnsupported: 'This file uses OCB mode, which OpenKeychain cannot open.',
+  ocbUnsupported:
+    'This file uses OCB mode, which OpenKeychain cannot open. Ask the sender to encrypt it again with OCB turned off.',
   formatUnsupported: 'This file uses a newer OpenPGP format, which OpenKeychain cannot open.',
   contentTooLarge: 'This file is too large to open here.',
 };

@@ -1,0 +1,43 @@
+import type { ErrorCode } from '@/constants/errorMessages';
+import type { DecryptRequest, DecryptResult } from '@/security/KeyService';
+import {
+  parseMessageHeader,
+  readMessageHeader,
+  type MessageHeader,
+} from '@/security/packets/messageHeader';
+import { AppError } from '@/utils/errors';
+
+import { diagnoseDecryptFailure, diagnoseHeader } from './failureDiagnosis';
+import { getInputFields, type OperationContext } from './operationContext';
+import { isGenericError, mapDecryptResult, requireSuccess } from './responses';
+
+/** Registration, permission to use the key, then its passphrase or security token. */
+const MAX_DECRYPT_PROMPT_COUNT = 3;
+
+function createDecryptError(code: ErrorCode, { type, dataFormat, recipientKeyIds }: MessageHeader) {
+  return new AppError(
+    code,
+    `Input cannot be decrypted (type=${type}, dataFormat=${dataFormat}, recipientKeyIds=${recipientKeyIds})`,
+  );
+}
+
+export async function decryptData(
+  context: OperationContext,
+  { input, outputPath, maxOutputBytes, ownerKeys, allowPrompt = true }: DecryptRequest,
+): Promise<DecryptResult> {
+  const header =
+    'path' in input
+      ? await readMessageHeader(context.fileStore, input.path)
+      : parseMessageHeader(input.bytes);
+  const headerErrorCode = diagnoseHeader(header, ownerKeys);
+  if (headerErrorCode) throw createDecryptError(headerErrorCode, header);
+
+  const response = await context.queue.sendRequest(
+    { action: 'DECRYPT_VERIFY', ...getInputFields(input), outputPath, maxOutputBytes },
+    allowPrompt ? MAX_DECRYPT_PROMPT_COUNT : 0,
+  );
+  if (isGenericError(response)) {
+    throw createDecryptError(await diagnoseDecryptFailure(context, header, ownerKeys), header);
+  }
+  return mapDecryptResult(requireSuccess(response, 'DECRYPT_VERIFY'), header);
+}
