@@ -1,0 +1,67 @@
+import { File, type FileHandle, FileMode } from 'expo-file-system';
+
+import type { ByteRange, FileStore } from '@/types/fileStore';
+import { AppError } from '@/utils/errors';
+
+import { fileModule } from '../../modules/app-storage';
+import { convertPathToUri } from './fileUris';
+import { mapStorageErrors } from './nativeErrors';
+
+/** In shared storage, expo-file-system would report a missing file as a missing permission. */
+function getExistingFile(path: string): File {
+  const file = new File(convertPathToUri(path));
+  if (!file.exists)
+    throw new AppError('fileNotFound', `path is not a readable file (path=${path})`);
+  return file;
+}
+
+function runWithHandle<T>(file: File, mode: FileMode, operation: (handle: FileHandle) => T): T {
+  const handle = file.open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+async function readFile(file: File, range: ByteRange | undefined): Promise<Uint8Array> {
+  if (!range) return file.bytes();
+  return runWithHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = range.offset;
+    return handle.readBytes(range.length);
+  });
+}
+
+/** Uses a handle because `File.write` ignores the short write that a nearly full disk causes. */
+async function writeFile(file: File, mode: FileMode, bytes: Uint8Array): Promise<void> {
+  // Expo identifies a typed array by its constructor's name, so it refuses a `Buffer`.
+  const view = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  runWithHandle(file, mode, (handle) => handle.writeBytes(view));
+}
+
+export const fileStore: FileStore = {
+  listDirectory: (path) => mapStorageErrors(() => fileModule.listDirectory(path)),
+  getFileStat: (path) => mapStorageErrors(() => fileModule.getFileStat(path)),
+  createDirectory: (path) => mapStorageErrors(() => fileModule.createDirectory(path)),
+  readBytes: (path, range) => mapStorageErrors(() => readFile(getExistingFile(path), range)),
+  writeBytes: (path, bytes) =>
+    mapStorageErrors(() => writeFile(new File(convertPathToUri(path)), FileMode.Truncate, bytes)),
+  appendBytes: (path, bytes) =>
+    mapStorageErrors(() => writeFile(getExistingFile(path), FileMode.Append, bytes)),
+  copyFileAtomically: (sourcePath, targetPath, { temporaryPath, overwrite, modifiedAtMs }) =>
+    mapStorageErrors(() =>
+      fileModule.copyFileAtomically(
+        sourcePath,
+        targetPath,
+        temporaryPath,
+        overwrite,
+        modifiedAtMs ?? null,
+      ),
+    ),
+  renamePath: (sourcePath, targetPath) =>
+    mapStorageErrors(() => fileModule.renamePath(sourcePath, targetPath)),
+  deletePath: (path) => mapStorageErrors(() => fileModule.deletePath(path)),
+  computeSha256: (path) => mapStorageErrors(() => fileModule.computeSha256(path)),
+  getFreeBytes: (path) => mapStorageErrors(() => fileModule.getUsableBytes(path)),
+  getImageUri: convertPathToUri,
+};
