@@ -1,0 +1,117 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Tone } from '@/constants/colors';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useEnterProgress } from '@/hooks/useEnterProgress';
+import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
+
+import { Button, type ButtonProps } from './Button';
+import { IconTile } from './IconTile';
+import { Portal } from './Portal';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+import type { PressHandler } from './types';
+
+export interface DialogContent {
+  icon?: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+interface DialogProps extends DialogContent {
+  /** Main action first. Two actions share a row if they fit, with the main one on the right. */
+  actions: readonly ButtonProps[];
+  /** Called for Back and for a press on the scrim. Without it, both are ignored. */
+  onClose?: PressHandler;
+}
+
+/** A dialog that is open while it is mounted. */
+export function Dialog({ icon, tone, title, message, children, actions, onClose }: DialogProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const requestClose = useExclusiveHandler(onClose);
+  const progress = useEnterProgress();
+  const enterStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.95 + 0.05 * progress.get() }],
+  }));
+  const insetStyle = {
+    marginTop: insets.top + SPACING.sm,
+    marginBottom: insets.bottom + SPACING.sm,
+  };
+
+  return (
+    <Portal onBack={requestClose}>
+      <Scrim opacity={progress} label="Dismiss dialog" onPress={requestClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[styles.dialog, insetStyle, enterStyle]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {icon && (
+              <View style={styles.icon}>
+                <IconTile icon={icon} tone={tone} size="medium" />
+              </View>
+            )}
+            <View style={styles.text}>
+              <Text variant="heading" role="heading" align="center">
+                {title}
+              </Text>
+              {message ? (
+                <Text tone="muted" align="center">
+                  {message}
+                </Text>
+              ) : null}
+            </View>
+            {children}
+          </ScrollView>
+          <View style={[styles.actions, actions.length === 2 && styles.actionPair]}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} style={styles.action} />
+            ))}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+  icon: { alignItems: 'center' },
+  text: { gap: SPACING.sm },
+  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  actionPair: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  action: { flexGrow: 1, minWidth: '45%' },
+}));

@@ -1,0 +1,76 @@
+import { Fragment, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useOverlayStore, type OverlayLayer } from '@/store/overlayStore';
+import { useToastStore } from '@/store/toastStore';
+
+import { ToastStack } from './ToastStack';
+
+interface OverlayHostProps {
+  areStatusToastsEnabled?: boolean;
+  /** Hides every sheet and dialog without unmounting it, so typed text survives the app lock. */
+  areOverlaysHidden?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Draws sheets, dialogs and toasts above `children`. React Native's `Modal` is a separate window,
+ * which neither the app lock nor a toast could cover.
+ */
+export function OverlayHost({
+  areStatusToastsEnabled = true,
+  areOverlaysHidden = false,
+  children,
+}: OverlayHostProps) {
+  const { requests, layers } = useOverlayStore();
+  const activeLayer = areOverlaysHidden ? undefined : layers.at(-1);
+
+  useLayoutEffect(() => {
+    useToastStore.setState({ areStatusToastsEnabled });
+  }, [areStatusToastsEnabled]);
+
+  return (
+    <View style={styles.container}>
+      <View collapsable={false} aria-hidden={activeLayer !== undefined} style={styles.container}>
+        {children}
+      </View>
+      {requests.map(({ id, element }) => (
+        <Fragment key={id}>{element}</Fragment>
+      ))}
+      {layers.map((layer) => (
+        <Layer
+          key={layer.id}
+          layer={layer}
+          isActive={layer === activeLayer}
+          isHidden={areOverlaysHidden}
+        />
+      ))}
+      <ToastStack />
+    </View>
+  );
+}
+
+interface LayerProps {
+  layer: OverlayLayer;
+  isActive: boolean;
+  isHidden: boolean;
+}
+
+function Layer({ layer, isActive, isHidden }: LayerProps) {
+  useBackHandler(layer.onBack, isActive);
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isActive}
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
+    >
+      {layer.content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,122 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { TYPOGRAPHY } from '@/constants/typography';
+import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  helperText?: string;
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  helperText,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          Boolean(error) && styles.invalidFrame,
+        ]}
+      >
+        {icon && <Icon icon={icon} tone="muted" />}
+        <TextInput
+          aria-label={label}
+          // The keyboard's dictionary and the autofill service must not store what is typed.
+          autoCorrect={false}
+          spellCheck={false}
+          autoComplete="off"
+          importantForAutofill="no"
+          placeholderTextColor={colors.mutedText}
+          cursorColor={colors.primaryText}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={styles.input}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Text variant="caption" tone="error" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+      {helperText ? (
+        <Text variant="caption" tone="muted">
+          {helperText}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surface,
+    outlineColor: colors.primary,
+  },
+  focusedFrame: {
+    borderColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+  },
+  invalidFrame: { borderColor: colors.error, outlineColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingLeft: 0,
+    paddingRight: SPACING.md,
+    fontSize: TYPOGRAPHY.menuItem.fontSize,
+    fontWeight: TYPOGRAPHY.menuItem.fontWeight,
+    color: colors.text,
+    // The frame draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,96 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { TOAST_DURATIONS_MS } from '@/constants/motion';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useEnterProgress } from '@/hooks/useEnterProgress';
+import { dismissToast, isStatusToast, useToastStore, type ToastEntry } from '@/store/toastStore';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { STATUS_APPEARANCES } from './statusAppearances';
+import { Text } from './Text';
+
+export function ToastStack() {
+  const styles = useStyles();
+  const toasts = useToastStore((state) => state.toasts);
+  const { top } = useSafeAreaInsets();
+
+  // The live region stays mounted, because screen readers announce only changes to its content.
+  return (
+    <View collapsable={false} aria-live="polite" style={[styles.stack, { top: top + SPACING.sm }]}>
+      {toasts.map((toast) => (
+        <Toast key={toast.id} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+function Toast({ toast }: { toast: ToastEntry }) {
+  const { id, message, tone = 'info', action } = toast;
+  const styles = useStyles();
+  const progress = useEnterProgress();
+  const enterStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * SPACING.lg }],
+  }));
+  const durationMs = TOAST_DURATIONS_MS[isStatusToast(toast) ? 'status' : 'important'];
+
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(id), durationMs);
+    return () => clearTimeout(timer);
+  }, [id, durationMs]);
+
+  function runAction() {
+    dismissToast(id);
+    return action?.onPress();
+  }
+
+  return (
+    <Animated.View style={[styles.toast, enterStyle]}>
+      <View style={styles.content}>
+        <Icon {...STATUS_APPEARANCES[tone]} />
+        <Text variant="menuItem" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && <Button isCompact variant="tonal" label={action.label} onPress={runAction} />}
+    </Animated.View>
+  );
+}
+
+// Only the action receives touches, so the header below a toast stays usable.
+const useStyles = createThemedStyles((colors) => ({
+  stack: {
+    position: 'absolute',
+    left: SPACING.screen,
+    right: SPACING.screen,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    padding: SPACING.xs,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+    pointerEvents: 'box-none',
+  },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,26 @@
+import type { TextStyle } from 'react-native';
+
+export const TYPOGRAPHY = {
+  display: { fontSize: 34, lineHeight: 38, fontWeight: '800', letterSpacing: -0.6 },
+  title: { fontSize: 26, lineHeight: 34, fontWeight: '800', letterSpacing: -0.4 },
+  heading: { fontSize: 19, lineHeight: 26, fontWeight: '800' },
+  editor: { fontSize: 17, lineHeight: 27, fontWeight: '400' },
+  button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
+  rowTitle: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  menuItem: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
+  body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  action: { fontSize: 14, lineHeight: 18, fontWeight: '700' },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  smallLabel: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  sectionLabel: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+  monospace: { fontSize: 12, lineHeight: 15, fontFamily: 'monospace' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
