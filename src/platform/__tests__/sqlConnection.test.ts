@@ -1,0 +1,59 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { openSqlConnection } from '../sqlConnection';
+
+const mockExecute = jest.fn();
+const mockClose = jest.fn();
+
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.fn(async () => ({
+    execAsync: mockExecute,
+    runAsync: mockExecute,
+    getAllAsync: mockExecute,
+    closeAsync: mockClose,
+  })),
+  deleteDatabaseAsync: jest.fn(async () => {
+    if (mockClose.mock.calls.length === 0) throw new Error('The database is open');
+  }),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each(['executeScript', 'runStatement', 'queryRows'] as const)(
+  '%s rejects with diskFull on SQLITE_FULL',
+  async (method) => {
+    const connection = await openSqlConnection();
+    mockExecute.mockRejectedValueOnce(new Error('Error code \r: database or disk is full'));
+
+    await expect(connection[method]('VACUUM', [])).rejects.toMatchObject({ code: 'diskFull' });
+  },
+);
+
+test('keeps a readable database', async () => {
+  await openSqlConnection();
+
+  expect(deleteDatabaseAsync).not.toHaveBeenCalled();
+});
+
+test.each(['file is not a database', 'database disk image is malformed'])(
+  'replaces the database after "%s"',
+  async (message) => {
+    mockExecute.mockRejectedValueOnce(new Error(message));
+
+    await openSqlConnection();
+
+    expect(deleteDatabaseAsync).toHaveBeenCalledTimes(1);
+    expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
+  },
+);
+
+test.each(['database is locked', 'disk I/O error', 'database or disk is full'])(
+  'keeps the database and rejects after "%s"',
+  async (message) => {
+    mockExecute.mockRejectedValueOnce(new Error(message));
+
+    await expect(openSqlConnection()).rejects.toThrow(message);
+
+    expect(deleteDatabaseAsync).not.toHaveBeenCalled();
+  },
+);

@@ -1,0 +1,44 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlConnection, SqlValue } from '@/types/adapters';
+
+import { mapStorageErrors } from './nativeErrors';
+
+const DATABASE_NAME = 'index.db';
+
+/** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. */
+const CORRUPTION_PATTERN =
+  /file is not a database|database disk image is malformed|malformed database schema/;
+
+/**
+ * Replaces a database whose schema is corrupt with an empty one, which a scan rebuilds. Otherwise
+ * every launch would fail until the user cleared the app's storage, and the files with it.
+ */
+async function openReadableDatabase(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await database.execAsync('SELECT count(*) FROM sqlite_master');
+    return database;
+  } catch (error) {
+    await database.closeAsync();
+    if (!CORRUPTION_PATTERN.test(String(error))) throw error;
+    await deleteDatabaseAsync(DATABASE_NAME);
+    return openDatabaseAsync(DATABASE_NAME);
+  }
+}
+
+/** Opens `files/SQLite/index.db`. Calls run on a thread pool, so overlapping ones have no order. */
+export async function openSqlConnection(): Promise<SqlConnection> {
+  const database = await mapStorageErrors(openReadableDatabase);
+  return {
+    executeScript(sql) {
+      return mapStorageErrors(() => database.execAsync(sql));
+    },
+    async runStatement(sql, parameters) {
+      await mapStorageErrors(() => database.runAsync(sql, parameters));
+    },
+    queryRows<Row>(sql: string, parameters: SqlValue[]) {
+      return mapStorageErrors(() => database.getAllAsync<Row>(sql, parameters));
+    },
+  };
+}
