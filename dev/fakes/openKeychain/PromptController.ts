@@ -12,6 +12,10 @@ import {
   type PromptType,
 } from './prompts';
 
+function createInvalidPromptError(promptId: number): AppError {
+  return new AppError('keyManagerUnavailable', `promptId=${promptId} is no longer valid`);
+}
+
 /** Tracks the one valid prompt, from the response that issues it to the retry after it. */
 export class PromptController {
   readonly launchedPrompts: Prompt[] = [];
@@ -34,9 +38,7 @@ export class PromptController {
 
   async launchPrompt(promptId: number): Promise<PromptResult> {
     const prompt = this.pendingPrompt;
-    if (!prompt || promptId !== this.latestPromptId) {
-      throw new AppError('keyManagerUnavailable', `promptId=${promptId} is no longer valid`);
-    }
+    if (!prompt || promptId !== this.latestPromptId) throw createInvalidPromptError(promptId);
     this.pendingPrompt = null;
     this.launchedPrompts.push(prompt);
 
@@ -48,7 +50,8 @@ export class PromptController {
 
   /** The extras are single-use. Without them, a picker is requested again. */
   takeExtras(promptId: number | undefined): PromptExtras {
-    if (promptId !== this.latestPromptId) return {};
+    if (promptId === undefined) return {};
+    if (promptId !== this.latestPromptId) throw createInvalidPromptError(promptId);
     const extras = this.confirmedExtras ?? {};
     this.confirmedExtras = null;
     return extras;

@@ -1,17 +1,10 @@
-import { Buffer } from 'buffer';
 import * as openpgp from 'openpgp';
 
 import type { OpenKeychainRequest } from '@/types/openKeychain';
 
 import type { KeychainState } from './KeychainState';
 import { getKeyId, isInsecure } from './keyProperties';
-import {
-  parseMessage,
-  parseMessageAsStream,
-  parseSignature,
-  toBytes,
-  type OpenPgpMessage,
-} from './openPgpData';
+import { parseMessage, parseSignature, toBytes, type OpenPgpMessage } from './openPgpData';
 import {
   createFailure,
   createSuccess,
@@ -19,12 +12,13 @@ import {
   type OperationResult,
 } from './operationResult';
 import { toCandidateKey } from './prompts';
+import { readUnauthenticatedPlaintext } from './readUnauthenticatedPlaintext';
 import { verifySignatures } from './verifySignatures';
 
 /** The values of `OpenPgpDecryptionResult.getResult()`. */
 const DECRYPTION_RESULT = { notEncrypted: -1, insecure: 0, encrypted: 1 };
 
-const SECURE_CIPHERS = ['aes128', 'aes192', 'aes256', 'twofish'];
+const SECURE_CIPHERS = ['tripledes', 'cast5', 'aes128', 'aes192', 'aes256', 'twofish'];
 const NO_KEY_MESSAGE = 'No encrypted data with known secret key found in stream';
 const PACKET_TAG = openpgp.enums.packet;
 
@@ -46,28 +40,6 @@ async function readContent(
   return createSuccess(extras, toBytes(content.getLiteralData() ?? ''));
 }
 
-/** OpenKeychain streams the plaintext out before it reaches the integrity check. */
-async function failAfterStreaming(
-  input: Uint8Array,
-  sessionKey: openpgp.SessionKey,
-): Promise<OperationResult> {
-  const chunks: Uint8Array[] = [];
-  const collectChunks = async () => {
-    const { data } = await openpgp.decrypt({
-      message: await parseMessageAsStream(input),
-      sessionKeys: sessionKey,
-      format: 'binary',
-      config: { allowUnauthenticatedStream: true },
-    });
-    const reader = data.getReader();
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      chunks.push(chunk.value);
-    }
-  };
-  const errorMessage = await collectChunks().then(() => 'Integrity check error', String);
-  return createFailure(errorMessage, toBytes(Buffer.concat(chunks)));
-}
-
 async function decryptWithKey(
   state: KeychainState,
   input: Uint8Array,
@@ -82,8 +54,9 @@ async function decryptWithKey(
   try {
     const config = { ...openpgp.config, allowUnauthenticatedMessages: true };
     content = await message.decrypt(undefined, undefined, [sessionKey], undefined, config);
-  } catch {
-    return failAfterStreaming(input, sessionKey);
+  } catch (error) {
+    // OpenKeychain writes the plaintext before it reaches the integrity check.
+    return createFailure(String(error), await readUnauthenticatedPlaintext(input, sessionKey));
   }
 
   const hasMdc = !message.packets.findPacket(PACKET_TAG.symmetricallyEncryptedData);
