@@ -4,12 +4,17 @@ import { type DocumentMetadata, documentModule } from '../../modules/app-storage
 
 const FALLBACK_NAME = 'Untitled';
 
+/** Some providers report an unknown size as -1. */
+export function normalizeSize(sizeBytes: number | null | undefined): number | null {
+  return typeof sizeBytes === 'number' && sizeBytes >= 0 ? sizeBytes : null;
+}
+
 export function createExternalFile(uri: string, metadata: Partial<DocumentMetadata>): ExternalFile {
-  const { name, sizeBytes = null } = metadata;
+  const { encodedName, sizeBytes } = metadata;
   return {
     uri,
-    name: name || FALLBACK_NAME,
-    sizeBytes: sizeBytes !== null && sizeBytes >= 0 ? sizeBytes : null,
+    name: encodedName ? decodeURIComponent(encodedName) : FALLBACK_NAME,
+    sizeBytes: normalizeSize(sizeBytes),
   };
 }
 

@@ -1,6 +1,6 @@
 import { File, type FileHandle, FileMode } from 'expo-file-system';
 
-import type { ByteRange, FileStore } from '@/types/fileStore';
+import type { ByteRange, DirectoryItem, FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 
 import { fileModule } from '../../modules/app-storage';
@@ -12,6 +12,12 @@ function getExistingFile(path: string): File {
   const file = new File(convertPathToUri(path));
   if (!file.exists)
     throw new AppError('fileNotFound', `path is not a readable file (path=${path})`);
+  return file;
+}
+
+function getOrCreateFile(path: string): File {
+  const file = new File(convertPathToUri(path));
+  if (!file.exists) file.create();
   return file;
 }
 
@@ -39,13 +45,21 @@ async function writeFile(file: File, mode: FileMode, bytes: Uint8Array): Promise
   runWithHandle(file, mode, (handle) => handle.writeBytes(view));
 }
 
+async function listItems(path: string): Promise<DirectoryItem[]> {
+  const children = await fileModule.listDirectory(path);
+  return children.map(({ encodedName, ...stat }) => ({
+    ...stat,
+    name: decodeURIComponent(encodedName),
+  }));
+}
+
 export const fileStore: FileStore = {
-  listDirectory: (path) => mapStorageErrors(() => fileModule.listDirectory(path)),
+  listDirectory: (path) => mapStorageErrors(() => listItems(path)),
   getFileStat: (path) => mapStorageErrors(() => fileModule.getFileStat(path)),
   createDirectory: (path) => mapStorageErrors(() => fileModule.createDirectory(path)),
   readBytes: (path, range) => mapStorageErrors(() => readFile(getExistingFile(path), range)),
   writeBytes: (path, bytes) =>
-    mapStorageErrors(() => writeFile(new File(convertPathToUri(path)), FileMode.Truncate, bytes)),
+    mapStorageErrors(() => writeFile(getOrCreateFile(path), FileMode.Truncate, bytes)),
   appendBytes: (path, bytes) =>
     mapStorageErrors(() => writeFile(getExistingFile(path), FileMode.Append, bytes)),
   copyFileAtomically: (sourcePath, targetPath, { temporaryPath, overwrite, modifiedAtMs }) =>

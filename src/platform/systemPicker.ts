@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { SystemPicker } from '@/types/documents';
 
 import { pickerModule } from '../../modules/app-storage';
-import { createExternalFile, queryExternalFile } from './externalFiles';
+import { normalizeSize, queryExternalFile } from './externalFiles';
 import { mapStorageErrors } from './nativeErrors';
 
 export const systemPicker: SystemPicker = {
@@ -12,9 +12,11 @@ export const systemPicker: SystemPicker = {
       // The library's copy would be plaintext in a directory that nothing purges.
       getDocumentAsync({ multiple: true, copyToCacheDirectory: false }),
     );
-    return (assets ?? []).map(({ uri, name, size }) =>
-      createExternalFile(uri, { name, sizeBytes: size }),
-    );
+    return (assets ?? []).map(({ uri, name, size }) => ({
+      uri,
+      name,
+      sizeBytes: normalizeSize(size),
+    }));
   },
 
   pickSaveTarget: (fileName) => mapStorageErrors(() => pickerModule.pickSaveTarget(fileName)),

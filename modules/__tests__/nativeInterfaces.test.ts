@@ -1,0 +1,73 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import ts from 'typescript';
+import { z } from 'zod';
+
+/** Parameter counts by function name. */
+type Signatures = Record<string, number>;
+
+const MODULES_DIRECTORY = path.join(__dirname, '..');
+const PACKAGE_NAMES = readdirSync(MODULES_DIRECTORY).filter((name) => /^[a-z-]+$/.test(name));
+
+// Matches `AsyncFunction<T>("name") Coroutine { a: A, b: B ->` and its shorter forms.
+const KOTLIN_FUNCTION_PATTERN =
+  /Function(?:<.+>)?\("(\w+)"\)(?: Coroutine)? \{((?:\s*\w+: [\w<>?]+,?)*\s*->)?/g;
+
+const moduleConfigSchema = z.object({ android: z.object({ modules: z.array(z.string()) }) });
+
+function readPackageFile(packageName: string, relativePath: string): string {
+  return readFileSync(path.join(MODULES_DIRECTORY, packageName, relativePath), 'utf8');
+}
+
+function parseKotlinSignatures(source: string): Signatures {
+  return Object.fromEntries(
+    [...source.matchAll(KOTLIN_FUNCTION_PATTERN)].map(([, name, parameters = '']) => [
+      name,
+      // Expo supplies a trailing Promise parameter itself.
+      parameters.match(/: (?!Promise\b)/g)?.length ?? 0,
+    ]),
+  );
+}
+
+/** Reads the classes that are registered for autolinking, keyed by module name. */
+function readKotlinModules(packageName: string): Record<string, Signatures> {
+  const configText = readPackageFile(packageName, 'expo-module.config.json');
+  const classNames = moduleConfigSchema.parse(JSON.parse(configText)).android.modules;
+  return Object.fromEntries(
+    classNames.map((className) => {
+      const sourcePath = `android/src/main/java/${className.replaceAll('.', '/')}.kt`;
+      const source = readPackageFile(packageName, sourcePath);
+      return [/\bName\("(\w+)"\)/.exec(source)?.[1], parseKotlinSignatures(source)];
+    }),
+  );
+}
+
+function parseTypeScriptSignatures(source: string, typeName: string | undefined): Signatures {
+  const { statements } = ts.createSourceFile('index.ts', source, ts.ScriptTarget.Latest, true);
+  const methods = statements
+    .filter((node) => ts.isClassDeclaration(node) || ts.isInterfaceDeclaration(node))
+    .filter((declaration) => declaration.name?.text === typeName)
+    .flatMap((declaration) => [...declaration.members])
+    .filter((member) => ts.isMethodDeclaration(member) || ts.isMethodSignature(member));
+  return Object.fromEntries(
+    methods.map((method) => [method.name.getText(), method.parameters.length]),
+  );
+}
+
+function readTypeScriptModules(packageName: string): Record<string, Signatures> {
+  const source = readPackageFile(packageName, 'index.ts');
+  const calls = [...source.matchAll(/requireNativeModule<(\w+)>\(\s*'(\w+)'/g)];
+  return Object.fromEntries(
+    calls.map(([, typeName, name]) => [name, parseTypeScriptSignatures(source, typeName)]),
+  );
+}
+
+test.each(PACKAGE_NAMES)(
+  '%s declares the same functions in Kotlin and TypeScript',
+  (packageName) => {
+    const kotlinModules = readKotlinModules(packageName);
+
+    expect(Object.values(kotlinModules).flatMap(Object.keys)).not.toHaveLength(0);
+    expect(readTypeScriptModules(packageName)).toEqual(kotlinModules);
+  },
+);

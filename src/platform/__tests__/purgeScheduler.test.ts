@@ -1,0 +1,24 @@
+import { purgeScheduler } from '@/platform/purgeScheduler';
+import { AppError } from '@/utils/errors';
+
+import { purgeModule } from '../../../modules/app-storage';
+
+jest.mock('../../../modules/app-storage');
+
+test('schedules the native job with the directories and the delay', async () => {
+  await purgeScheduler.schedulePurge(['/cache/plaintext'], 60_000);
+
+  expect(purgeModule.schedulePurge).toHaveBeenCalledWith(['/cache/plaintext'], 60_000);
+});
+
+test('cancels the native job', async () => {
+  await purgeScheduler.cancelPurge();
+
+  expect(purgeModule.cancelPurge).toHaveBeenCalled();
+});
+
+test('rejects when the system refuses the job', async () => {
+  jest.mocked(purgeModule.schedulePurge).mockRejectedValueOnce(new Error('refused'));
+
+  await expect(purgeScheduler.schedulePurge([], 0)).rejects.toBeInstanceOf(AppError);
+});
