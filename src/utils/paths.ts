@@ -14,3 +14,8 @@ export function getBaseName(path: string): string {
 export function isPathWithin(path: string, directoryPath: string): boolean {
   return path === directoryPath || path.startsWith(`${directoryPath}/`);
 }
+
+/** Returns the names that lead from `directoryPath` down to `path`, which lies within it. */
+export function getRelativeSegments(path: string, directoryPath: string): string[] {
+  return path.slice(directoryPath.length).split('/').filter(Boolean);
+}

@@ -1,0 +1,57 @@
+import pLimit from 'p-limit';
+
+import type { SqlConnection } from '@/types/adapters';
+
+import type { SqlStatement } from './sql';
+
+/** Serializes access to one connection, so that no query runs inside another's transaction. */
+export class Database {
+  private readonly runExclusively = pLimit(1);
+  private readonly changeListeners = new Set<() => void>();
+
+  constructor(private readonly connection: SqlConnection) {}
+
+  queryRows<Row>({ text, parameters }: SqlStatement): Promise<Row[]> {
+    return this.runExclusively(() => this.connection.queryRows<Row>(text, parameters));
+  }
+
+  async queryRow<Row>(statement: SqlStatement): Promise<Row | null> {
+    const [row] = await this.queryRows<Row>(statement);
+    return row ?? null;
+  }
+
+  /** Applies all of `statements` or none of them. */
+  runStatements(...statements: SqlStatement[]): Promise<void> {
+    return this.runTransaction(async () => {
+      for (const { text, parameters } of statements) {
+        await this.connection.runStatement(text, parameters);
+      }
+    });
+  }
+
+  /** Applies all statements in `script` or none of them. */
+  runScript(script: string): Promise<void> {
+    return this.runTransaction(() => this.connection.executeScript(script));
+  }
+
+  /** Calls `listener` after each commit. Returns the unsubscribe function. */
+  addChangeListener(listener: () => void): () => void {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  private async runTransaction(operation: () => Promise<void>): Promise<void> {
+    await this.runExclusively(async () => {
+      await this.connection.executeScript('BEGIN');
+      try {
+        await operation();
+        await this.connection.executeScript('COMMIT');
+      } catch (error) {
+        // On a full disk SQLite may have rolled back already, and then ROLLBACK itself fails.
+        await Promise.allSettled([this.connection.executeScript('ROLLBACK')]);
+        throw error;
+      }
+    });
+    this.changeListeners.forEach((listener) => listener());
+  }
+}

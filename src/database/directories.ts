@@ -1,0 +1,153 @@
+import type { DirectoryEntry, DirectorySummary } from '@/types/files';
+import { DIRECTORY_NOTE_TARGET } from '@/utils/attachmentNames';
+import { AppError } from '@/utils/errors';
+import { getSortKey } from '@/utils/fileNames';
+import { foldCase } from '@/utils/text';
+
+import type { Database } from './Database';
+import { buildSubtreeTotalsSource } from './directoryTotals';
+import { buildSql, type SqlStatement } from './sql';
+
+const COLUMNS = buildSql`
+  d.id, d.parent_id AS parentId, d.location, d.name, d.path, d.created_at AS createdAt`;
+
+/** Selects the ID of `directoryId` and of every directory below it. */
+export function buildSubtreeQuery(directoryId: string): SqlStatement {
+  return buildSql`
+    WITH RECURSIVE subtree (id) AS (
+      VALUES (${directoryId})
+      UNION ALL SELECT child.id FROM directories child JOIN subtree ON child.parent_id = subtree.id
+    ) SELECT id FROM subtree`;
+}
+
+function queryDirectories(database: Database, condition: SqlStatement): Promise<DirectoryEntry[]> {
+  return database.queryRows(buildSql`SELECT ${COLUMNS} FROM directories d WHERE ${condition}`);
+}
+
+export async function findDirectory(
+  database: Database,
+  id: string,
+): Promise<DirectoryEntry | null> {
+  const [directory] = await queryDirectories(database, buildSql`id = ${id} AND is_missing = 0`);
+  return directory ?? null;
+}
+
+export async function getDirectory(database: Database, id: string): Promise<DirectoryEntry> {
+  const directory = await findDirectory(database, id);
+  if (!directory) throw new AppError('directoryNotFound', `directory is not indexed (id=${id})`);
+  return directory;
+}
+
+export function listChildDirectories(
+  database: Database,
+  parentId: string,
+): Promise<DirectoryEntry[]> {
+  return queryDirectories(database, buildSql`parent_id = ${parentId} AND is_missing = 0`);
+}
+
+/** Lists `directoryId` and every directory below it, each parent before its children. */
+export function listSubtree(database: Database, directoryId: string): Promise<DirectoryEntry[]> {
+  return queryDirectories(
+    database,
+    buildSql`id IN (${buildSubtreeQuery(directoryId)}) AND is_missing = 0 ORDER BY path`,
+  );
+}
+
+export async function listDirectorySummaries(
+  database: Database,
+  parentId: string,
+): Promise<DirectorySummary[]> {
+  const rows = await database.queryRows<
+    DirectoryEntry & { fileCount: number; hasNote: number }
+  >(buildSql`
+    SELECT ${COLUMNS},
+      (SELECT total(file_count) FROM ${buildSubtreeTotalsSource(buildSql`d.path`)}) AS fileCount,
+      EXISTS (
+        SELECT 1 FROM files WHERE directory_id = d.id AND is_missing = 0
+          AND note_target_name = ${foldCase(DIRECTORY_NOTE_TARGET)}
+      ) AS hasNote
+    FROM directories d WHERE parent_id = ${parentId} AND is_missing = 0 ORDER BY sort_key`);
+  return rows.map((row) => ({ ...row, hasNote: row.hasNote === 1 }));
+}
+
+/** Inserts `directory`, or restores the hidden row of a directory that vanished from its path. */
+export async function insertDirectory(
+  database: Database,
+  directory: DirectoryEntry,
+): Promise<DirectoryEntry> {
+  const [indexedDirectory] = await queryDirectories(
+    database,
+    buildSql`parent_id = ${directory.parentId} AND path = ${directory.path} ORDER BY is_missing`,
+  );
+  const { id, parentId, location, name, path, createdAt } = indexedDirectory ?? directory;
+  await database.runStatements(buildSql`
+    INSERT INTO directories (id, parent_id, location, name, sort_key, path, created_at)
+    VALUES (${id}, ${parentId}, ${location}, ${name}, ${getSortKey(name)}, ${path}, ${createdAt})
+    ON CONFLICT (id) DO UPDATE SET is_missing = 0`);
+  return indexedDirectory ?? directory;
+}
+
+/** Records a rename or a move. File rows hold no path, so the cost does not depend on them. */
+export function updateDirectoryPath(
+  database: Database,
+  directory: DirectoryEntry,
+  { parentId, name, path }: Pick<DirectoryEntry, 'parentId' | 'name' | 'path'>,
+): Promise<void> {
+  return database.runStatements(
+    buildSql`
+      UPDATE directories SET path = ${path} || substr(path, length(${directory.path}) + 1)
+      WHERE id IN (${buildSubtreeQuery(directory.id)})`,
+    buildSql`
+      UPDATE directories SET parent_id = ${parentId}, name = ${name}, sort_key = ${getSortKey(name)}
+      WHERE id = ${directory.id}`,
+  );
+}
+
+/** Hides a vanished directory with its contents, and keeps their recorded hashes. */
+export function markDirectoryMissing(database: Database, id: string): Promise<void> {
+  return database.runStatements(
+    buildSql`UPDATE files SET is_missing = 1 WHERE directory_id IN (${buildSubtreeQuery(id)})`,
+    buildSql`
+      UPDATE directories SET is_missing = 1, scanned_modified_at_ms = NULL
+      WHERE id IN (${buildSubtreeQuery(id)})`,
+  );
+}
+
+/** Deletes the rows of the directory and of all its contents. */
+export function deleteDirectoryRow(database: Database, id: string): Promise<void> {
+  return database.runStatements(buildSql`DELETE FROM directories WHERE id = ${id}`);
+}
+
+/** Returns null until a scan of the directory has completed. */
+export async function getScannedModifiedAtMs(
+  database: Database,
+  id: string,
+): Promise<number | null> {
+  const row = await database.queryRow<{ modifiedAtMs: number | null }>(
+    buildSql`SELECT scanned_modified_at_ms AS modifiedAtMs FROM directories WHERE id = ${id}`,
+  );
+  return row?.modifiedAtMs ?? null;
+}
+
+export function setScannedModifiedAtMs(
+  database: Database,
+  id: string,
+  modifiedAtMs: number,
+): Promise<void> {
+  return database.runStatements(
+    buildSql`UPDATE directories SET scanned_modified_at_ms = ${modifiedAtMs} WHERE id = ${id}`,
+  );
+}
+
+/** Lists the directories below `directoryId` of which no scan has completed. */
+export function listUnscannedDirectories(
+  database: Database,
+  directoryId: string,
+): Promise<DirectoryEntry[]> {
+  return queryDirectories(
+    database,
+    buildSql`
+      id IN (${buildSubtreeQuery(directoryId)})
+      AND is_missing = 0 AND scanned_modified_at_ms IS NULL`,
+  );
+}

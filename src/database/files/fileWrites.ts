@@ -1,0 +1,72 @@
+import type { FileRecord } from '@/types/files';
+import { getNoteTargetName } from '@/utils/attachmentNames';
+import { getSortKey } from '@/utils/fileNames';
+import { foldCase } from '@/utils/text';
+
+import { buildSql, joinSql, type SqlOperand, type SqlStatement } from '../sql';
+
+// These return statements, so that a caller can apply several in one transaction.
+
+export interface FileChanges extends Partial<FileRecord> {
+  pendingSha256?: string | null;
+  isMissing?: boolean;
+}
+
+function getNameColumns(name: string) {
+  return {
+    name,
+    folded_name: foldCase(name),
+    note_target_name: getNoteTargetName(foldCase(name)),
+    sort_key: getSortKey(name),
+  };
+}
+
+function listAssignments(changes: FileChanges): { column: SqlStatement; value: SqlOperand }[] {
+  const valuesByColumn = {
+    id: changes.id,
+    directory_id: changes.directoryId,
+    ...(changes.name !== undefined && getNameColumns(changes.name)),
+    kind: changes.kind,
+    encrypted: changes.encrypted,
+    contains_plaintext: changes.containsPlaintext,
+    armor: changes.armor,
+    recipient_key_ids: changes.recipientKeyIds?.join(' '),
+    signed: changes.signed,
+    sig_status: changes.sigStatus,
+    signer_key_id: changes.signerKeyId,
+    size_bytes: changes.sizeBytes,
+    sha256: changes.sha256,
+    pending_sha256: changes.pendingSha256,
+    captured_at: changes.capturedAt,
+    modified_at: changes.modifiedAt,
+    is_missing: changes.isMissing,
+  };
+  return Object.entries(valuesByColumn).flatMap(([text, value]) =>
+    value === undefined ? [] : [{ column: { text, parameters: [] }, value }],
+  );
+}
+
+export function buildFileInsert(record: FileRecord): SqlStatement {
+  const assignments = listAssignments(record);
+  return buildSql`
+    INSERT INTO files (${joinSql(assignments.map(({ column }) => column))})
+    VALUES (${joinSql(assignments.map(({ value }) => value))})`;
+}
+
+export function buildFileUpdate(id: string, changes: FileChanges): SqlStatement {
+  const assignments = listAssignments(changes).map(
+    ({ column, value }) => buildSql`${column} = ${value}`,
+  );
+  return buildSql`UPDATE files SET ${joinSql(assignments)} WHERE id = ${id}`;
+}
+
+export function buildFileDelete(id: string): SqlStatement {
+  return buildSql`DELETE FROM files WHERE id = ${id}`;
+}
+
+/** Deletes the hidden row of a vanished file that `record` brings back unchanged. */
+export function buildRestoredFileDelete({ directoryId, name, sha256 }: FileRecord): SqlStatement {
+  return buildSql`
+    DELETE FROM files WHERE directory_id = ${directoryId} AND folded_name = ${foldCase(name)}
+      AND is_missing = 1 AND sha256 = ${sha256}`;
+}

@@ -1,0 +1,25 @@
+import type { SqlConnection } from '@/types/adapters';
+
+import { Database } from './Database';
+import { MIGRATIONS } from './migrations';
+import { buildSql } from './sql';
+
+/** Configures `connection` and applies the pending migrations, each in its own transaction. */
+export async function openDatabase(
+  connection: SqlConnection,
+  migrations = MIGRATIONS,
+): Promise<Database> {
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+  );
+  const database = new Database(connection);
+  const row = await database.queryRow<{ user_version: number }>(buildSql`PRAGMA user_version`);
+  const appliedCount = row?.user_version ?? 0;
+
+  for (const [index, script] of migrations.entries()) {
+    if (index >= appliedCount) {
+      await database.runScript(`${script} PRAGMA user_version = ${index + 1};`);
+    }
+  }
+  return database;
+}

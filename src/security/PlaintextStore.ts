@@ -1,0 +1,155 @@
+import { createStore } from 'zustand/vanilla';
+
+import { BACKGROUND_TIMEOUT_MS } from '@/constants/limits';
+import type { Adapters } from '@/types/adapters';
+import { AppError, hasErrorCode } from '@/utils/errors';
+import { getParentPath, joinPath } from '@/utils/paths';
+import { waitForState } from '@/utils/waitForState';
+
+/**
+ * Areas for plaintext that outlives the operation that made it. `viewer` is emptied as soon as the
+ * app leaves the foreground. The others hold copies that the user opted into.
+ */
+const RETAINED_AREAS = ['viewer', 'imageCache', 'plainCopies', 'otherApps'] as const;
+export type RetainedArea = (typeof RETAINED_AREAS)[number];
+
+const PURGED_AREAS = ['working', ...RETAINED_AREAS] as const;
+
+// expo-camera, expo-image-manipulator and Glide write images here and never delete them.
+const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'image_manager_disk_cache'];
+
+interface PlaintextState {
+  isLocked: boolean;
+  /** When the app left the foreground, or null while it is there. */
+  backgroundSinceMs: number | null;
+  /** Counts calls of `purgePlaintext`. Every plaintext path from before a change is stale. */
+  purgeCount: number;
+}
+
+type Dependencies = Pick<
+  Adapters,
+  'clock' | 'cryptoProvider' | 'fileStore' | 'purgeScheduler' | 'storagePaths'
+>;
+
+/** Owns the one private directory that holds full-size plaintext, and the lifetime of its files. */
+export class PlaintextStore {
+  readonly state = createStore<PlaintextState>(() => ({
+    isLocked: false,
+    backgroundSinceMs: null,
+    purgeCount: 0,
+  }));
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** `frames` holds photos that await encryption. The capture queue deletes each of them. */
+  getAreaPath(area: RetainedArea | 'working' | 'frames'): string {
+    return joinPath(this.dependencies.storagePaths.cacheDirectory, 'plaintext', area);
+  }
+
+  /**
+   * Gives `operation` an unused path and deletes it afterwards, whatever the outcome. The operation
+   * must be repeatable, as `runRepeatable` describes.
+   */
+  withWorkingFile<Result>(operation: (path: string) => Promise<Result>): Promise<Result> {
+    const { cryptoProvider, fileStore } = this.dependencies;
+    return this.runRepeatable(async () => {
+      const path = joinPath(this.getAreaPath('working'), cryptoProvider.createUuid());
+      await fileStore.createDirectory(getParentPath(path));
+      try {
+        return await operation(path);
+      } finally {
+        await fileStore.deletePath(path);
+      }
+    });
+  }
+
+  /** Runs `operation` once plaintext may exist, and again if a purge makes it fail. */
+  async runRepeatable<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await waitForState(this.state, () => this.isPlaintextAllowed());
+    const { purgeCount } = this.state.getState();
+    try {
+      return await operation();
+    } catch (error) {
+      const wasPurged = this.state.getState().purgeCount !== purgeCount || this.hasTimedOut();
+      if (wasPurged && hasErrorCode(error, 'plaintextPurged', 'fileNotFound', 'imageUnreadable')) {
+        return this.runRepeatable(operation);
+      }
+      throw error;
+    }
+  }
+
+  /** Moves a working file to `relativePath` in `area`, replacing any file there. */
+  async retainFile(workingPath: string, area: RetainedArea, relativePath: string): Promise<string> {
+    const { fileStore } = this.dependencies;
+    const path = joinPath(this.getAreaPath(area), relativePath);
+    await fileStore.createDirectory(getParentPath(path));
+    await fileStore.deletePath(path);
+    this.assertPlaintextAllowed();
+    await fileStore.renamePath(workingPath, path);
+    return path;
+  }
+
+  /** Throws while the app is locked or has timed out, so that late plaintext is dropped. */
+  assertPlaintextAllowed(): void {
+    if (!this.isPlaintextAllowed()) {
+      throw new AppError('plaintextPurged', 'plaintext is not allowed after a lock or a timeout');
+    }
+  }
+
+  /** True after `BACKGROUND_TIMEOUT_MS` in the background, or if the clock was set back there. */
+  hasTimedOut(): boolean {
+    const { backgroundSinceMs } = this.state.getState();
+    if (backgroundSinceMs === null) return false;
+    const elapsedMs = this.dependencies.clock.getTimeMs() - backgroundSinceMs;
+    return elapsedMs < 0 || elapsedMs >= BACKGROUND_TIMEOUT_MS;
+  }
+
+  /** Deletes all plaintext but the frames that await encryption. */
+  async purgePlaintext(): Promise<void> {
+    this.state.setState(({ purgeCount }) => ({ purgeCount: purgeCount + 1 }));
+    for (const area of PURGED_AREAS) await this.purgeArea(area);
+  }
+
+  purgeArea(area: RetainedArea | 'working'): Promise<void> {
+    return this.dependencies.fileStore.deletePath(this.getAreaPath(area));
+  }
+
+  async handleStartup(): Promise<void> {
+    await this.dependencies.purgeScheduler.cancelPurge();
+    await this.purgePlaintext();
+    for (const path of this.getLibraryPaths()) await this.dependencies.fileStore.deletePath(path);
+  }
+
+  async handleBackground(): Promise<void> {
+    const { clock, purgeScheduler } = this.dependencies;
+    this.state.setState({ backgroundSinceMs: clock.getTimeMs() });
+    const areaPaths = [...PURGED_AREAS, 'frames' as const].map((area) => this.getAreaPath(area));
+    await Promise.all([
+      purgeScheduler.schedulePurge(
+        [...areaPaths, ...this.getLibraryPaths()],
+        BACKGROUND_TIMEOUT_MS,
+      ),
+      this.purgeArea('viewer'),
+    ]);
+  }
+
+  async handleForeground(): Promise<void> {
+    const { backgroundSinceMs } = this.state.getState();
+    // Android may postpone the scheduled job, so the timeout is checked here too.
+    await Promise.all([
+      this.dependencies.purgeScheduler.cancelPurge(),
+      this.hasTimedOut() ? this.purgePlaintext() : undefined,
+    ]);
+    const hasLeftAgain = this.state.getState().backgroundSinceMs !== backgroundSinceMs;
+    if (!hasLeftAgain) this.state.setState({ backgroundSinceMs: null });
+  }
+
+  private isPlaintextAllowed(): boolean {
+    return !this.state.getState().isLocked && !this.hasTimedOut();
+  }
+
+  private getLibraryPaths(): string[] {
+    const { cacheDirectory } = this.dependencies.storagePaths;
+    return LIBRARY_DIRECTORY_NAMES.map((name) => joinPath(cacheDirectory, name));
+  }
+}

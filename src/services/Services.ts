@@ -1,0 +1,43 @@
+import type { Database } from '@/database/Database';
+import type { CacheCipher } from '@/security/CacheCipher';
+import type { KeyService } from '@/security/KeyService';
+import type { PlaintextStore } from '@/security/PlaintextStore';
+import type { Adapters } from '@/types/adapters';
+
+import type { EncryptedCache } from './cache/EncryptedCache';
+import type { ThumbnailCache } from './cache/ThumbnailCache';
+import type { SettingsStore } from './settings/SettingsStore';
+import type { SetupCheck } from './setup/SetupCheck';
+
+/** The adapters and the objects that hold state. A use case picks the ones that it needs. */
+export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection'> {
+  cacheCipher: CacheCipher;
+  database: Database;
+  encryptedCache: EncryptedCache;
+  keyService: KeyService;
+  plaintextStore: PlaintextStore;
+  settingsStore: SettingsStore;
+  setupCheck: SetupCheck;
+  thumbnailCache: ThumbnailCache;
+  /**
+   * Serializes the steps that change a location and its index rows together. It is not reentrant,
+   * and is never held during a key manager call.
+   */
+  withStorageLock: <Result>(operation: () => Promise<Result>) => Promise<Result>;
+}
+
+/** What changing files and directories needs. */
+export type StorageDependencies = Pick<
+  Services,
+  | 'clock'
+  | 'cryptoProvider'
+  | 'database'
+  | 'encryptedCache'
+  | 'fileStore'
+  | 'storagePaths'
+  | 'withStorageLock'
+>;
+
+/** What encrypting and decrypting stored files needs. */
+export type CryptoDependencies = StorageDependencies &
+  Pick<Services, 'keyService' | 'plaintextStore' | 'settingsStore' | 'thumbnailCache'>;

@@ -1,0 +1,79 @@
+import { Buffer } from 'buffer';
+import QuickLRU from 'quick-lru';
+
+import type { FileEntry } from '@/types/files';
+import { AppError } from '@/utils/errors';
+import { getParentPath, joinPath } from '@/utils/paths';
+
+import type { Services } from '../Services';
+
+const THUMBNAIL_TRANSFORM = { format: 'jpeg', quality: 70, maxEdgePixels: 420 } as const;
+// QuickLRU holds up to twice `maxSize` entries, each of about 25 kB.
+const MEMORY_CACHE_SIZE = 120;
+
+type Dependencies = Pick<
+  Services,
+  | 'cryptoProvider'
+  | 'encryptedCache'
+  | 'fileStore'
+  | 'imageProcessor'
+  | 'plaintextStore'
+  | 'settingsStore'
+>;
+
+export class ThumbnailCache {
+  private readonly urisById = new QuickLRU<string, string>({ maxSize: MEMORY_CACHE_SIZE });
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /**
+   * Gives `file` a thumbnail of the image at `imagePath`, unless it has a readable one or the cache
+   * is off. Returns whether it has one now: a failure costs only the thumbnail, so it is not thrown.
+   */
+  async ensureThumbnail(file: FileEntry, imagePath: string): Promise<boolean> {
+    if (!this.dependencies.settingsStore.getSettings().thumbCache) return false;
+    try {
+      const isCached = file.thumbnailId !== null && (await this.loadUri(file.thumbnailId)) !== null;
+      if (!isCached) await this.createThumbnail(file.id, imagePath);
+      return true;
+    } catch (error) {
+      if (error instanceof AppError) return false;
+      throw error;
+    }
+  }
+
+  /** Returns the data URI of a thumbnail that is in memory. */
+  getLoadedUri(thumbnailId: string): string | null {
+    return this.urisById.get(thumbnailId) ?? null;
+  }
+
+  /** Decrypts a thumbnail into memory and returns its data URI, or null on a cache miss. */
+  async loadUri(thumbnailId: string): Promise<string | null> {
+    const { encryptedCache, plaintextStore } = this.dependencies;
+    if (!this.urisById.has(thumbnailId)) {
+      const bytes = await encryptedCache.readEntry('thumbnail', thumbnailId);
+      if (!bytes || plaintextStore.state.getState().isLocked) return null;
+      const base64 = Buffer.from(bytes).toString('base64');
+      this.urisById.set(thumbnailId, `data:image/jpeg;base64,${base64}`);
+    }
+    return this.getLoadedUri(thumbnailId);
+  }
+
+  clearMemory(): void {
+    this.urisById.clear();
+  }
+
+  // It does not use `withWorkingFile`, which would stall the capture queue while the app is locked.
+  private async createThumbnail(fileId: string, imagePath: string): Promise<void> {
+    const { cryptoProvider, encryptedCache, fileStore, imageProcessor, plaintextStore } =
+      this.dependencies;
+    const outputPath = joinPath(plaintextStore.getAreaPath('working'), cryptoProvider.createUuid());
+    await fileStore.createDirectory(getParentPath(outputPath));
+    try {
+      await imageProcessor.transformImage(imagePath, { ...THUMBNAIL_TRANSFORM, outputPath });
+      await encryptedCache.writeEntry('thumbnail', fileId, await fileStore.readBytes(outputPath));
+    } finally {
+      await fileStore.deletePath(outputPath);
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import pLimit from 'p-limit';
+
+import { openDatabase } from '@/database/openDatabase';
+import { CacheCipher } from '@/security/CacheCipher';
+import type { KeyService } from '@/security/KeyService';
+import { OpenKeychainKeyService } from '@/security/openKeychain/OpenKeychainKeyService';
+import { PlaintextStore } from '@/security/PlaintextStore';
+import type { Adapters } from '@/types/adapters';
+
+import { EncryptedCache } from './cache/EncryptedCache';
+import { ThumbnailCache } from './cache/ThumbnailCache';
+import { prepareLocationRoots } from './directories/locationRoots';
+import { recoverReplacements } from './files/replaceFile';
+import { getStagingDirectory } from './files/staging';
+import type { Services } from './Services';
+import { SettingsStore } from './settings/SettingsStore';
+import { SetupCheck } from './setup/SetupCheck';
+
+/** Builds the services and cleans up after the previous process. It does no work per file. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const plaintextStore = new PlaintextStore(adapters);
+  await plaintextStore.handleStartup();
+  await adapters.fileStore.deletePath(getStagingDirectory(adapters));
+
+  const database = await openDatabase(adapters.sqlConnection);
+  const settingsStore = await SettingsStore.loadSettings(adapters.preferenceStore);
+  const keyService: KeyService = new OpenKeychainKeyService({
+    ...adapters,
+    onUnavailable: () => void setupCheck.reportUnavailable(),
+  });
+  const setupCheck = new SetupCheck({ database, keyService, settingsStore });
+  const cacheCipher = new CacheCipher(adapters);
+  const encryptedCache = new EncryptedCache({ ...adapters, cacheCipher, database });
+  const thumbnailCache = new ThumbnailCache({
+    ...adapters,
+    encryptedCache,
+    plaintextStore,
+    settingsStore,
+  });
+
+  const services: Services = {
+    ...adapters,
+    cacheCipher,
+    database,
+    encryptedCache,
+    keyService,
+    plaintextStore,
+    settingsStore,
+    setupCheck,
+    thumbnailCache,
+    withStorageLock: pLimit(1),
+  };
+  await prepareLocationRoots(services);
+  await recoverReplacements(services);
+  return services;
+}

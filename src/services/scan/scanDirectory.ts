@@ -1,0 +1,99 @@
+import {
+  getDirectory,
+  getScannedModifiedAtMs,
+  listChildDirectories,
+  listUnscannedDirectories,
+  setScannedModifiedAtMs,
+} from '@/database/directories';
+import { buildFileUpdate } from '@/database/files/fileWrites';
+import { throwIfCanceled } from '@/utils/errors';
+import { joinPath } from '@/utils/paths';
+
+import { runBatch } from '../batch/runBatch';
+import { isTemporaryName } from '../files/writeToLocation';
+import type { StorageDependencies } from '../Services';
+import { compareListing } from './compareListing';
+import { reconcileDirectories } from './reconcileDirectories';
+import { reconcileFiles } from './reconcileFiles';
+import { canSkipScan } from './scanState';
+
+// The storage lock is released after each chunk, so a capture never waits for a whole scan.
+const CHUNK_SIZE = 100;
+
+function splitIntoChunks(names: string[]): string[][] {
+  return Array.from({ length: Math.ceil(names.length / CHUNK_SIZE) }, (_, index) =>
+    names.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );
+}
+
+/** Makes the rows of one directory agree with its listing. A failed listing changes no row. */
+async function scanEntries(dependencies: StorageDependencies, directoryId: string): Promise<void> {
+  const { database, fileStore, withStorageLock } = dependencies;
+  const { path } = await getDirectory(database, directoryId);
+  const stat = await fileStore.getFileStat(path);
+  const items = await fileStore.listDirectory(path);
+
+  // Writers hold the lock, so a temporary file that exists under it was left by a crash.
+  for (const { name } of items.filter((item) => isTemporaryName(item.name))) {
+    await withStorageLock(() => fileStore.deletePath(joinPath(path, name)));
+  }
+
+  const visibleItems = items.filter(({ name }) => !name.startsWith('.'));
+  const directoryNames = visibleItems.filter((item) => item.isDirectory).map(({ name }) => name);
+  await reconcileDirectories(dependencies, directoryId, directoryNames);
+
+  const files = visibleItems.filter((item) => !item.isDirectory);
+  const { names, caseChanges } = await compareListing(database, directoryId, files);
+  // Shared storage ignores case, so the old name would still be found and the file listed twice.
+  for (const { id, listedName } of caseChanges) {
+    await withStorageLock(async () => {
+      if (!(await fileStore.getFileStat(joinPath(path, listedName)))) return;
+      await database.runStatements(buildFileUpdate(id, { name: listedName }));
+    });
+  }
+  const { failures } = await runBatch(splitIntoChunks(names), (chunk) =>
+    reconcileFiles(dependencies, directoryId, chunk),
+  );
+  if (failures[0]) throw failures[0].error;
+
+  if (stat && stat.modifiedAtMs !== (await getScannedModifiedAtMs(database, directoryId))) {
+    await setScannedModifiedAtMs(database, directoryId, stat.modifiedAtMs);
+  }
+}
+
+/**
+ * Reconciles a directory that the user opened, and every directory below it that was never scanned.
+ * An unreadable subdirectory is left for when the user opens it, which reports the error.
+ */
+export async function scanDirectory(
+  dependencies: StorageDependencies,
+  directoryId: string,
+  { isForced = false } = {},
+): Promise<void> {
+  const { database } = dependencies;
+  if (isForced || !(await canSkipScan(dependencies, await getDirectory(database, directoryId)))) {
+    await scanEntries(dependencies, directoryId);
+  }
+
+  const attemptedIds = new Set([directoryId]);
+  for (;;) {
+    const directories = await listUnscannedDirectories(database, directoryId);
+    const pendingIds = directories.map(({ id }) => id).filter((id) => !attemptedIds.has(id));
+    if (pendingIds.length === 0) return;
+    pendingIds.forEach((id) => attemptedIds.add(id));
+    await runBatch(pendingIds, (id) => scanEntries(dependencies, id));
+  }
+}
+
+/** Reconciles a directory and all below it, before an operation that must not miss a file. */
+export async function scanSubtree(
+  dependencies: StorageDependencies,
+  directoryId: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  throwIfCanceled(signal);
+  await scanEntries(dependencies, directoryId);
+  for (const child of await listChildDirectories(dependencies.database, directoryId)) {
+    await scanSubtree(dependencies, child.id, signal);
+  }
+}

@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+
+import { saveKeyRef } from '@/database/keyRefs';
+import type { ConnectionStatus } from '@/security/KeyService';
+import type { KeyRef } from '@/types/keys';
+
+import type { Services } from '../Services';
+
+export interface SetupStatus {
+  connectionStatus: ConnectionStatus | 'checking';
+  /** Null until a key is chosen, and while the key manager does not supply it. */
+  ownerKey: KeyRef | null;
+}
+
+type Dependencies = Pick<Services, 'database' | 'keyService' | 'settingsStore'>;
+
+/** Tracks whether the key manager is installed, is connected and holds the owner key. */
+export class SetupCheck {
+  readonly state = createStore<SetupStatus>(() => ({
+    connectionStatus: 'checking',
+    ownerKey: null,
+  }));
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Never prompts and never rejects. */
+  async refreshStatus(): Promise<void> {
+    try {
+      const connectionStatus = await this.dependencies.keyService.getConnectionStatus();
+      const ownerKey = connectionStatus === 'granted' ? await this.loadOwnerKey() : null;
+      this.state.setState({ connectionStatus, ownerKey });
+    } catch {
+      await this.reportUnavailable();
+    }
+  }
+
+  /** Records that a request could not reach the key manager, without sending it another. */
+  async reportUnavailable(): Promise<void> {
+    const isInstalled = await this.dependencies.keyService.isInstalled();
+    const connectionStatus = isInstalled ? 'unreachable' : 'notInstalled';
+    this.state.setState({ connectionStatus, ownerKey: null });
+  }
+
+  /** Makes `keyRef` the owner key. Files encrypted to the previous one stay readable. */
+  async setOwnerKey(keyRef: KeyRef): Promise<void> {
+    const { settingsStore } = this.dependencies;
+    const { ownKeyId, formerOwnKeyIds } = settingsStore.getSettings();
+    await settingsStore.updateSettings({
+      ownKeyId: keyRef.keyId,
+      formerOwnKeyIds: [...formerOwnKeyIds, ownKeyId].filter((id) => id && id !== keyRef.keyId),
+    });
+    await this.refreshStatus();
+  }
+
+  private async loadOwnerKey(): Promise<KeyRef | null> {
+    const { database, keyService, settingsStore } = this.dependencies;
+    const { ownKeyId } = settingsStore.getSettings();
+    const keyRef = ownKeyId ? await keyService.getKeyRef(ownKeyId) : null;
+    if (!keyRef) return null;
+    const ownerKey = { ...keyRef, isOwn: true };
+    // The row is only a cache, and a full disk must not keep the user from deleting files.
+    await Promise.allSettled([saveKeyRef(database, ownerKey)]);
+    return ownerKey;
+  }
+}

@@ -1,0 +1,60 @@
+import { Buffer } from 'buffer';
+
+import type { ErrorCode } from '@/constants/errorMessages';
+import { MAX_FILE_NAME_BYTES, MAX_NAME_LENGTH } from '@/constants/limits';
+
+import { getNoteTargetName } from './attachmentNames';
+import { AppError } from './errors';
+import { parseFileName, replaceStem } from './fileNames';
+
+// Control characters, bidirectional overrides, which can disguise an extension, and lone surrogates.
+const FORBIDDEN_CHARACTERS =
+  /[/\\:*?"<>|\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+const LONGEST_SUFFIX = ' (100000).xxxxx.asc.note.txt.asc';
+const MAX_STEM_BYTES = MAX_FILE_NAME_BYTES - LONGEST_SUFFIX.length;
+const FALLBACK_STEM = 'Untitled';
+
+/** Checks a directory name, or a file name without its extensions, that the user typed. */
+export function getNameError(name: string): ErrorCode | null {
+  if (name.trim() === '') return 'nameEmpty';
+  if (name.search(FORBIDDEN_CHARACTERS) >= 0) return 'nameHasForbiddenCharacter';
+  if (name.startsWith('.')) return 'nameStartsWithDot';
+  if (/[. ]$/.test(name)) return 'nameEndsWithDotOrSpace';
+  if ([...name].length > MAX_NAME_LENGTH) return 'nameTooLong';
+  return Buffer.byteLength(name) > MAX_STEM_BYTES ? 'nameHasTooManyBytes' : null;
+}
+
+export function assertValidName(name: string): void {
+  const errorCode = getNameError(name);
+  if (errorCode) throw new AppError(errorCode, `name is invalid (name=${JSON.stringify(name)})`);
+}
+
+function truncateStem(stem: string): string {
+  const characters = [...stem].slice(0, MAX_STEM_BYTES);
+  while (Buffer.byteLength(characters.join('')) > MAX_STEM_BYTES) characters.pop();
+  return characters.join('');
+}
+
+function trimTrailingDots(name: string): string {
+  let length = name.length;
+  while (/[.\s]/.test(name.charAt(length - 1))) length -= 1;
+  return name.slice(0, length) || FALLBACK_STEM;
+}
+
+function replaceForbiddenCharacters(name: string): string {
+  return trimTrailingDots(name.replace(FORBIDDEN_CHARACTERS, '_').trim()).replace(/^\./, '_');
+}
+
+/** Makes a directory name from another tool valid on Android and on Windows. */
+export function sanitizeDirectoryName(name: string): string {
+  return trimTrailingDots(truncateStem(replaceForbiddenCharacters(name)));
+}
+
+/** Makes a file name from another tool valid. An attached note keeps matching its target. */
+export function sanitizeFileName(name: string): string {
+  const validName = replaceForbiddenCharacters(name);
+  const targetName = getNoteTargetName(validName) ?? validName;
+  const noteSuffix = validName.slice(targetName.length);
+  const stem = truncateStem(parseFileName(targetName).stem);
+  return trimTrailingDots(replaceStem(targetName, stem)) + noteSuffix;
+}
