@@ -81,11 +81,12 @@ export interface KeyService {
   getKeyRef(keyId: string): Promise<KeyRef | null>;
   /** Never prompts. Encrypts one byte to the key. */
   getKeyUsability(keyId: string): Promise<KeyUsability>;
-  /** Returns the armored public key. */
+  /** Never prompts. Returns the armored public key, or rejects with `keyMissing`. */
   exportPublicKey(keyId: string): Promise<Uint8Array>;
   encryptData(request: EncryptRequest): Promise<void>;
   decryptData(request: DecryptRequest): Promise<DecryptResult>;
   createDetachedSignature(request: DetachedSignRequest): Promise<Uint8Array>;
+  /** A `signature` that cannot be parsed gives the status `invalid`. */
   verifyDetachedSignature(request: DetachedVerifyRequest): Promise<SignatureResult>;
   /**
    * Defers every prompt until the returned function is called. A deferred request leaves the queue,

@@ -7,6 +7,7 @@ import {
 } from '@/security/packets/messageHeader';
 import { AppError } from '@/utils/errors';
 
+import { removeByteOrderMark } from './byteOrderMark';
 import { diagnoseDecryptFailure, diagnoseHeader } from './failureDiagnosis';
 import { getInputFields, type OperationContext } from './operationContext';
 import { isGenericError, mapDecryptResult, requireSuccess } from './responses';
@@ -32,8 +33,9 @@ export async function decryptData(
   const headerErrorCode = diagnoseHeader(header, ownerKeys);
   if (headerErrorCode) throw createDecryptError(headerErrorCode, header);
 
+  const message = header.armor ? await removeByteOrderMark(context.fileStore, input) : input;
   const response = await context.queue.sendRequest(
-    { action: 'DECRYPT_VERIFY', ...getInputFields(input), outputPath, maxOutputBytes },
+    { action: 'DECRYPT_VERIFY', ...getInputFields(message), outputPath, maxOutputBytes },
     allowPrompt ? MAX_DECRYPT_PROMPT_COUNT : 0,
   );
   if (isGenericError(response)) {

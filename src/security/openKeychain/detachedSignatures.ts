@@ -1,5 +1,6 @@
 import { KIB } from '@/constants/limits';
 import type { DetachedSignRequest, DetachedVerifyRequest } from '@/security/KeyService';
+import { skipByteOrderMark } from '@/security/packets/armor';
 import { parseMessageHeader } from '@/security/packets/messageHeader';
 import type { SignatureResult } from '@/types/keys';
 import { AppError } from '@/utils/errors';
@@ -35,14 +36,17 @@ export async function createDetachedSignature(
   return detachedSignature;
 }
 
-/** A `signature` that cannot be parsed is `invalid`, like one that does not match `input`. */
 export async function verifyDetachedSignature(
   { queue }: OperationContext,
   { input, signature, allowPrompt = true }: DetachedVerifyRequest,
 ): Promise<SignatureResult> {
   if (!isDetachedSignature(signature)) return INVALID_SIGNATURE;
   const response = await queue.sendRequest(
-    { action: 'DECRYPT_VERIFY', detachedSignature: signature, ...getInputFields(input) },
+    {
+      action: 'DECRYPT_VERIFY',
+      detachedSignature: skipByteOrderMark(signature),
+      ...getInputFields(input),
+    },
     allowPrompt ? MAX_SIGNATURE_PROMPT_COUNT : 0,
   );
   if (isGenericError(response)) return INVALID_SIGNATURE;

@@ -5,8 +5,9 @@ import { readUint } from './packet';
 export const BYTE_ORDER_MARK_BYTES = 3;
 const BYTE_ORDER_MARK = 0xefbbbf;
 
-// Anchored, so that text which quotes an armored block is not armor.
+// Text that quotes an armored block is plaintext, so nothing may precede or follow the block.
 const BEGIN_LINE = /^[ \t\r\n]{0,1024}-----BEGIN PGP ([A-Z ]{1,32})-----/;
+const TEXT_AFTER_END_LINE = /-----END PGP [A-Z ]{1,32}-----\s*\S/;
 const HEADER_LINE = /^[\w-]+:/;
 const BASE64_LINE = /^[A-Za-z0-9+/]*={0,2}$/;
 
@@ -21,14 +22,20 @@ export function hasByteOrderMark(bytes: Uint8Array): boolean {
   return readUint(bytes, 0, BYTE_ORDER_MARK_BYTES) === BYTE_ORDER_MARK;
 }
 
+export function skipByteOrderMark(bytes: Uint8Array): Uint8Array {
+  return hasByteOrderMark(bytes) ? bytes.slice(BYTE_ORDER_MARK_BYTES) : bytes;
+}
+
 /** Decodes the ASCII armor that `bytes` starts with (RFC 9580, section 6.2), or returns null. */
 export function decodeArmor(bytes: Uint8Array): ArmoredBlock | null {
-  const textBytes = hasByteOrderMark(bytes) ? bytes.subarray(BYTE_ORDER_MARK_BYTES) : bytes;
+  const textBytes = skipByteOrderMark(bytes);
+  // Binary packets and images are rejected without the conversion to text.
   if (readUint(textBytes, 0) >= 0x80) return null;
 
   const text = Buffer.from(textBytes).toString('latin1');
   const [beginLine, label] = BEGIN_LINE.exec(text) ?? [];
   if (beginLine === undefined || label === undefined) return null;
+  if (label === 'MESSAGE' && TEXT_AFTER_END_LINE.test(text)) return null;
 
   let base64 = '';
   for (const paddedLine of text.slice(beginLine.length).split('\n')) {

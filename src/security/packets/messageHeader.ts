@@ -58,16 +58,14 @@ function readLeadingPackets(bytes: Uint8Array): Packet[] {
   return packets.filter((packet) => !isMarkerPacket(packet));
 }
 
-/** Classifies content by the first `MAX_HEADER_BYTES` of `bytes`. It never throws. */
-export function parseMessageHeader(bytes: Uint8Array): MessageHeader {
+function parseLeadingBytes(bytes: Uint8Array): MessageHeader {
   if (bytes.length === 0) return createHeader('empty', false);
 
-  const leadingBytes = bytes.subarray(0, MAX_HEADER_BYTES);
-  const block = decodeArmor(leadingBytes);
+  const block = decodeArmor(bytes);
   const armor = block !== null;
   if (block?.label === 'SIGNED MESSAGE') return createHeader('unencrypted', armor);
 
-  const packets = readLeadingPackets(block?.packetBytes ?? leadingBytes);
+  const packets = readLeadingPackets(block?.packetBytes ?? bytes);
   const [firstPacket] = packets;
   if (firstPacket && isSessionKeyPacket(firstPacket)) {
     const header = parseEncryptionHeader(packets);
@@ -77,6 +75,16 @@ export function parseMessageHeader(bytes: Uint8Array): MessageHeader {
   const type = getUnencryptedType(packets);
   const isDamagedArmor = type === 'notOpenPgp' && block?.label === 'MESSAGE';
   return createHeader(isDamagedArmor ? 'damaged' : type, armor);
+}
+
+/**
+ * Classifies content by its first 4 KiB, or by up to `MAX_HEADER_BYTES` when the header is longer.
+ * Data after that is not examined. It never throws.
+ */
+export function parseMessageHeader(bytes: Uint8Array): MessageHeader {
+  const header = parseLeadingBytes(bytes.subarray(0, FIRST_READ_BYTES));
+  if (header.type !== 'damaged' || bytes.length <= FIRST_READ_BYTES) return header;
+  return parseLeadingBytes(bytes.subarray(0, MAX_HEADER_BYTES));
 }
 
 /** Reads 4 KiB of `path`, and up to `MAX_HEADER_BYTES` in all when the header is longer. */
