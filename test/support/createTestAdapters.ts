@@ -16,11 +16,11 @@ import { FakeOpenKeychain } from '@dev/fakes/openKeychain/FakeOpenKeychain';
 import { SqlJsConnection } from '@dev/fakes/SqlJsConnection';
 import { createStorageDirectories, PROVIDER_STORAGE_PATH } from '@dev/fakes/storagePaths';
 import { WebCryptoProvider } from '@dev/fakes/WebCryptoProvider';
+import { addSampleKeys } from '@dev/scenarios/sampleKeys';
 
 import { FakeCamera } from './FakeCamera';
 import { FakeImageProcessor } from './FakeImageProcessor';
 import { NodeFileStore } from './NodeFileStore';
-import { getTestKeys } from './testKeys';
 
 export interface TestAdapterOptions<Store extends FileStore = MemoryFileStore> {
   /** API 29 or lower, where `storagePaths.legacyDirectories` is set. */
@@ -35,14 +35,6 @@ export type TestAdapters<Store extends FileStore = MemoryFileStore> = Awaited<
   ReturnType<typeof createTestAdapters<Store>>
 >;
 
-async function createOpenKeychain(fileStore: FileStore): Promise<FakeOpenKeychain> {
-  const { owner, accountant, lawOffice, clinic } = await getTestKeys();
-  const openKeychain = new FakeOpenKeychain(fileStore);
-  openKeychain.addSecretKey(owner);
-  for (const keyPair of [accountant, lawOffice, clinic]) openKeychain.addPublicKey(keyPair);
-  return openKeychain;
-}
-
 /** Returns a device whose key manager holds the test keys and has not granted the app access. */
 export async function createTestAdapters<Store extends FileStore = MemoryFileStore>(
   options: TestAdapterOptions<Store> = {},
@@ -54,7 +46,8 @@ export async function createTestAdapters<Store extends FileStore = MemoryFileSto
     throw new Error('storageRoot is required when fileStore is a NodeFileStore');
   }
   const documentStore = new FakeDocumentStore(fileStore, storageRoot + PROVIDER_STORAGE_PATH);
-  const openKeychain = await createOpenKeychain(fileStore);
+  const openKeychain = new FakeOpenKeychain(fileStore);
+  await addSampleKeys(openKeychain);
   const { Database } = await initSqlJs();
 
   return {

@@ -6,7 +6,11 @@ const CONTENT = new TextEncoder().encode('abc');
 const OTHER_CONTENT = Uint8Array.of(9);
 
 describe.each([
-  { name: 'MemoryFileStore', Store: MemoryFileStore, createRoot: async () => '/root' },
+  {
+    name: 'MemoryFileStore',
+    Store: MemoryFileStore,
+    createRoot: async (): Promise<string> => '/root',
+  },
   { name: 'NodeFileStore', Store: NodeFileStore, createRoot: createTemporaryDirectory },
 ])('$name', ({ Store, createRoot }) => {
   let store: FileStore;

@@ -1,0 +1,8 @@
+declare module 'sql.js/dist/sql-wasm-inline.js' {
+  export { default } from 'sql.js';
+}
+
+declare module '*.jpg' {
+  const asset: { uri: string };
+  export default asset;
+}

@@ -1,0 +1,40 @@
+import { clear, get, set } from 'idb-keyval';
+
+import type { Adapters } from '@/types/adapters';
+import { createBrowserAdapters } from '@dev/browser/createBrowserAdapters';
+import { showKeychainPrompt } from '@dev/browser/showKeychainPrompt';
+import { listenForPanelCommands } from '@dev/panel/panelCommands';
+
+import { LAUNCH_URL } from './launchUrl';
+import { getScenario } from './scenarios';
+import { seedScenario } from './seedScenario';
+
+const STORAGE_KEY = 'scenario';
+
+let adaptersPromise: Promise<Adapters> | undefined;
+
+async function createScenarioAdapters(): Promise<Adapters> {
+  const requestedName = LAUNCH_URL.searchParams.get('scenario');
+  const storedName = await get<string>(STORAGE_KEY);
+  const scenario = getScenario(requestedName ?? storedName);
+  const needsSeeding = requestedName !== null || storedName === undefined;
+
+  if (needsSeeding) await clear();
+  const adapters = await createBrowserAdapters(scenario);
+  if (needsSeeding) {
+    await seedScenario(adapters, scenario);
+    await set(STORAGE_KEY, scenario.name);
+  }
+
+  if (scenario.freeBytes !== undefined) adapters.fileStore.setFreeBytes(scenario.freeBytes);
+  if (scenario.isAppLocked) adapters.authenticator.queueResults('canceled');
+  adapters.openKeychain.setPromptHandler(showKeychainPrompt);
+  listenForPanelCommands(adapters);
+  return adapters;
+}
+
+/** Resumes the stored state, or resets it when the URL names a scenario. It runs once per page. */
+export function startScenario(): Promise<Adapters> {
+  adaptersPromise ??= createScenarioAdapters();
+  return adaptersPromise;
+}
