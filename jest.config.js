@@ -3,6 +3,9 @@ const moduleNameMapper = {
   '^@dev/(.*)$': '<rootDir>/dev/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
   '^openpgp$': '<rootDir>/node_modules/openpgp/dist/node/openpgp.cjs',
+  // The `react-native` export condition selects .mjs files, which the preset does not transform.
+  '^lucide-react-native/icons/(.*)$':
+    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
 
 // Packages that are published as ES modules or as untranspiled source.
@@ -11,7 +14,6 @@ const transformedPackages = [
   '@react-native',
   '@?expo',
   '@shopify/flash-list',
-  'lucide-react-native',
   'standard-navigation',
   'p-limit',
   'yocto-queue',

@@ -20,7 +20,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
-  monospace: { fontSize: 12, lineHeight: 15, fontFamily: 'monospace' },
+  monospace: { fontSize: 12, lineHeight: 14, fontFamily: 'monospace' },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -29,8 +29,14 @@ export function useSheetMotion(onClose: () => void) {
       );
       return;
     }
-    const notifyClosed = () => finishClosing();
+    let isMounted = true;
+    const notifyClosed = () => {
+      if (isMounted) finishClosing();
+    };
     progress.set(withTiming(0, { duration: DURATIONS_MS.fast }, () => scheduleOnRN(notifyClosed)));
+    return () => {
+      isMounted = false;
+    };
   }, [isClosing, progress]);
 
   const requestClose = () => setIsClosing(true);

@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 const TILE_SIZES = {
   small: { width: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'md' },
+  header: { width: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'lg' },
   medium: { width: 56, borderRadius: RADII.full, iconSize: 'xl' },
   large: { width: 76, borderRadius: RADII.full, iconSize: 'xxl' },
 } as const;

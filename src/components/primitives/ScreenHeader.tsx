@@ -43,7 +43,7 @@ export function ScreenHeader({
           size={SIZES.iconTile}
           borderRadius={RADII.tile}
         >
-          <IconTile icon={onClose ? X : ChevronLeft} />
+          <IconTile icon={onClose ? X : ChevronLeft} size="header" />
         </CompactTouchable>
       )}
       <View style={styles.titles}>

@@ -12,12 +12,18 @@ interface ScrimProps {
 export function Scrim({ opacity, label, onPress }: ScrimProps) {
   const styles = useStyles();
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  function handlePress() {
+    // The second tap of a double tap arrives during the fade-in and must not dismiss the overlay.
+    if (opacity.get() === 1) onPress();
+  }
+
   return (
     <Animated.View style={[styles.scrim, opacityStyle]}>
       <Pressable
         role="button"
         aria-label={label}
-        onPress={onPress}
+        onPress={handlePress}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xxs },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -46,7 +46,7 @@ export function Touchable({
       disabled={isDisabled}
       android_ripple={{ color: colors.pressed, foreground: true }}
       onPress={handlePress}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+      style={[styles.target, isDisabled && !props['aria-busy'] && styles.disabled, style]}
       {...props}
     >
       {({ pressed }) => (
