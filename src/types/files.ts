@@ -75,3 +75,9 @@ export interface FileSort {
 
 /** The set of files that a list shows and that Viewer pages through. */
 export type FileScope = { type: 'directory'; directoryId: string };
+
+/** The subject of a file action. */
+export interface FileSelection {
+  files: FileEntry[];
+  directories: DirectoryEntry[];
+}

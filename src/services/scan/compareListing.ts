@@ -37,11 +37,11 @@ export async function compareListing(
 
   const addedNames = [...unindexedFiles.keys()];
   const addedNamesByFoldedName = new Map(addedNames.map((name) => [foldCase(name), name]));
-  return {
-    names: [...unlistedRows.map(({ name }) => name), ...changedNames, ...addedNames],
-    caseChanges: unlistedRows.flatMap(({ id, name }) => {
-      const listedName = addedNamesByFoldedName.get(foldCase(name));
-      return listedName === undefined ? [] : [{ id, listedName }];
-    }),
-  };
+  const caseChanges: ListingDifference['caseChanges'] = [];
+  for (const { id, name } of unlistedRows) {
+    const listedName = addedNamesByFoldedName.get(foldCase(name));
+    if (listedName === undefined) changedNames.push(name);
+    else caseChanges.push({ id, listedName });
+  }
+  return { names: [...changedNames, ...addedNames], caseChanges };
 }

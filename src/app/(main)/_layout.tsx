@@ -1,0 +1,8 @@
+import { ThemedStack } from '@/components/shell/ThemedStack';
+
+// Puts Index below a deep-linked screen, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  return <ThemedStack />;
+}

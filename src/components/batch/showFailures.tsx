@@ -1,0 +1,60 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { Button } from '@/components/primitives/Button';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import { ListRow } from '@/components/primitives/ListRow';
+import { RowGroup } from '@/components/primitives/RowGroup';
+import type { BatchFailure } from '@/services/batch/runBatch';
+import { getUserMessage } from '@/utils/errors';
+
+type NamedFailure = BatchFailure<{ name: string }>;
+
+interface FailureReport {
+  title: string;
+  /** What did succeed. */
+  message?: string;
+  failures: NamedFailure[];
+  canRetry: boolean;
+}
+
+const PAGE_SIZE = 30;
+
+function FailureList({ failures }: { failures: NamedFailure[] }) {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      <RowGroup>
+        {failures.slice(0, visibleCount).map(({ item, error }, index) => (
+          <ListRow key={index} title={item.name} subtitle={getUserMessage(error)} />
+        ))}
+      </RowGroup>
+      {failures.length > visibleCount && (
+        <Button
+          label="Show more"
+          variant="text"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Names each failed item and its cause. Resolves to true if the user asks to retry them. */
+export async function showFailures({
+  failures,
+  canRetry,
+  ...text
+}: FailureReport): Promise<boolean> {
+  const content = {
+    ...text,
+    icon: TriangleAlert,
+    tone: 'warning',
+    children: <FailureList failures={failures} />,
+  } as const;
+  if (canRetry)
+    return showConfirmation({ ...content, confirmLabel: 'Retry', cancelLabel: 'Close' });
+  await showMessageDialog({ ...content, closeLabel: 'Close' });
+  return false;
+}
