@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +12,7 @@ import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
 
 import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
-import { Portal } from './Portal';
-import { Scrim } from './Scrim';
+import { OverlayFrame } from './OverlayFrame';
 import { Text } from './Text';
 import type { PressHandler } from './types';
 
@@ -49,55 +47,47 @@ export function Dialog({ icon, tone, title, message, children, actions, onClose 
   };
 
   return (
-    <Portal onBack={requestClose}>
-      <Scrim opacity={progress} label="Dismiss dialog" onPress={requestClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
+    <OverlayFrame
+      scrimOpacity={progress}
+      scrimLabel="Dismiss dialog"
+      onDismiss={requestClose}
+      style={styles.container}
+    >
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[styles.dialog, insetStyle, enterStyle]}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          style={[styles.dialog, insetStyle, enterStyle]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {icon && (
-              <View style={styles.icon}>
-                <IconTile icon={icon} tone={tone} size="medium" />
-              </View>
-            )}
-            <View style={styles.text}>
-              <Text variant="heading" role="heading" align="center">
-                {title}
-              </Text>
-              {message ? (
-                <Text tone="muted" align="center">
-                  {message}
-                </Text>
-              ) : null}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {icon && (
+            <View style={styles.icon}>
+              <IconTile icon={icon} tone={tone} size="medium" />
             </View>
-            {children}
-          </ScrollView>
-          <View style={[styles.actions, actions.length === 2 && styles.actionPair]}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} style={styles.action} />
-            ))}
+          )}
+          <View style={styles.text}>
+            <Text variant="heading" role="heading" align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text tone="muted" align="center">
+                {message}
+              </Text>
+            ) : null}
           </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Portal>
+          {children}
+        </ScrollView>
+        <View style={[styles.actions, actions.length === 2 && styles.actionPair]}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} style={styles.action} />
+          ))}
+        </View>
+      </Animated.View>
+    </OverlayFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
-    pointerEvents: 'box-none',
-  },
+  container: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
   dialog: {
     flexShrink: 1,
     width: '100%',

@@ -8,6 +8,7 @@ import { TYPOGRAPHY } from '@/constants/typography';
 import { CompactTouchable } from './CompactTouchable';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import type { LabeledAction } from './types';
 
 interface LargeHeaderProps {
@@ -24,14 +25,7 @@ export function LargeHeader({ title, subtitle, selector, actions }: LargeHeaderP
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+        <TitleBlock variant="title" title={title} subtitle={subtitle} />
         {selector && (
           <CompactTouchable
             label={selector.accessibilityLabel ?? selector.label}

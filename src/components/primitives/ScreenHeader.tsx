@@ -8,7 +8,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { Button, type ButtonProps } from './Button';
 import { CompactTouchable } from './CompactTouchable';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import type { PressHandler } from './types';
 
 interface ScreenHeaderProps {
@@ -47,14 +47,7 @@ export function ScreenHeader({
         </CompactTouchable>
       )}
       <View style={styles.titles}>
-        <Text variant="heading" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <TitleBlock title={title} subtitle={subtitle} numberOfLines={1} />
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
       {primaryAction && <Button isCompact {...primaryAction} />}

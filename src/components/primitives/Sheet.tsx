@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,9 +9,8 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 import { useSheetMotion } from '@/hooks/useSheetMotion';
 
-import { Portal } from './Portal';
-import { Scrim } from './Scrim';
-import { Text } from './Text';
+import { OverlayFrame } from './OverlayFrame';
+import { TitleBlock } from './TitleBlock';
 
 interface SheetProps {
   title: string;
@@ -35,53 +33,35 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const insetStyle = { marginTop: insets.top + SPACING.xl, paddingBottom: contentPadding };
 
   return (
-    <Portal onBack={requestClose}>
-      <Scrim opacity={progress} label="Dismiss sheet" onPress={requestClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
+    <OverlayFrame
+      scrimOpacity={progress}
+      scrimLabel="Dismiss sheet"
+      onDismiss={requestClose}
+      style={styles.container}
+    >
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onLayout={measureSheet}
+        style={[styles.sheet, insetStyle, slideStyle]}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          onLayout={measureSheet}
-          style={[styles.sheet, insetStyle, slideStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.header}>
-              <View style={styles.handle} />
-              {header ?? (
-                <>
-                  <Text variant="heading" role="heading" numberOfLines={2}>
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text variant="caption" tone="muted">
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </>
-              )}
-            </View>
-          </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Portal>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            {header ?? <TitleBlock title={title} subtitle={subtitle} />}
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </OverlayFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  container: { justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',
