@@ -9,7 +9,7 @@ import type {
   FileStore,
 } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
-import { getBaseName, getParentPath, isPathWithin, joinPath } from '@/utils/paths';
+import { getBaseName, getParentPath, isPathWithin } from '@/utils/paths';
 
 import { getVolume, type Volume } from './storagePaths';
 

@@ -6,6 +6,9 @@ import { downloadFile } from '@dev/browser/fileTransfer';
 /** A message from the dev panel to the app in its iframe. */
 export type PanelCommand = { type: 'downloadSecretKey' } | { type: 'shareFiles'; files: File[] };
 
+/** The app's message to the dev panel when it starts to accept commands. */
+export const READY_MESSAGE = 'ready';
+
 function downloadSecretKeys({ openKeychain }: BrowserAdapters): void {
   const secretKeys = openKeychain.listKeys().filter((key) => key.hasSecretKey);
   const armoredKeys = secretKeys.map((key) => openKeychain.exportSecretKey(key.keyId));
@@ -21,4 +24,5 @@ export function listenForPanelCommands(adapters: BrowserAdapters): void {
       adapters.incomingFileSource.sendFiles(files);
     }
   });
+  window.parent.postMessage(READY_MESSAGE, window.location.origin);
 }

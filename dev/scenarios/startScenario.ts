@@ -36,5 +36,7 @@ async function createScenarioAdapters(): Promise<Adapters> {
 /** Resumes the stored state, or resets it when the URL names a scenario. It runs once per page. */
 export function startScenario(): Promise<Adapters> {
   adaptersPromise ??= createScenarioAdapters();
+  // The app shows only a generic message for this failure.
+  adaptersPromise.catch(reportError);
   return adaptersPromise;
 }
