@@ -1,0 +1,19 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { FileEntry } from '@/types/files';
+
+/** Returns the cached thumbnail of `file`, or null. It never calls the key manager. */
+export function useThumbnailUri(file: Pick<FileEntry, 'thumbnailId'>): string | null {
+  const { plaintextStore, thumbnailCache } = useServices();
+  const isLocked = useStore(plaintextStore.state, (state) => state.isLocked);
+  const thumbnailId = isLocked ? null : file.thumbnailId;
+  const { data } = useQuery({
+    queryKey: ['thumbnail', thumbnailId],
+    queryFn: thumbnailId === null ? skipToken : () => thumbnailCache.loadUri(thumbnailId),
+    // A changed image gets a new `thumbnailId`.
+    staleTime: Infinity,
+  });
+  return thumbnailId === null ? null : (data ?? thumbnailCache.getLoadedUri(thumbnailId));
+}
