@@ -1,0 +1,51 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/primitives/Card';
+import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import { Text } from '@/components/primitives/Text';
+import { SPACING } from '@/constants/layout';
+import { TYPOGRAPHY } from '@/constants/typography';
+import type { KeyRef } from '@/types/keys';
+import { formatFingerprint } from '@/utils/format';
+import { getDisplayUserId, getKeyName } from '@/utils/keyNames';
+
+/** Returns two lines of equal length, which are easier to read aloud and compare. */
+function formatFingerprintLines(fingerprint: string): string {
+  const middleIndex = fingerprint.length / 2;
+  return [fingerprint.slice(0, middleIndex), fingerprint.slice(middleIndex)]
+    .map(formatFingerprint)
+    .join('\n');
+}
+
+/** Shows the user ID and the full fingerprint of a key. */
+export function showKeyDetails(keyRef: KeyRef): Promise<void> {
+  return showMessageDialog({
+    icon: KeyRound,
+    title: keyRef.isOwn ? 'Your key' : getKeyName(keyRef),
+    message: getDisplayUserId(keyRef),
+    closeLabel: 'Close',
+    children: (
+      <>
+        <Card style={styles.card}>
+          <Text variant="sectionLabel" tone="muted" align="center">
+            Fingerprint
+          </Text>
+          <Text selectable align="center" style={styles.fingerprint}>
+            {formatFingerprintLines(keyRef.fingerprint)}
+          </Text>
+        </Card>
+        <Text variant="caption" tone="muted" align="center">
+          {keyRef.isOwn
+            ? 'Others can compare this with the public key that you sent them.'
+            : 'Anyone can put any name on a key. Compare this with its owner, in person or by phone.'}
+        </Text>
+      </>
+    ),
+  });
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  fingerprint: { fontFamily: TYPOGRAPHY.monospace.fontFamily },
+});
