@@ -1,0 +1,24 @@
+import type { DecryptResult } from '@/security/KeyService';
+import type { MessageHeader } from '@/security/packets/messageHeader';
+import type { FileEntry } from '@/types/files';
+import type { ContentType } from '@/utils/contentTypes';
+
+/** What decrypting and verifying a file showed. */
+export interface ViewerContent {
+  file: FileEntry;
+  contentType: ContentType;
+  /** Set for a document, whose content may itself be a key or a signature. */
+  openPgpType: MessageHeader['type'] | null;
+  encryption: DecryptResult['encryption'];
+  /** The decrypted photo. Null for other kinds and for a photo that is stored as plaintext. */
+  plaintextPath: string | null;
+}
+
+/** True if both entries describe the same stored bytes. Null stands for a deleted file. */
+export function isSameVersion(left: FileEntry | null, right: FileEntry | null): boolean {
+  return (
+    left?.sha256 === right?.sha256 &&
+    left?.sizeBytes === right?.sizeBytes &&
+    left?.modifiedAt === right?.modifiedAt
+  );
+}
