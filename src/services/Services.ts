@@ -6,12 +6,16 @@ import type { Adapters } from '@/types/adapters';
 
 import type { EncryptedCache } from './cache/EncryptedCache';
 import type { ThumbnailCache } from './cache/ThumbnailCache';
+import type { CaptureJobStore } from './capture/CaptureJobStore';
+import type { CaptureQueue } from './capture/CaptureQueue';
 import type { SettingsStore } from './settings/SettingsStore';
 import type { SetupCheck } from './setup/SetupCheck';
 
 /** The adapters and the objects that hold state. A use case picks the ones that it needs. */
 export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection'> {
   cacheCipher: CacheCipher;
+  captureJobStore: CaptureJobStore;
+  captureQueue: CaptureQueue;
   database: Database;
   encryptedCache: EncryptedCache;
   keyService: KeyService;
@@ -41,3 +45,6 @@ export type StorageDependencies = Pick<
 /** What encrypting and decrypting stored files needs. */
 export type CryptoDependencies = StorageDependencies &
   Pick<Services, 'keyService' | 'plaintextStore' | 'settingsStore' | 'thumbnailCache'>;
+
+/** What running a capture job needs. */
+export type CaptureDependencies = CryptoDependencies & Pick<Services, 'captureJobStore'>;

@@ -9,6 +9,9 @@ import type { Adapters } from '@/types/adapters';
 
 import { EncryptedCache } from './cache/EncryptedCache';
 import { ThumbnailCache } from './cache/ThumbnailCache';
+import { CaptureJobStore } from './capture/CaptureJobStore';
+import { CaptureQueue } from './capture/CaptureQueue';
+import { recoverCaptureJobs } from './capture/recoverCaptureJobs';
 import { prepareLocationRoots } from './directories/locationRoots';
 import { recoverReplacements } from './files/replaceFile';
 import { getStagingDirectory } from './files/staging';
@@ -38,9 +41,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     settingsStore,
   });
 
-  const services: Services = {
+  const dependencies = {
     ...adapters,
     cacheCipher,
+    captureJobStore: await CaptureJobStore.loadJobs(database),
     database,
     encryptedCache,
     keyService,
@@ -50,7 +54,9 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     thumbnailCache,
     withStorageLock: pLimit(1),
   };
+  const services: Services = { ...dependencies, captureQueue: new CaptureQueue(dependencies) };
   await prepareLocationRoots(services);
   await recoverReplacements(services);
+  await recoverCaptureJobs(services);
   return services;
 }

@@ -99,4 +99,26 @@ CREATE TABLE key_refs (
   -- When the key was last chosen as a recipient.
   last_used_at TEXT
 );
+
+-- A row lasts until its photo is stored as requested, or until the user dismisses its notice.
+-- It has no foreign keys, because it must outlive its directory.
+CREATE TABLE capture_jobs (
+  id TEXT PRIMARY KEY,
+  burst_index INTEGER NOT NULL,
+  state TEXT NOT NULL,
+  temp_path TEXT NOT NULL,
+  error TEXT,
+  captured_at TEXT NOT NULL,
+  inner_file_name TEXT NOT NULL,
+  file_id TEXT NOT NULL,
+  directory_id TEXT NOT NULL,
+  location TEXT NOT NULL,
+  -- Separated by spaces.
+  recipient_key_ids TEXT NOT NULL,
+  armor INTEGER NOT NULL,
+  needs_signature INTEGER NOT NULL,
+  ciphertext_sha256 TEXT,
+  has_skipped_recipient INTEGER NOT NULL,
+  is_redirected INTEGER NOT NULL
+);
 `;

@@ -1,0 +1,72 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Notice } from '@/components/primitives/Notice';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { SPACING } from '@/constants/layout';
+import { LOCATION_NAMES } from '@/constants/locations';
+import { useServices } from '@/contexts/ServicesContext';
+import { useCaptureJobs } from '@/hooks/camera/useCaptureJobs';
+import type { CaptureJob } from '@/types/capture';
+import { formatCount, formatList } from '@/utils/format';
+
+function formatCauses(jobs: CaptureJob[]): string {
+  return [...new Set(jobs.map(({ error }) => ERROR_MESSAGES[error ?? 'unexpected']))].join('\n');
+}
+
+function formatLocations(jobs: CaptureJob[]): string {
+  return formatList([...new Set(jobs.map(({ location }) => LOCATION_NAMES[location]))]);
+}
+
+/** Reports each photo that was not saved, or not saved as requested, until the user dismisses it. */
+export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { captureJobStore, captureQueue } = useServices();
+  const jobs = useCaptureJobs();
+  const failedJobs = jobs.filter(({ state }) => state === 'failed');
+  const writtenJobs = jobs.filter(({ state }) => state === 'written');
+  if (failedJobs.length === 0 && writtenJobs.length === 0) return null;
+
+  const unsignedJobs = writtenJobs.filter((job) => job.needsSignature);
+  const skippedRecipientJobs = writtenJobs.filter((job) => job.hasSkippedRecipient);
+  const redirectedJobs = writtenJobs.filter((job) => job.isRedirected);
+
+  return (
+    <View style={[styles.notices, style]}>
+      {failedJobs.length > 0 && (
+        <Notice
+          tone="error"
+          title={`${formatCount(failedJobs.length, 'photo was', 'photos were')} not saved`}
+          message={formatCauses(failedJobs)}
+          onDismiss={() => captureJobStore.removeJobs(failedJobs)}
+        />
+      )}
+      {unsignedJobs.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(unsignedJobs.length, 'photo')} saved unsigned`}
+          message={formatCauses(unsignedJobs)}
+          action={{ label: 'Sign', onPress: () => captureQueue.retrySigning(unsignedJobs) }}
+          onDismiss={() => captureJobStore.updateJobs(unsignedJobs, { needsSignature: false })}
+        />
+      )}
+      {skippedRecipientJobs.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`A recipient cannot open ${formatCount(skippedRecipientJobs.length, 'saved photo')}`}
+          message={ERROR_MESSAGES.recipientKeyUnusable}
+          onDismiss={() =>
+            captureJobStore.updateJobs(skippedRecipientJobs, { hasSkippedRecipient: false })
+          }
+        />
+      )}
+      {redirectedJobs.length > 0 && (
+        <Notice
+          title={`${formatCount(redirectedJobs.length, 'photo')} saved in ${formatLocations(redirectedJobs)}`}
+          message="The folder you chose could not be found or used."
+          onDismiss={() => captureJobStore.updateJobs(redirectedJobs, { isRedirected: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.sm } });

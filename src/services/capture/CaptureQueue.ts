@@ -1,0 +1,96 @@
+import pLimit from 'p-limit';
+
+import type { CaptureJob } from '@/types/capture';
+import type { FileEntry } from '@/types/files';
+import { getErrorCode, hasErrorCode, OperationCanceled } from '@/utils/errors';
+
+import type { CaptureDependencies } from '../Services';
+import { signPhoto } from './signPhoto';
+import { storePhoto } from './storePhoto';
+
+/** A 12 megapixel bitmap holds 48 MB of native memory until it is encoded. */
+export const MAX_BITMAP_COUNT = 3;
+
+/**
+ * Takes frames to stored files, one at a time and in capture order. It uses no timer, so it keeps
+ * running after Camera closes and in the background. A failure is recorded in the job, not thrown.
+ */
+export class CaptureQueue {
+  private readonly runEncryption = pLimit(1);
+  // Separate from encryption, because a signing prompt waits until every frame is encrypted.
+  private readonly runSigning = pLimit(1);
+  private readonly pendingFrames = new Set<Promise<unknown>>();
+
+  constructor(private readonly dependencies: CaptureDependencies) {}
+
+  /** Resolves when memory allows another bitmap. It waits for encoding, never for encryption. */
+  async waitForBitmapCapacity(): Promise<void> {
+    while (this.pendingFrames.size >= MAX_BITMAP_COUNT) await Promise.race(this.pendingFrames);
+  }
+
+  /**
+   * Queues `job`, whose frame is at `job.tempPath` once `frameSaved` resolves. Returns the stored
+   * file, or null if the job failed. No prompt opens until then.
+   */
+  addJob(job: CaptureJob, frameSaved = Promise.resolve()): Promise<FileEntry | null> {
+    const { captureJobStore, keyService } = this.dependencies;
+    const resumePrompts = keyService.suspendPrompts();
+    const pendingFrame: Promise<unknown> = Promise.allSettled([frameSaved]).then(() =>
+      this.pendingFrames.delete(pendingFrame),
+    );
+    this.pendingFrames.add(pendingFrame);
+    void captureJobStore.saveJob(job);
+    return this.runEncryption(() => this.runJob(job, frameSaved)).finally(resumePrompts);
+  }
+
+  /** Signs the photos in the state `signing`. Only the first `maxPromptCount` of them may prompt. */
+  signPendingPhotos(maxPromptCount: number): Promise<void> {
+    const { captureJobStore } = this.dependencies;
+    const findNextJob = () => captureJobStore.getJobs().find(({ state }) => state === 'signing');
+
+    return this.runSigning(async () => {
+      let promptCount = 0;
+      for (let job = findNextJob(); job; job = findNextJob()) {
+        try {
+          const allowPrompt = promptCount < maxPromptCount;
+          if (await signPhoto(this.dependencies, job, allowPrompt)) promptCount += 1;
+          await captureJobStore.updateJobs([job], { state: 'written', needsSignature: false });
+        } catch (error) {
+          const isCanceled = error instanceof OperationCanceled;
+          const isDeclined = isCanceled || hasErrorCode(error, 'promptRequired');
+          if (isDeclined) promptCount = maxPromptCount;
+          const errorCode = isDeclined ? 'promptRequired' : getErrorCode(error);
+          await captureJobStore.updateJobs([job], { state: 'written', error: errorCode });
+        }
+      }
+    });
+  }
+
+  /** Each photo may prompt here, because a security token confirms every operation. */
+  async retrySigning(jobs: CaptureJob[]): Promise<void> {
+    await this.dependencies.captureJobStore.updateJobs(jobs, { state: 'signing', error: null });
+    await this.signPendingPhotos(jobs.length);
+  }
+
+  private async runJob(job: CaptureJob, frameSaved: Promise<void>): Promise<FileEntry | null> {
+    try {
+      await frameSaved;
+      const { file, job: storedJob } = await storePhoto(this.dependencies, job);
+      const { thumbnailCache } = this.dependencies;
+      // The photo is committed, so no later step may fail the job.
+      await Promise.allSettled([thumbnailCache.ensureThumbnail(file, job.tempPath)]);
+      const state = storedJob.needsSignature ? 'signing' : 'written';
+      await this.finishJob({ ...storedJob, fileId: file.id, state, error: null });
+      return file;
+    } catch (error) {
+      await this.finishJob({ ...job, state: 'failed', error: getErrorCode(error) });
+      return null;
+    }
+  }
+
+  private async finishJob(job: CaptureJob): Promise<void> {
+    // A frame that cannot be deleted now is left to the background purge and to startup recovery.
+    await Promise.allSettled([this.dependencies.fileStore.deletePath(job.tempPath)]);
+    await this.dependencies.captureJobStore.saveJob(job);
+  }
+}

@@ -1,0 +1,31 @@
+import type { ErrorCode } from '@/constants/errorMessages';
+
+import type { StorageLocation } from './files';
+
+/** One frame on its way from the shutter to a stored file. */
+export interface CaptureJob {
+  id: string;
+  burstIndex: number;
+  /** In `signing` the photo is stored, encrypted and unsigned. */
+  state: 'captured' | 'encrypting' | 'signing' | 'written' | 'failed';
+  /** The plaintext frame in private storage. */
+  tempPath: string;
+  /** Why the job failed or, in `written`, why the photo is unsigned. */
+  error: ErrorCode | null;
+  capturedAt: string;
+  innerFileName: string;
+  /** Equal to `id`, unless a scan indexed the stored file. */
+  fileId: string;
+  directoryId: string;
+  location: StorageLocation;
+  recipientKeyIds: string[];
+  armor: boolean;
+  /** True while a requested signature is missing. */
+  needsSignature: boolean;
+  /** Recorded before the ciphertext is written, so that recovery can recognize it. */
+  ciphertextSha256: string | null;
+  /** True when an unusable key was removed from `recipientKeyIds`. */
+  hasSkippedRecipient: boolean;
+  /** True when `directoryId` is a fallback for the requested directory. */
+  isRedirected: boolean;
+}
