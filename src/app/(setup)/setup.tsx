@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '@/components/shell/StartupScreen';
+export { SetupScreen as default } from '@/components/setup/SetupScreen';

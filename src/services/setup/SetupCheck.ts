@@ -1,8 +1,10 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { saveKeyRef } from '@/database/keyRefs';
 import type { ConnectionStatus } from '@/security/KeyService';
 import type { KeyRef } from '@/types/keys';
+import { hasErrorCode } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -21,23 +23,35 @@ export class SetupCheck {
     ownerKey: null,
   }));
 
+  // Closing a prompt resumes the app, whose check must not overwrite the one for the new key.
+  private readonly runExclusively = pLimit(1);
+
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Never prompts and never rejects. */
-  async refreshStatus(): Promise<void> {
-    try {
-      const connectionStatus = await this.dependencies.keyService.getConnectionStatus();
-      const ownerKey = connectionStatus === 'granted' ? await this.loadOwnerKey() : null;
-      this.state.setState({ connectionStatus, ownerKey });
-    } catch {
-      await this.reportUnavailable();
-    }
+  refreshStatus(): Promise<void> {
+    return this.runExclusively(async () => {
+      try {
+        const connectionStatus = await this.dependencies.keyService.getConnectionStatus();
+        const ownerKey = connectionStatus === 'granted' ? await this.loadOwnerKey() : null;
+        this.state.setState({ connectionStatus, ownerKey });
+      } catch (error) {
+        if (hasErrorCode(error, 'keyMissing', 'keyUnreadable', 'contentTooLarge')) {
+          // The connection works, so the user must be able to choose another key.
+          this.state.setState({ connectionStatus: 'granted', ownerKey: null });
+        } else {
+          await this.reportUnavailable();
+        }
+      }
+    });
   }
 
   /** Records that a request could not reach the key manager, without sending it another. */
   async reportUnavailable(): Promise<void> {
-    const isInstalled = await this.dependencies.keyService.isInstalled();
-    const connectionStatus = isInstalled ? 'unreachable' : 'notInstalled';
+    const connectionStatus = await this.dependencies.keyService.isInstalled().then(
+      (isInstalled): ConnectionStatus => (isInstalled ? 'unreachable' : 'notInstalled'),
+      (): ConnectionStatus => 'unreachable',
+    );
     this.state.setState({ connectionStatus, ownerKey: null });
   }
 
