@@ -1,0 +1,56 @@
+import type { DataInput } from '@/security/KeyService';
+import { readMessageHeader } from '@/security/packets/messageHeader';
+
+import { deleteFile } from '../files/deleteFile';
+import type { CryptoDependencies, StorageDependencies } from '../Services';
+import type { FileCheck } from '../verification/checkFile';
+import { verifyDetachedSignatures } from './detachedSignatures';
+import { isOwnerSignature, listSignatureLosses, type Loss } from './losses';
+import { resolveRecipients } from './resolveRecipients';
+
+export interface ReencryptionPlan {
+  /** Primary key IDs of the known recipients, without the current and former owner keys. */
+  recipientKeyIds: string[];
+  /** True if one of the signatures that the replacement invalidates is the owner's. */
+  isSignedByOwner: boolean;
+  /** The user must accept these before the file is replaced. */
+  losses: Loss[];
+  /** The `.sig` files that will not match the replacement. */
+  staleSignatureIds: string[];
+}
+
+/**
+ * Tells what encrypting a checked file again would keep and drop. It never prompts. If the content
+ * will change too, pass the old one as `replacedContent`: signatures over it become stale as well.
+ */
+export async function planReencryption(
+  dependencies: CryptoDependencies,
+  { file, decryption }: Pick<FileCheck, 'file' | 'decryption'>,
+  replacedContent: DataInput | null = null,
+): Promise<ReencryptionPlan> {
+  const staleSignatures = await verifyDetachedSignatures(dependencies, file, replacedContent);
+  const signatures = decryption ? [decryption.signature, ...staleSignatures] : staleSignatures;
+  // This indexes the signers, so a sender who is also a recipient is then found by subkey ID.
+  const losses = await listSignatureLosses(dependencies, signatures);
+
+  const header = await readMessageHeader(dependencies.fileStore, file.path);
+  const resolved = await resolveRecipients(dependencies, header.recipientKeyIds);
+  for (const keyId of resolved.unknownKeyIds) losses.push({ type: 'unknownRecipient', keyId });
+  if (header.hasHiddenRecipient) losses.push({ type: 'hiddenRecipient' });
+  if (header.hasPassphrase) losses.push({ type: 'passphrase' });
+
+  return {
+    recipientKeyIds: resolved.recipients.map(({ keyId }) => keyId),
+    isSignedByOwner: signatures.some((signature) => isOwnerSignature(dependencies, signature)),
+    losses,
+    staleSignatureIds: staleSignatures.map(({ signatureFile }) => signatureFile.id),
+  };
+}
+
+/** Call after the replacement, so that a failed one keeps the signatures. */
+export async function deleteStaleSignatures(
+  dependencies: StorageDependencies,
+  { staleSignatureIds }: Pick<ReencryptionPlan, 'staleSignatureIds'>,
+): Promise<void> {
+  for (const id of staleSignatureIds) await deleteFile(dependencies, id, { includeNotes: false });
+}
