@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
+import type { NoteAddress } from '@/services/notes/noteSchemas';
+import type { FileSelection } from '@/types/files';
+import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { getSingleDirectory, getSingleFile } from '@/utils/selection';
+import { foldCase } from '@/utils/text';
+
+import type { FileAction } from './FileAction';
+
+function getNoteAddress(selection: FileSelection): NoteAddress | null {
+  const directory = getSingleDirectory(selection);
+  if (directory) return { type: 'directory', id: directory.id };
+  const file = getSingleFile(selection);
+  if (!file || file.kind === 'note' || foldCase(file.name).endsWith(SIGNATURE_SUFFIX)) return null;
+  return { type: 'file', id: file.id };
+}
+
+/** Opens the note of one file or directory, or a new one if it has none. */
+export const noteAction: FileAction = {
+  label: 'Add note',
+  icon: NotebookPen,
+  isAvailable: (selection) => getNoteAddress(selection) !== null,
+  async runAction(_services, selection) {
+    const address = getNoteAddress(selection);
+    if (address) router.push({ pathname: '/note', params: address });
+    return address !== null;
+  },
+};

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
+import { Notice } from '@/components/primitives/Notice';
+import { useNoteDrafts } from '@/hooks/notes/useNoteDrafts';
+
+import { confirmDiscard } from './confirmDiscard';
+
+/** Offers each note that was typed and neither saved nor discarded. */
+export function DraftNotice() {
+  const { drafts, discardDraft } = useNoteDrafts();
+
+  async function requestDiscard(draftId: string) {
+    if (await confirmDiscard('Keep')) await discardDraft(draftId);
+  }
+
+  return drafts.map(({ id, displayName }) => (
+    <Notice
+      key={id}
+      icon={NotebookPen}
+      title="Unsaved note"
+      message={displayName || 'No title yet'}
+      action={{
+        label: 'Continue',
+        onPress: () => router.push({ pathname: '/note', params: { draftId: id } }),
+      }}
+      onDismiss={() => requestDiscard(id)}
+    />
+  ));
+}

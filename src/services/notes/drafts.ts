@@ -1,0 +1,97 @@
+import { Buffer } from 'buffer';
+import pLimit from 'p-limit';
+
+import { parseJson } from '@/utils/json';
+import { joinPath } from '@/utils/paths';
+
+import { withStagingFile } from '../files/staging';
+import type { Services } from '../Services';
+import { noteDraftSchema, type NoteDraft } from './noteSchemas';
+
+// Drafts are files encrypted under the device key, so they need neither the index nor a prompt.
+
+export type DraftDependencies = Pick<
+  Services,
+  'cacheCipher' | 'cryptoProvider' | 'fileStore' | 'storagePaths'
+>;
+
+const TEMPORARY_NAME = 'partial';
+
+const runExclusively = pLimit(1);
+
+function getDraftDirectory({ storagePaths }: DraftDependencies): string {
+  return joinPath(storagePaths.filesDirectory, 'drafts');
+}
+
+function getDraftPath(dependencies: DraftDependencies, draftId: string): string {
+  return joinPath(getDraftDirectory(dependencies), draftId);
+}
+
+async function readDraftFile(
+  dependencies: DraftDependencies,
+  draftId: string,
+): Promise<NoteDraft | null> {
+  const { cacheCipher, fileStore } = dependencies;
+  const path = getDraftPath(dependencies, draftId);
+  if (!(await fileStore.getFileStat(path))) return null;
+  const bytes = await cacheCipher.decryptBytes(await fileStore.readBytes(path));
+  if (!bytes) return null;
+  return noteDraftSchema.safeParse(parseJson(Buffer.from(bytes).toString())).data ?? null;
+}
+
+async function readDraftFiles(dependencies: DraftDependencies): Promise<NoteDraft[]> {
+  const { fileStore } = dependencies;
+  const directoryPath = getDraftDirectory(dependencies);
+  if (!(await fileStore.getFileStat(directoryPath))) return [];
+  const items = await fileStore.listDirectory(directoryPath);
+  const draftIds = items.map(({ name }) => name).filter((name) => name !== TEMPORARY_NAME);
+  const drafts = await Promise.all(draftIds.map((id) => readDraftFile(dependencies, id)));
+  return drafts.filter((draft) => draft !== null);
+}
+
+async function writeDraftFile(dependencies: DraftDependencies, draft: NoteDraft): Promise<void> {
+  const { cacheCipher, fileStore } = dependencies;
+  const ciphertext = await cacheCipher.encryptBytes(Buffer.from(JSON.stringify(draft)));
+  const temporaryPath = getDraftPath(dependencies, TEMPORARY_NAME);
+  await fileStore.createDirectory(getDraftDirectory(dependencies));
+  await fileStore.deletePath(temporaryPath);
+  await withStagingFile(dependencies, async (stagingPath) => {
+    await fileStore.writeBytes(stagingPath, ciphertext);
+    const path = getDraftPath(dependencies, draft.id);
+    await fileStore.copyFileAtomically(stagingPath, path, { temporaryPath, overwrite: true });
+  });
+}
+
+export function findDraft(
+  dependencies: DraftDependencies,
+  draftId: string,
+): Promise<NoteDraft | null> {
+  return runExclusively(() => readDraftFile(dependencies, draftId));
+}
+
+export function listDrafts(dependencies: DraftDependencies): Promise<NoteDraft[]> {
+  return runExclusively(() => readDraftFiles(dependencies));
+}
+
+export function writeDraft(dependencies: DraftDependencies, draft: NoteDraft): Promise<void> {
+  return runExclusively(() => writeDraftFile(dependencies, draft));
+}
+
+export function deleteDraft(dependencies: DraftDependencies, draftId: string): Promise<void> {
+  const path = getDraftPath(dependencies, draftId);
+  return runExclusively(() => dependencies.fileStore.deletePath(path));
+}
+
+/** Replaces the device key and re-encrypts every draft under the new one. */
+export function rotateDeviceKey(dependencies: DraftDependencies): Promise<void> {
+  return runExclusively(async () => {
+    const drafts = await readDraftFiles(dependencies);
+    const rewriteDrafts = async () => {
+      for (const draft of drafts) await writeDraftFile(dependencies, draft);
+    };
+    // The first pass fails on a full disk while the old key still opens the drafts.
+    await rewriteDrafts();
+    await dependencies.cacheCipher.replaceKey();
+    await rewriteDrafts();
+  });
+}

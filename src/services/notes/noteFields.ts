@@ -1,0 +1,27 @@
+import type { ErrorCode } from '@/constants/errorMessages';
+import { NOTE_SUFFIX } from '@/utils/attachmentNames';
+import { getNameError } from '@/utils/nameRules';
+import { foldCase } from '@/utils/text';
+
+import type { NoteFields } from './noteSchemas';
+
+export function getStandaloneFileName(title: string): string {
+  return `${title}.txt`;
+}
+
+export function getTitleError(title: string): ErrorCode | null {
+  if (title === '') return 'noteTitleEmpty';
+  // Such a file name would attach the note to another file.
+  if (foldCase(getStandaloneFileName(title)).endsWith(NOTE_SUFFIX)) return 'noteTitleReserved';
+  return getNameError(title);
+}
+
+/** True if saving `fields` needs new ciphertext, and not only a new file name. */
+export function hasContentChanges(savedFields: NoteFields, fields: NoteFields): boolean {
+  const joinKeyIds = ({ recipientKeyIds }: NoteFields) => [...recipientKeyIds].sort().join();
+  return (
+    fields.body !== savedFields.body ||
+    fields.sign !== savedFields.sign ||
+    joinKeyIds(fields) !== joinKeyIds(savedFields)
+  );
+}
