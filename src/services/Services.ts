@@ -10,6 +10,7 @@ import type { CaptureJobStore } from './capture/CaptureJobStore';
 import type { CaptureQueue } from './capture/CaptureQueue';
 import type { SettingsStore } from './settings/SettingsStore';
 import type { SetupCheck } from './setup/SetupCheck';
+import type { ImageCache } from './viewer/ImageCache';
 
 /** The adapters and the objects that hold state. A use case picks the ones that it needs. */
 export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection'> {
@@ -18,6 +19,7 @@ export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection
   captureQueue: CaptureQueue;
   database: Database;
   encryptedCache: EncryptedCache;
+  imageCache: ImageCache;
   keyService: KeyService;
   plaintextStore: PlaintextStore;
   settingsStore: SettingsStore;

@@ -18,6 +18,7 @@ import { getStagingDirectory } from './files/staging';
 import type { Services } from './Services';
 import { SettingsStore } from './settings/SettingsStore';
 import { SetupCheck } from './setup/SetupCheck';
+import { ImageCache } from './viewer/ImageCache';
 
 /** Builds the services and cleans up after the previous process. It does no work per file. */
 export async function createServices(adapters: Adapters): Promise<Services> {
@@ -47,6 +48,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     captureJobStore: await CaptureJobStore.loadJobs(database),
     database,
     encryptedCache,
+    imageCache: new ImageCache({ ...adapters, database }),
     keyService,
     plaintextStore,
     settingsStore,
