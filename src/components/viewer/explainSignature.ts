@@ -1,0 +1,35 @@
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import type { Services } from '@/services/Services';
+import { acceptChangedFile, verifyFile } from '@/services/verification/verifyFile';
+import { showToast } from '@/store/toastStore';
+
+import { SIGNATURE_DESCRIPTIONS } from './signatureDescription';
+
+async function offerAcceptance(services: Services, fileId: string): Promise<void> {
+  const confirmLabel = 'Accept this version';
+  if (!(await showConfirmation({ ...SIGNATURE_DESCRIPTIONS.changed, confirmLabel }))) return;
+  // `verifyFile` rejects for a file that no longer decrypts, so damage is never accepted.
+  await acceptChangedFile(services, await verifyFile(services, fileId));
+  showToast({ message: 'Version accepted', tone: 'success' });
+}
+
+async function offerVerification(services: Services, fileId: string): Promise<void> {
+  const labels = { confirmLabel: 'Check again', cancelLabel: 'Close' };
+  if (!(await showConfirmation({ ...SIGNATURE_DESCRIPTIONS.unknownKey, ...labels }))) return;
+  const { file } = await verifyFile(services, fileId);
+  if (file.sigStatus === 'unknownKey') {
+    showToast({ message: 'OpenKeychain still does not have this key.', tone: 'warning' });
+  }
+}
+
+/** Explains a signature status in a dialog and offers its next step. */
+export function explainSignature(
+  services: Services,
+  fileId: string,
+  status: keyof typeof SIGNATURE_DESCRIPTIONS,
+): Promise<void> {
+  if (status === 'changed') return offerAcceptance(services, fileId);
+  if (status === 'unknownKey') return offerVerification(services, fileId);
+  return showMessageDialog(SIGNATURE_DESCRIPTIONS[status]);
+}
