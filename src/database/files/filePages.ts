@@ -1,9 +1,17 @@
-import type { FileEntry, FileKind, FileScope, FileSort } from '@/types/files';
+import type {
+  DirectorySummary,
+  FileEntry,
+  FileKind,
+  FileScope,
+  FileSort,
+  FileTotals,
+} from '@/types/files';
 import { getSortKey } from '@/utils/fileNames';
 
 import type { Database } from '../Database';
+import { listDirectorySummaries } from '../directories';
 import { countDirectoryFiles } from '../directoryTotals';
-import { buildSql, type SqlStatement } from '../sql';
+import { buildSql, joinSql, type SqlStatement } from '../sql';
 import { queryFiles } from './fileRows';
 
 export interface FileFilter {
@@ -57,17 +65,22 @@ export function listFilePage(database: Database, request: FilePageRequest): Prom
   );
 }
 
-/** Reads every page, for an operation on each file. Lists use `listFilePage`. */
+/**
+ * Reads every page, for an operation on each file. Lists use `listFilePage`.
+ * `onPage` receives the number of files read so far, and may throw to stop the reading.
+ */
 export async function listAllFiles(
   database: Database,
   filter: FileFilter,
   sort: FileSort = { field: 'name', isDescending: false },
+  onPage?: (fileCount: number) => void,
 ): Promise<FileEntry[]> {
   const files: FileEntry[] = [];
   for (;;) {
     const after = files.at(-1);
     const page = await listFilePage(database, { ...filter, sort, after, limit: BULK_PAGE_SIZE });
     files.push(...page);
+    onPage?.(files.length);
     if (page.length < BULK_PAGE_SIZE) return files;
   }
 }
@@ -90,4 +103,38 @@ export async function countFilesBefore(
     SELECT count(*) AS fileCount FROM files f
     WHERE ${buildFilterCondition(filter)} AND ${buildAfterCondition(reverseSort(sort), file)}`);
   return row?.fileCount ?? 0;
+}
+
+/** Counts the files that `scope` lists, without those in its directories. */
+export async function getScopeTotals(
+  database: Database,
+  scope: FileScope,
+): Promise<Pick<FileTotals, 'fileCount' | 'sizeBytes'>> {
+  const totals = await database.queryRow<{ fileCount: number; sizeBytes: number }>(buildSql`
+    SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes
+    FROM directory_totals WHERE directory_id = ${scope.directoryId}`);
+  return totals ?? { fileCount: 0, sizeBytes: 0 };
+}
+
+export function listScopeDirectories(
+  database: Database,
+  scope: FileScope,
+): Promise<DirectorySummary[]> {
+  return listDirectorySummaries(database, scope.directoryId);
+}
+
+/** Lists one file for each combination of the properties that decide which actions apply. */
+export function listRepresentativeFiles(
+  database: Database,
+  scope: FileScope,
+  excludedIds: string[],
+): Promise<FileEntry[]> {
+  return queryFiles(
+    database,
+    buildSql`f.rowid IN (
+      SELECT min(f.rowid) FROM files f
+      WHERE ${buildFilterCondition({ scope })} AND f.id NOT IN (${joinSql(excludedIds)})
+      GROUP BY f.kind, f.encrypted, f.contains_plaintext, f.signed, f.sig_status
+    )`,
+  );
 }

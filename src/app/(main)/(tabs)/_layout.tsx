@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { MainTabs as default } from '@/components/shell/MainTabs';

@@ -1,1 +1,0 @@
-export { StartupScreen as default } from '@/components/shell/StartupScreen';

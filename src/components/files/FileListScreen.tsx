@@ -1,0 +1,126 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { Notice } from '@/components/primitives/Notice';
+import { Screen } from '@/components/primitives/Screen';
+import type { PressHandler } from '@/components/primitives/types';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { DirectoryScan } from '@/hooks/files/useDirectoryScan';
+import type { FileListing } from '@/hooks/files/useFileListing';
+import { useSelectionMode } from '@/hooks/files/useSelection';
+import { getUserMessage } from '@/utils/errors';
+
+import type { FileActionSet } from './actions/FileActionSet';
+import { FileList } from './list/FileList';
+import { ListSkeleton } from './list/ListSkeleton';
+import { SelectionBar } from './selection/SelectionBar';
+import { SelectionHeader } from './selection/SelectionHeader';
+
+const FAILURE_TITLE = 'Could not read the files';
+
+interface FileListScreenProps {
+  listing: FileListing;
+  /** The name of the scope in the selection header. */
+  scopeName: string;
+  actionSet: FileActionSet;
+  /** The selection header replaces it in selection mode. */
+  header: ReactNode;
+  emptyState: ReactElement;
+  /** Scrolls with the list, above its entries. */
+  listHeader?: ReactNode;
+  listFooter?: ReactElement | null;
+  /** Adds pull to refresh, and delays `emptyState` until the first scan has finished. */
+  scan?: DirectoryScan;
+  onNewDirectory?: PressHandler;
+}
+
+/** A file list with its selection mode and its loading, error and empty states. */
+export function FileListScreen({
+  listing,
+  scopeName,
+  actionSet,
+  header,
+  emptyState,
+  listHeader,
+  listFooter,
+  scan,
+  onNewDirectory,
+}: FileListScreenProps) {
+  const { colors } = useTheme();
+  const isSelecting = useSelectionMode();
+  const error = listing.error ?? scan?.error;
+  const hasEntries = !listing.isLoading && !listing.isEmpty;
+  const retryAction = {
+    label: 'Try again',
+    onPress: () => Promise.all([listing.retryQueries(), scan?.forceScan()]),
+  };
+
+  function renderPlaceholder() {
+    if (error) {
+      return (
+        <EmptyState
+          icon={TriangleAlert}
+          tone="error"
+          title={FAILURE_TITLE}
+          message={getUserMessage(error)}
+        >
+          <Button {...retryAction} />
+        </EmptyState>
+      );
+    }
+    return listing.isLoading || scan?.isFirstScanRunning ? <ListSkeleton /> : emptyState;
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      isPadded={false}
+      header={
+        <View style={styles.header}>
+          {isSelecting ? <SelectionHeader listing={listing} scopeName={scopeName} /> : header}
+        </View>
+      }
+      bottomBar={isSelecting && <SelectionBar listing={listing} actionSet={actionSet} />}
+    >
+      <FileList
+        listing={listing}
+        actionSet={actionSet}
+        isSelecting={isSelecting}
+        onNewDirectory={onNewDirectory}
+        ListHeaderComponent={
+          <>
+            {error && hasEntries && (
+              <Notice
+                tone="error"
+                title={FAILURE_TITLE}
+                message={getUserMessage(error)}
+                action={retryAction}
+              />
+            )}
+            {listHeader}
+          </>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={hasEntries ? listFooter : null}
+        refreshControl={
+          scan && (
+            <RefreshControl
+              refreshing={scan.isRefreshing}
+              onRefresh={scan.forceScan}
+              colors={[colors.primaryText]}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height of `LargeHeader`, so that the list does not move when selection mode starts.
+  header: { minHeight: 73, justifyContent: 'center' },
+});

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { showActionSheet } from '@/components/files/actions/showActionSheet';
+import { ListControls } from '@/components/files/list/ListControls';
+import { switchLocation } from '@/components/locations/switchLocation';
+import { IconButton } from '@/components/primitives/IconButton';
+import { LargeHeader } from '@/components/primitives/LargeHeader';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { LOCATION_NAMES } from '@/constants/locations';
+import { useServices } from '@/contexts/ServicesContext';
+import { findDirectory } from '@/database/directories';
+import type { DirectoryEntry } from '@/types/files';
+import { formatCount } from '@/utils/format';
+import { selectDirectory } from '@/utils/selection';
+
+import { showAddMenu } from './showAddMenu';
+
+interface DirectoryHeaderProps {
+  directory: DirectoryEntry;
+  fileCount: number;
+  isEmpty: boolean;
+}
+
+export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHeaderProps) {
+  const services = useServices();
+
+  async function showDirectoryActions() {
+    await showActionSheet(services, selectDirectory(directory));
+    if (!(await findDirectory(services.database, directory.id))) router.back();
+  }
+
+  const actions = (
+    <>
+      {!isEmpty && <ListControls />}
+      <IconButton icon={Plus} label="Add" onPress={() => showAddMenu(services, directory.id)} />
+    </>
+  );
+
+  if (directory.parentId === null) {
+    const label = LOCATION_NAMES[directory.location];
+    const selector = {
+      label,
+      accessibilityLabel: `${label}, change location`,
+      onPress: () => switchLocation(services),
+    };
+    return <LargeHeader title="Sealfolio" selector={selector} actions={actions} />;
+  }
+  return (
+    <ScreenHeader
+      title={directory.name}
+      subtitle={formatCount(fileCount, 'file')}
+      onBack={router.back}
+      actions={
+        <>
+          {actions}
+          <IconButton icon={EllipsisVertical} label="More" onPress={showDirectoryActions} />
+        </>
+      }
+    />
+  );
+}

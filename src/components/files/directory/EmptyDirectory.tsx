@@ -1,0 +1,54 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Download from 'lucide-react-native/icons/download';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import { StyleSheet, View } from 'react-native';
+
+import { promptNewDirectory } from '@/components/directories/promptNewDirectory';
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { Text } from '@/components/primitives/Text';
+import { copyIn } from '@/components/transfer/copyIn';
+import { SPACING } from '@/constants/layout';
+import { DEFAULT_LOCATION } from '@/constants/locations';
+import { useServices } from '@/contexts/ServicesContext';
+
+const NO_FILES_MESSAGE = 'No files here yet. Tap the camera to capture.';
+
+export function EmptyDirectory({ directoryId }: { directoryId: string }) {
+  const services = useServices();
+  const title = directoryId === DEFAULT_LOCATION ? 'Your vault is ready' : 'This folder is empty';
+  return (
+    <EmptyState icon={Camera} title={title} message={NO_FILES_MESSAGE}>
+      <View style={styles.buttons}>
+        <Button
+          isCompact
+          variant="neutral"
+          icon={Download}
+          label="Copy in"
+          onPress={() => copyIn(services, directoryId)}
+        />
+        <Button
+          isCompact
+          variant="neutral"
+          icon={FolderPlus}
+          label="New folder"
+          onPress={() => promptNewDirectory(services, directoryId)}
+        />
+      </View>
+    </EmptyState>
+  );
+}
+
+/** Ends the list of a directory that has only subdirectories. */
+export function NoFilesFooter() {
+  return (
+    <Text tone="muted" align="center" style={styles.footer}>
+      {NO_FILES_MESSAGE}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  footer: { padding: SPACING.xl },
+});

@@ -1,0 +1,81 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { View } from 'react-native';
+
+import { getFileAccessibleName, getFileBadges } from '@/components/files/fileBadges';
+import { FileThumbnail } from '@/components/files/FileThumbnail';
+import { IconButton } from '@/components/primitives/IconButton';
+import type { PressHandler } from '@/components/primitives/types';
+import { SIZES, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import type { FileEntry } from '@/types/files';
+import { getDisplayName } from '@/utils/attachmentNames';
+import { formatByteSize, formatDate } from '@/utils/format';
+
+import { BadgeRow } from './BadgeRow';
+import { EntryText } from './EntryText';
+import type { FileTileProps } from './FileTile';
+import { CELL_MARGIN } from './listItems';
+import { SelectableEntry } from './SelectableEntry';
+import { SelectionMark } from './SelectionMark';
+
+interface FileRowProps extends FileTileProps {
+  onShowActions: PressHandler;
+}
+
+function getCaption({ sigStatus, capturedAt, modifiedAt, sizeBytes }: FileEntry): string {
+  if (sigStatus === 'invalid') return 'Invalid: changed after it was saved';
+  return `${formatDate(capturedAt ?? modifiedAt)} · ${formatByteSize(sizeBytes)}`;
+}
+
+export function FileRow({ file, onShowActions, ...props }: FileRowProps) {
+  const styles = useStyles();
+  const name = getDisplayName(file.name);
+  return (
+    <View style={styles.row}>
+      <SelectableEntry {...props} id={file.id} label={getFileAccessibleName(file)}>
+        {(isSelected) => (
+          <View style={[styles.content, isSelected && styles.selected]}>
+            <FileThumbnail file={file} />
+            <EntryText
+              name={name}
+              caption={getCaption(file)}
+              isError={file.sigStatus === 'invalid'}
+            />
+            <BadgeRow badges={getFileBadges(file)} size="sm" />
+            {props.isSelecting && (
+              <View style={styles.mark}>
+                <SelectionMark isSelected={isSelected} />
+              </View>
+            )}
+          </View>
+        )}
+      </SelectableEntry>
+      {!props.isSelecting && (
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${name}`}
+          size="md"
+          tone="muted"
+          onPress={onShowActions}
+          style={styles.actionsButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Cancels the padding of the list, so that the ripple spans its width.
+  row: { justifyContent: 'center', marginHorizontal: CELL_MARGIN - SPACING.screen },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.screen,
+    paddingRight: SIZES.touchTarget + SPACING.xs,
+  },
+  selected: { backgroundColor: colors.primaryContainer },
+  mark: { position: 'absolute', right: SPACING.screen },
+  actionsButton: { position: 'absolute', right: SPACING.xs },
+}));

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getFileAccessibleName, getFileBadges } from '@/components/files/fileBadges';
+import { FileThumbnail } from '@/components/files/FileThumbnail';
+import { Text } from '@/components/primitives/Text';
+import { RADII, SPACING } from '@/constants/layout';
+import { createThemedStyles, ThemeProvider } from '@/contexts/ThemeContext';
+import type { FileEntry } from '@/types/files';
+import { getDisplayName } from '@/utils/attachmentNames';
+
+import { BadgeRow } from './BadgeRow';
+import { CELL_MARGIN } from './listItems';
+import { SelectableEntry } from './SelectableEntry';
+import { SelectionMark } from './SelectionMark';
+
+export interface FileTileProps {
+  file: FileEntry;
+  isSelecting: boolean;
+  onOpen: () => void;
+}
+
+export function FileTile({ file, ...props }: FileTileProps) {
+  const styles = useStyles();
+  return (
+    <SelectableEntry
+      {...props}
+      id={file.id}
+      label={getFileAccessibleName(file)}
+      style={styles.tile}
+    >
+      {(isSelected) => (
+        <>
+          <View>
+            <FileThumbnail file={file} size="100%" />
+            {isSelected && <View style={styles.selectedFrame} />}
+            <ThemeProvider preference="media">
+              <BadgeRow badges={getFileBadges(file)} size="xs" style={styles.badges} />
+            </ThemeProvider>
+            {props.isSelecting && <SelectionMark isSelected={isSelected} isOverImage />}
+          </View>
+          <Text variant="label" numberOfLines={2} style={styles.name}>
+            {getDisplayName(file.name)}
+          </Text>
+        </>
+      )}
+    </SelectableEntry>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    marginHorizontal: CELL_MARGIN,
+    marginBottom: SPACING.sm,
+    borderTopLeftRadius: RADII.tile,
+    borderTopRightRadius: RADII.tile,
+  },
+  selectedFrame: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: RADII.tile,
+    backgroundColor: colors.selectionOverlay,
+  },
+  badges: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.xs,
+    borderRadius: SPACING.sm,
+    backgroundColor: colors.imageOverlay,
+  },
+  name: { paddingTop: 6, paddingBottom: SPACING.xs },
+}));

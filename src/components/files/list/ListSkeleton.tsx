@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton } from '@/components/primitives/Skeleton';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useSetting } from '@/hooks/useSetting';
+
+import { CELL_MARGIN } from './listItems';
+
+const CELL_COUNT = 9;
+
+export function ListSkeleton() {
+  const [layout] = useSetting('layout');
+  const isGrid = layout === 'grid';
+  return (
+    <View accessible role="progressbar" aria-label="Loading files" style={styles.cells}>
+      {Array.from({ length: CELL_COUNT }, (_, index) => (
+        <View key={index} style={[styles.cell, isGrid && styles.gridCell]}>
+          <Skeleton style={isGrid ? styles.tile : styles.row} />
+          {isGrid && <Skeleton width="70%" height={SPACING.md} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, paddingTop: SPACING.sm },
+  cell: { width: '100%', gap: SPACING.sm, paddingHorizontal: CELL_MARGIN },
+  gridCell: { width: '33.33%' },
+  tile: { aspectRatio: 1 },
+  row: { height: SIZES.rowThumbnail },
+});

@@ -1,0 +1,34 @@
+import type { LabeledAction } from '@/components/primitives/types';
+import { SPACING } from '@/constants/layout';
+import type { DirectorySummary, FileEntry } from '@/types/files';
+
+/** Half of the gap between two columns. */
+export const CELL_MARGIN = SPACING.xs;
+
+export type ListItem =
+  | { type: 'section'; id: string; title: string; action?: LabeledAction }
+  | { type: 'directory'; id: string; directory: DirectorySummary }
+  | { type: 'file'; id: string; file: FileEntry };
+
+interface SectionActions {
+  directoriesAction?: LabeledAction;
+  filesAction?: LabeledAction;
+}
+
+/** Flattens both sections into one list, so that directories are virtualized like files. */
+export function buildListItems(
+  directories: DirectorySummary[],
+  files: FileEntry[],
+  { directoriesAction, filesAction }: SectionActions,
+): ListItem[] {
+  const items: ListItem[] = [];
+  if (directories.length + files.length === 0) return items;
+  if (directories.length > 0) {
+    items.push({ type: 'section', id: 'directories', title: 'Folders', action: directoriesAction });
+  }
+  for (const directory of directories)
+    items.push({ type: 'directory', id: directory.id, directory });
+  items.push({ type: 'section', id: 'files', title: 'Files', action: filesAction });
+  for (const file of files) items.push({ type: 'file', id: file.id, file });
+  return items;
+}

@@ -1,0 +1,47 @@
+import { router, useGlobalSearchParams } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import House from 'lucide-react-native/icons/house';
+
+import { TabBar } from '@/components/primitives/TabBar';
+import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
+import { useSelectionStore } from '@/store/selectionStore';
+
+/** Each `key` is the name of a route in the `(tabs)` group. */
+const TABS = [{ key: '(home)', label: 'Home', icon: House }];
+
+function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const isSelecting = useSelectionStore(({ isActive }) => isActive);
+  const location = useCurrentLocation();
+  // Among the routes that show the tab bar, only `/directory/[id]` has this parameter.
+  const { id: directoryId = location } = useGlobalSearchParams<{ id?: string }>();
+  const activeRoute = state.routes[state.index];
+  if (isSelecting || !activeRoute) return null;
+
+  const selectTab = (name: string) => {
+    if (name === activeRoute.name) {
+      // The stack inside the tab pops to its first screen on this event.
+      navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
+    } else {
+      navigation.navigate(name);
+    }
+  };
+
+  return (
+    <TabBar
+      tabs={TABS}
+      activeKey={activeRoute.name}
+      onSelectTab={selectTab}
+      onOpenCamera={() => router.navigate({ pathname: '/camera', params: { directoryId } })}
+    />
+  );
+}
+
+export function MainTabs() {
+  return (
+    <Tabs tabBar={(props) => <MainTabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ key }) => (
+        <Tabs.Screen key={key} name={key} />
+      ))}
+    </Tabs>
+  );
+}
