@@ -1,1 +1,7 @@
-export const TRANSFER_MESSAGES = {};
+export const TRANSFER_MESSAGES = {
+  importNotOpenPgp: 'This is not an OpenPGP file. Its download may have failed.',
+  importSecretKey: 'This is a secret key, which Sealfolio never stores. Import it in OpenKeychain.',
+  importSignatureInvalid: 'The signature of this file does not match. It may have been changed.',
+  importTargetFailed: 'This belongs to a file that could not be copied in.',
+  noteFollowsTarget: 'This note moves only with the file or folder that it is attached to.',
+};

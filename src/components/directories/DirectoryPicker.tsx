@@ -1,0 +1,121 @@
+import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationChips } from '@/components/locations/LocationChips';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Notice } from '@/components/primitives/Notice';
+import { Portal } from '@/components/primitives/Portal';
+import { Screen } from '@/components/primitives/Screen';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { SectionHeader } from '@/components/primitives/SectionHeader';
+import { Skeleton } from '@/components/primitives/Skeleton';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
+import { useDirectoryLevel } from '@/hooks/directories/useDirectoryLevel';
+import type { DirectoryEntry } from '@/types/files';
+import { getUserMessage } from '@/utils/errors';
+
+import { promptNewDirectory } from './promptNewDirectory';
+import { SubdirectoryList } from './SubdirectoryList';
+
+export interface DirectoryPickerOptions {
+  title: string;
+  subtitle?: string;
+  confirmLabel: string;
+  initialDirectoryId: string;
+  /** Directories that are not listed, so that nothing within them can be picked. */
+  excludedIds?: string[];
+  /** A directory that can be browsed but not picked. */
+  disabledId?: string;
+}
+
+interface DirectoryPickerProps extends DirectoryPickerOptions {
+  onClose: (directory: DirectoryEntry | null) => void;
+}
+
+export function DirectoryPicker({
+  title,
+  subtitle,
+  confirmLabel,
+  initialDirectoryId,
+  excludedIds = [],
+  disabledId,
+  onClose,
+}: DirectoryPickerProps) {
+  const services = useServices();
+  const [directoryId, setDirectoryId] = useState(initialDirectoryId);
+  const { level, error, reloadLevel } = useDirectoryLevel(directoryId);
+  const parentId = level?.directory.parentId;
+
+  const cancelPicker = () => onClose(null);
+  const upAction = parentId
+    ? { icon: CornerLeftUp, label: 'Up one folder', onPress: () => setDirectoryId(parentId) }
+    : undefined;
+
+  async function openNewDirectory() {
+    const directory = await promptNewDirectory(services, directoryId);
+    if (directory) setDirectoryId(directory.id);
+  }
+
+  return (
+    <Portal onBack={upAction?.onPress ?? cancelPicker}>
+      <View role="dialog" aria-label={title} style={styles.picker}>
+        <Screen
+          header={<ScreenHeader title={title} subtitle={subtitle} onClose={cancelPicker} />}
+          footer={
+            <Button
+              label={confirmLabel}
+              isDisabled={!level || directoryId === disabledId}
+              onPress={() => onClose(level?.directory ?? null)}
+            />
+          }
+        >
+          <View style={styles.navigation}>
+            <LocationChips value={level?.directory.location} onChange={setDirectoryId} />
+            {error && (
+              <Notice
+                tone="error"
+                message={getUserMessage(error)}
+                action={{ label: 'Try again', onPress: reloadLevel }}
+              />
+            )}
+            {!level && !error && <Skeleton height={SIZES.row} borderRadius={RADII.card} />}
+            {level && (
+              <Card isPadded={false}>
+                <ListRow
+                  icon={FolderOpen}
+                  iconTone="onPrimary"
+                  title={level.directory.name}
+                  subtitle={parentId ? `In ${level.pathNames.slice(0, -1).join(' › ')}` : undefined}
+                  numberOfLines={2}
+                  iconAction={upAction}
+                />
+              </Card>
+            )}
+          </View>
+          {level && (
+            <>
+              <SectionHeader
+                title="Folders inside"
+                action={{ label: 'New folder', onPress: openNewDirectory }}
+              />
+              <SubdirectoryList
+                directories={level.children.filter(({ id }) => !excludedIds.includes(id))}
+                onOpen={setDirectoryId}
+              />
+            </>
+          )}
+        </Screen>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  navigation: { gap: SPACING.sm },
+});

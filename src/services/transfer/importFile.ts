@@ -1,0 +1,126 @@
+import { readMessageHeader, type MessageHeader } from '@/security/packets/messageHeader';
+import { AttachmentNameMap } from '@/services/files/attachments';
+import { readContentType } from '@/services/files/inspectFile';
+import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
+import type { CryptoDependencies, Services } from '@/services/Services';
+import type { ExternalFile } from '@/types/documents';
+import type { FileStore } from '@/types/fileStore';
+import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
+import { AppError } from '@/utils/errors';
+import { getInnerFileName, parseFileName } from '@/utils/fileNames';
+import { sanitizeFileName } from '@/utils/nameRules';
+import { foldCase } from '@/utils/text';
+
+import { assertImportFits, getImportCapacityBytes } from './importCapacity';
+import { storeContent, type ImportSource, type StoredContent } from './storeContent';
+
+export type ImportDependencies = CryptoDependencies & Pick<Services, 'documentStore'>;
+
+export interface ImportedFile extends StoredContent {
+  type: 'file';
+  /** True for a signed-only message, of which only the content is stored. */
+  isSignatureDropped: boolean;
+}
+
+/** A public key is not stored. The caller offers it to the key manager. */
+export interface ImportedPublicKey {
+  type: 'publicKey';
+  name: string;
+  keyBytes: Uint8Array;
+}
+
+export type ImportResult = ImportedFile | ImportedPublicKey;
+
+/** True if the leading bytes alone identify an image, a PDF or a ZIP. */
+async function hasKnownFormat(fileStore: FileStore, path: string): Promise<boolean> {
+  const { kind, mimeType } = await readContentType(fileStore, path, '');
+  return kind !== 'note' && mimeType !== GENERIC_MIME_TYPE;
+}
+
+async function assertImportable(
+  fileStore: FileStore,
+  { sourcePath, name }: ImportSource,
+  type: MessageHeader['type'],
+): Promise<void> {
+  const message = `file cannot be imported (type=${type}, name=${name})`;
+  if (type === 'empty') throw new AppError('fileEmpty', message);
+  if (type === 'secretKey') throw new AppError('importSecretKey', message);
+
+  // Encrypting a failed download would make it look like the file that the user expected.
+  if (parseFileName(name).pgpExtension === '') return;
+  if (type === 'damaged') throw new AppError('fileDamaged', message);
+  if (type === 'notOpenPgp' && !(await hasKnownFormat(fileStore, sourcePath))) {
+    throw new AppError('importNotOpenPgp', message);
+  }
+}
+
+/**
+ * Stores the content of a message that is signed or compressed but not encrypted. The key manager
+ * cannot move a signature into a new message, and a nested message would not open as its content.
+ */
+function storeUnencryptedMessage(
+  dependencies: ImportDependencies,
+  { sourcePath, directoryId, name }: ImportSource,
+): Promise<ImportedFile> {
+  const { fileStore, keyService, plaintextStore } = dependencies;
+  return plaintextStore.withWorkingFile(async (outputPath) => {
+    const { signature } = await keyService.decryptData({
+      input: { path: sourcePath },
+      outputPath,
+      maxOutputBytes: await getImportCapacityBytes(dependencies, directoryId),
+      ownerKeys: null,
+    });
+    if (signature.status === 'invalid') {
+      throw new AppError('importSignatureInvalid', `signature is invalid (name=${name})`);
+    }
+    const content = { sourcePath: outputPath, directoryId, name: getInnerFileName(name) };
+    const { type } = await readMessageHeader(fileStore, outputPath);
+    await assertImportable(fileStore, content, type);
+    const stored = await storeContent(dependencies, content);
+    return { ...stored, type: 'file', isSignatureDropped: signature.status !== 'none' };
+  });
+}
+
+/** GnuPG names an armored signature `a.jpg.asc`, but only `a.jpg.sig` attaches to `a.jpg`. */
+function normalizeSignatureName(name: string): string {
+  const innerName = getInnerFileName(name);
+  return foldCase(innerName).endsWith(SIGNATURE_SUFFIX) ? innerName : innerName + SIGNATURE_SUFFIX;
+}
+
+/**
+ * Copies a file of another app into a directory. Its content, not its name, decides whether it is
+ * encrypted on the way. Imports that share a `nameMap` keep their notes and signatures attached.
+ */
+export async function importFile(
+  dependencies: ImportDependencies,
+  externalFile: ExternalFile,
+  directoryId: string,
+  nameMap = new AttachmentNameMap(),
+): Promise<ImportResult> {
+  const { documentStore, fileStore, plaintextStore } = dependencies;
+  await assertImportFits(dependencies, directoryId, externalFile.sizeBytes ?? 0);
+
+  return plaintextStore.withWorkingFile(async (sourcePath) => {
+    await documentStore.copyToPath(externalFile.uri, sourcePath);
+    const { type } = await readMessageHeader(fileStore, sourcePath);
+    const validName = sanitizeFileName(externalFile.name);
+    const name = type === 'detachedSignature' ? normalizeSignatureName(validName) : validName;
+    if (type === 'publicKey') {
+      return { type, name, keyBytes: await readPublicKeyBytes(fileStore, sourcePath) };
+    }
+
+    const source = { sourcePath, directoryId, name: nameMap.resolveName(name) };
+    await assertImportable(fileStore, source, type);
+    const result: ImportedFile =
+      type === 'unencrypted'
+        ? await storeUnencryptedMessage(dependencies, source)
+        : {
+            ...(await storeContent(dependencies, source)),
+            type: 'file',
+            isSignatureDropped: false,
+          };
+    nameMap.recordStoredName(name, result.file.name);
+    return result;
+  });
+}
