@@ -58,7 +58,7 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
     ...FORMAT_FAILURE,
     title: 'This file uses OCB mode, which OpenKeychain cannot open.',
     message:
-      'Ask the sender to encrypt it again with OCB turned off. In GnuPG, the option is --rfc4880.',
+      'Ask the sender to encrypt it again with OCB turned off. GnuPG uses OCB when your public key asks for it: remove it from your key’s preferences and send them the key again.',
     actions: [],
   },
   formatUnsupported: {

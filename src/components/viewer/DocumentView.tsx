@@ -1,0 +1,122 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { openFile } from '@/components/files/openFile';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
+import { importPublicKey } from '@/services/keys/importPublicKey';
+import { withFileContent } from '@/services/verification/fileContent';
+import { findSignedFile } from '@/services/viewer/fileDetails';
+import { openInOtherApp } from '@/services/viewer/openInOtherApp';
+import type { ViewerContent } from '@/services/viewer/viewerContent';
+import type { FileEntry } from '@/types/files';
+
+import { FileDetails } from './FileDetails';
+import { StatusCard } from './StatusCard';
+
+interface DocumentProps {
+  file: FileEntry;
+  content: ViewerContent;
+}
+
+// The file has opened once already, possibly with a key other than the owner's.
+const REOPEN_OPTIONS = { tryOtherKeys: true };
+
+function PublicKeySummary({ file }: DocumentProps) {
+  const services = useServices();
+  const importKey = () =>
+    withFileContent(
+      services,
+      file.id,
+      ({ contentPath }) => importPublicKey(services, contentPath),
+      REOPEN_OPTIONS,
+    );
+  return (
+    <EmptyState
+      icon={KeyRound}
+      title="Public key"
+      message="Add it to OpenKeychain to encrypt files for this person and to check their signatures."
+    >
+      <Button label="Add to OpenKeychain" onPress={importKey} />
+    </EmptyState>
+  );
+}
+
+function SignatureSummary({ file }: DocumentProps) {
+  const { data: signedFile } = useIndexQuery(
+    ['signedFile', file.directoryId, file.name],
+    ({ database }) => findSignedFile(database, file),
+  );
+  const message =
+    signedFile === null
+      ? 'The file that it covers is not in this folder. Copy that file in, with the same name but without “.sig”.'
+      : signedFile &&
+        `It covers “${signedFile.name}” and is checked each time that file is opened.`;
+  return (
+    <EmptyState icon={PenLine} title="Signature file" message={message}>
+      {signedFile && <Button label="Open the signed file" onPress={() => openFile(signedFile)} />}
+    </EmptyState>
+  );
+}
+
+function DocumentSummary({ file, content }: DocumentProps) {
+  const services = useServices();
+  const typeName = content.contentType.extension.slice(1).toUpperCase();
+  const title = typeName ? `${typeName} document` : 'Document';
+
+  async function confirmOpening() {
+    const isConfirmed = await showConfirmation({
+      icon: ExternalLink,
+      tone: 'warning',
+      title: 'Open in another app?',
+      message:
+        'That app gets a copy that is not encrypted, and it could keep it. Sealfolio deletes its own plain copy once you have been away for a minute.',
+      confirmLabel: 'Open',
+    });
+    if (isConfirmed) await openInOtherApp(services, file.id, REOPEN_OPTIONS);
+  }
+
+  if (file.sigStatus === 'invalid') {
+    const message = 'It failed its check, so Sealfolio does not hand it to another app.';
+    return <EmptyState icon={FileText} tone="error" title={title} message={message} />;
+  }
+  return (
+    <EmptyState icon={FileText} title={title} message="You need another app to read it.">
+      <Button label="Open in another app" icon={ExternalLink} onPress={confirmOpening} />
+    </EmptyState>
+  );
+}
+
+function ContentSummary(props: DocumentProps) {
+  const { openPgpType } = props.content;
+  if (openPgpType === 'publicKey') return <PublicKeySummary {...props} />;
+  if (openPgpType === 'detachedSignature') return <SignatureSummary {...props} />;
+  return <DocumentSummary {...props} />;
+}
+
+/** Shows a file whose content the app does not display itself. */
+export function DocumentView({ file, content }: DocumentProps) {
+  // A bare public key or signature has neither a signer nor recipients.
+  const hasStatus = file.encrypted || file.containsPlaintext || file.sigStatus !== 'none';
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ContentSummary file={file} content={content} />
+      {(hasStatus || file.hasNote) && <StatusCard file={file} content={content} />}
+      <Card>
+        <FileDetails file={file} />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen },
+});

@@ -1,0 +1,65 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+
+import { noteAction } from '@/components/files/actions/noteAction';
+import { NOTE_BADGE } from '@/components/files/fileBadges';
+import { ListRow } from '@/components/primitives/ListRow';
+import { RowGroup } from '@/components/primitives/RowGroup';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
+import { listNotes } from '@/services/files/attachments';
+import type { ViewerContent } from '@/services/viewer/viewerContent';
+import type { FileEntry } from '@/types/files';
+import { formatCount, formatDate } from '@/utils/format';
+import { selectFile } from '@/utils/selection';
+
+import { SignatureRow } from './SignatureRow';
+
+function NoteRow({ file }: { file: FileEntry }) {
+  const services = useServices();
+  const { data: notes } = useIndexQuery(
+    ['viewerNotes', file.directoryId, file.name],
+    ({ database }) => listNotes(database, file),
+  );
+  const editedAt = notes?.[0]?.modifiedAt;
+  return (
+    <ListRow
+      icon={NOTE_BADGE.icon}
+      iconTone={NOTE_BADGE.tone}
+      title={`${formatCount(notes?.length ?? 1, 'note')} attached`}
+      subtitle={editedAt && `Edited ${formatDate(editedAt)}`}
+      onPress={() => noteAction.runAction(services, selectFile(file))}
+    />
+  );
+}
+
+interface StatusCardProps {
+  file: FileEntry;
+  /** Null until the file is decrypted. */
+  content: ViewerContent | null;
+}
+
+export function StatusCard({ file, content }: StatusCardProps) {
+  return (
+    <RowGroup>
+      {file.containsPlaintext && (
+        <ListRow
+          icon={LockOpen}
+          iconTone="warning"
+          title="Not encrypted"
+          subtitle="Choose More, then Encrypt, to protect it"
+        />
+      )}
+      {content?.encryption === 'weak' && (
+        <ListRow
+          icon={ShieldAlert}
+          iconTone="warning"
+          title="Weak encryption"
+          subtitle="Made with an outdated cipher or key. Others may be able to read or change it."
+        />
+      )}
+      <SignatureRow file={file} />
+      {file.hasNote && <NoteRow file={file} />}
+    </RowGroup>
+  );
+}

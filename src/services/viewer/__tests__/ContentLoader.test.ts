@@ -1,0 +1,306 @@
+import { getFile } from '@/database/files/fileLookups';
+import { deleteFile } from '@/services/files/deleteFile';
+import { replaceEncryptedFile } from '@/services/files/replaceFile';
+import { getOwnerEncryptOptions } from '@/services/settings/encryptOptions';
+import type { Settings } from '@/services/settings/settingsSchema';
+import { OperationCanceled } from '@/utils/errors';
+import { waitForState } from '@/utils/waitForState';
+import { createTestServices } from '@test/support/createTestServices';
+import {
+  addExternalFile,
+  addTestFile,
+  findPlaintextPaths,
+  modifyByte,
+} from '@test/support/testFiles';
+import { createTestImage } from '@test/support/testImages';
+import { encryptBytes } from '@test/support/testKeys';
+
+import { ContentLoader } from '../ContentLoader';
+import { MAX_CACHED_IMAGE_COUNT } from '../ImageCache';
+
+async function createTestLoader(settings: Partial<Settings> = {}) {
+  const context = await createTestServices({ settings: { thumbCache: false, ...settings } });
+  const { services, openKeychain } = context;
+  const loader = new ContentLoader(services);
+  loader.subscribeToChanges();
+  const firstFile = await addTestFile(services, 'First.jpg');
+  const secondFile = await addTestFile(services, 'Second.jpg');
+
+  async function waitForResult(fileId: string) {
+    await waitForState(loader.state, ({ resultsByFileId }) => resultsByFileId.has(fileId));
+    return loader.state.getState().resultsByFileId.get(fileId);
+  }
+
+  async function viewFile(fileId: string) {
+    loader.requestFiles([fileId]);
+    const result = await waitForResult(fileId);
+    await loader.releaseFiles();
+    return result;
+  }
+
+  const listDecryptedPaths = () =>
+    openKeychain.requestLog
+      .filter(({ action }) => action === 'DECRYPT_VERIFY')
+      .map(({ inputPath }) => inputPath);
+
+  return { ...context, loader, firstFile, secondFile, waitForResult, viewFile, listDecryptedPaths };
+}
+
+/** Lets listeners finish: the in-memory file store and database need only microtasks. */
+function flushMicrotasks(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+describe('plaintext lifetime', () => {
+  test('leaves no plaintext after leaving', async () => {
+    const { services, loader, firstFile, secondFile, waitForResult } = await createTestLoader();
+    loader.requestFiles([firstFile.id, secondFile.id]);
+    await waitForResult(secondFile.id);
+    expect(await findPlaintextPaths(services)).toHaveLength(2);
+
+    await loader.releaseFiles();
+
+    expect(await findPlaintextPaths(services)).toEqual([]);
+  });
+
+  test.each([false, true])(
+    'leaves no plaintext when a decryption ends after leaving (imageCache=%s)',
+    async (imageCache) => {
+      const { services, openKeychain, loader, firstFile } = await createTestLoader({ imageCache });
+      const hold = openKeychain.holdNextRequest('DECRYPT_VERIFY');
+      loader.requestFiles([firstFile.id]);
+      await hold.started;
+
+      const release = loader.releaseFiles();
+      hold.release();
+      await release;
+
+      expect(await findPlaintextPaths(services)).toEqual([]);
+    },
+  );
+
+  test('deletes a photo that is no longer a neighbor', async () => {
+    const { services, loader, firstFile, secondFile, waitForResult } = await createTestLoader();
+    loader.requestFiles([firstFile.id]);
+    await waitForResult(firstFile.id);
+
+    loader.requestFiles([secondFile.id]);
+    await waitForResult(secondFile.id);
+
+    expect(await findPlaintextPaths(services)).toHaveLength(1);
+  });
+
+  test('keeps no plaintext of a document', async () => {
+    const { services, loader, waitForResult } = await createTestLoader();
+    const file = await addTestFile(services, 'Return.pdf', { content: '%PDF-1.7 income' });
+
+    loader.requestFiles([file.id]);
+
+    expect(await waitForResult(file.id)).toMatchObject({ status: 'loaded' });
+    expect(await findPlaintextPaths(services, '%PDF-1.7 income')).toEqual([]);
+  });
+
+  test('never deletes a photo that is stored as plaintext', async () => {
+    const { services, viewFile } = await createTestLoader();
+    const file = await addExternalFile(services, 'Plain.jpg', createTestImage());
+
+    await viewFile(file.id);
+
+    expect(await findPlaintextPaths(services)).toEqual([file.path]);
+  });
+
+  test('deletes the photo in the background and reloads it on return', async () => {
+    const { services, loader, firstFile, waitForResult } = await createTestLoader();
+    loader.requestFiles([firstFile.id]);
+    await waitForResult(firstFile.id);
+
+    await services.plaintextStore.handleBackground();
+    expect(await findPlaintextPaths(services)).toEqual([]);
+    await services.plaintextStore.handleForeground();
+
+    await waitForResult(firstFile.id);
+    expect(await findPlaintextPaths(services)).toHaveLength(1);
+  });
+});
+
+describe('prompts', () => {
+  test('never prompts for a prefetch', async () => {
+    const { services, openKeychain, loader, firstFile, waitForResult } = await createTestLoader();
+    const plaintextFile = await addExternalFile(services, 'Plain.jpg', createTestImage());
+    openKeychain.requirePassphrase();
+
+    loader.requestFiles([plaintextFile.id, firstFile.id]);
+
+    expect(await waitForResult(firstFile.id)).toMatchObject({ error: { code: 'promptRequired' } });
+    expect(openKeychain.promptLog).toEqual([]);
+  });
+
+  test('prompts when the user swipes to a file whose prefetch is running', async () => {
+    const { services, openKeychain, loader, firstFile } = await createTestLoader();
+    const plaintextFile = await addExternalFile(services, 'Plain.jpg', createTestImage());
+    openKeychain.requirePassphrase();
+    const hold = openKeychain.holdNextRequest('DECRYPT_VERIFY');
+    loader.requestFiles([plaintextFile.id, firstFile.id]);
+    await hold.started;
+
+    loader.requestFiles([firstFile.id, plaintextFile.id]);
+    hold.release();
+
+    await waitForState(
+      loader.state,
+      ({ resultsByFileId }) => resultsByFileId.get(firstFile.id)?.status === 'loaded',
+    );
+    expect(openKeychain.promptLog).toHaveLength(1);
+  });
+
+  test.each([
+    ['confirmed', { status: 'loaded' }],
+    ['canceled', { error: expect.any(OperationCanceled) }],
+  ] as const)('prompts once when a %s prompt pauses the app', async (promptResult, expected) => {
+    const { services, openKeychain, loader, firstFile, secondFile, waitForResult } =
+      await createTestLoader();
+    openKeychain.requirePassphrase({ promptResult });
+    const hold = openKeychain.holdNextPrompt('passphrase');
+    loader.requestFiles([firstFile.id, secondFile.id]);
+    await hold.started;
+
+    await services.plaintextStore.handleBackground();
+    hold.release();
+    // Queued behind the decryption, so the result arrives before the app is active again.
+    await services.keyService.getConnectionStatus();
+    await flushMicrotasks();
+    await services.plaintextStore.handleForeground();
+
+    await waitForResult(secondFile.id);
+    expect(await waitForResult(firstFile.id)).toMatchObject(expected);
+    expect(openKeychain.promptLog).toHaveLength(1);
+  });
+
+  test('does not call the key manager until the app is unlocked', async () => {
+    const { services, loader, firstFile, waitForResult, listDecryptedPaths } =
+      await createTestLoader();
+    services.plaintextStore.state.setState({ isLocked: true });
+
+    loader.requestFiles([firstFile.id]);
+    await flushMicrotasks();
+    expect(listDecryptedPaths()).toEqual([]);
+
+    services.plaintextStore.state.setState({ isLocked: false });
+    expect(await waitForResult(firstFile.id)).toMatchObject({ status: 'loaded' });
+  });
+});
+
+describe('loading', () => {
+  test('does not decrypt a file that the user swiped past', async () => {
+    const {
+      services,
+      openKeychain,
+      loader,
+      firstFile,
+      secondFile,
+      waitForResult,
+      listDecryptedPaths,
+    } = await createTestLoader();
+    const thirdFile = await addTestFile(services, 'Third.jpg');
+    const hold = openKeychain.holdNextRequest('DECRYPT_VERIFY');
+    loader.requestFiles([firstFile.id, secondFile.id]);
+    await hold.started;
+
+    loader.requestFiles([secondFile.id, thirdFile.id]);
+    loader.requestFiles([thirdFile.id]);
+    hold.release();
+
+    await waitForResult(thirdFile.id);
+    expect(listDecryptedPaths()).toEqual([firstFile.path, thirdFile.path]);
+  });
+
+  test('creates a thumbnail on first view', async () => {
+    const { services, loader, firstFile, waitForResult } = await createTestLoader();
+    await services.settingsStore.updateSettings({ thumbCache: true });
+
+    loader.requestFiles([firstFile.id]);
+    await waitForResult(firstFile.id);
+    await flushMicrotasks();
+    await loader.releaseFiles();
+
+    expect((await getFile(services.database, firstFile.id)).thumbnailId).not.toBeNull();
+  });
+
+  test.each([
+    ['addSecretKey', { status: 'loaded' }],
+    ['addPublicKey', { error: { code: 'notEncryptedToOwner' } }],
+  ] as const)('tries the other keys after %s', async (addKey, expected) => {
+    const { services, openKeychain, keys, loader, waitForResult } = await createTestLoader();
+    const ciphertext = await encryptBytes(createTestImage(), { recipients: [keys.accountant] });
+    const file = await addExternalFile(services, 'Other.jpg.gpg', ciphertext);
+    openKeychain[addKey](keys.accountant);
+    loader.requestFiles([file.id]);
+    await waitForResult(file.id);
+
+    loader.retryCurrentFile({ tryOtherKeys: true });
+
+    expect(await waitForResult(file.id)).toMatchObject(expected);
+  });
+});
+
+describe('image cache', () => {
+  test('opens a photo again without decrypting it', async () => {
+    const { firstFile, viewFile, listDecryptedPaths } = await createTestLoader({
+      imageCache: true,
+    });
+    await viewFile(firstFile.id);
+
+    expect(await viewFile(firstFile.id)).toMatchObject({ status: 'loaded' });
+    expect(listDecryptedPaths()).toHaveLength(1);
+  });
+
+  test('decrypts again after a purge', async () => {
+    const { services, firstFile, viewFile } = await createTestLoader({ imageCache: true });
+    await viewFile(firstFile.id);
+
+    await services.plaintextStore.purgePlaintext();
+    await viewFile(firstFile.id);
+
+    expect(await findPlaintextPaths(services)).toHaveLength(1);
+  });
+
+  test('deletes the copies of a deleted and of a replaced file', async () => {
+    const { services, firstFile, secondFile, viewFile } = await createTestLoader({
+      imageCache: true,
+    });
+    await viewFile(firstFile.id);
+    await viewFile(secondFile.id);
+
+    await deleteFile(services, firstFile.id, { includeNotes: true });
+    await replaceEncryptedFile(services, secondFile, {
+      input: { bytes: createTestImage() },
+      encryptOptions: getOwnerEncryptOptions(services.settingsStore),
+      hasSameContent: false,
+    });
+
+    await flushMicrotasks();
+    expect(await findPlaintextPaths(services)).toEqual([]);
+  });
+
+  test('does not hide damage to the stored file', async () => {
+    const { services, fileStore, firstFile, viewFile } = await createTestLoader({
+      imageCache: true,
+    });
+    await viewFile(firstFile.id);
+
+    await modifyByte(fileStore, firstFile.path);
+
+    expect(await viewFile(firstFile.id)).toMatchObject({ error: { code: 'fileDamaged' } });
+    expect(await findPlaintextPaths(services)).toEqual([]);
+  });
+
+  test('holds at most MAX_CACHED_IMAGE_COUNT photos', async () => {
+    const { services, viewFile } = await createTestLoader({ imageCache: true });
+
+    for (let index = 0; index <= MAX_CACHED_IMAGE_COUNT; index += 1) {
+      await viewFile((await addTestFile(services, `Page ${index}.jpg`, { sign: false })).id);
+    }
+
+    expect(await findPlaintextPaths(services)).toHaveLength(MAX_CACHED_IMAGE_COUNT);
+  });
+});
