@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
+import { useWindowDimensions } from 'react-native';
 
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
 import { ListControls } from '@/components/files/list/ListControls';
@@ -17,6 +18,9 @@ import { selectDirectory } from '@/utils/selection';
 
 import { showAddMenu } from './showAddMenu';
 
+// Below this width, Back and four buttons would leave room for about eight letters of the name.
+const MIN_FULL_HEADER_WIDTH = 400;
+
 interface DirectoryHeaderProps {
   directory: DirectoryEntry;
   fileCount: number;
@@ -25,6 +29,8 @@ interface DirectoryHeaderProps {
 
 export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHeaderProps) {
   const services = useServices();
+  const isRoot = directory.parentId === null;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
 
   async function showDirectoryActions() {
     await showActionSheet(services, selectDirectory(directory));
@@ -33,12 +39,12 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
 
   const actions = (
     <>
-      {!isEmpty && <ListControls />}
+      {!isEmpty && <ListControls isCompact={isNarrow && !isRoot} />}
       <IconButton icon={Plus} label="Add" onPress={() => showAddMenu(services, directory.id)} />
     </>
   );
 
-  if (directory.parentId === null) {
+  if (isRoot) {
     const label = LOCATION_NAMES[directory.location];
     const selector = {
       label,
