@@ -22,7 +22,7 @@ export function DraftNotice() {
       message={displayName || 'No title yet'}
       action={{
         label: 'Continue',
-        onPress: () => router.push({ pathname: '/note', params: { draftId: id } }),
+        onPress: () => router.navigate({ pathname: '/note', params: { draftId: id } }),
       }}
       onDismiss={() => requestDiscard(id)}
     />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openNewNote(directoryId: string): void {
-  router.push({ pathname: '/note', params: { type: 'standalone', id: directoryId } });
+  router.navigate({ pathname: '/note', params: { type: 'standalone', id: directoryId } });
 }

@@ -24,7 +24,7 @@ export const noteAction: FileAction = {
   isAvailable: (selection) => getNoteAddress(selection) !== null,
   async runAction(_services, selection) {
     const address = getNoteAddress(selection);
-    if (address) router.push({ pathname: '/note', params: address });
+    if (address) router.navigate({ pathname: '/note', params: address });
     return address !== null;
   },
 };

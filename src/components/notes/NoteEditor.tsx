@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
+import { Screen } from '@/components/primitives/Screen';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { TextField } from '@/components/primitives/TextField';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { SPACING } from '@/constants/layout';
+import { useNoteEditor } from '@/hooks/notes/useNoteEditor';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
+import { hasTitle, type LoadedNote, type Note } from '@/services/notes/loadNote';
+import { showToast } from '@/store/toastStore';
+import { formatDateTime } from '@/utils/format';
+
+import { confirmDiscard } from './confirmDiscard';
+import { NoteBodyInput } from './NoteBodyInput';
+import { NoteDetails } from './NoteDetails';
+import { NoteNotices } from './NoteNotices';
+import { NoteOptionsBar } from './NoteOptionsBar';
+
+function describeSaveState({ stored }: Note, isDirty: boolean): string {
+  if (!stored) return 'Not saved yet';
+  return isDirty ? 'Unsaved changes' : `Saved ${formatDateTime(stored.file.modifiedAt)}`;
+}
+
+export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
+  const editor = useNoteEditor(initialNote, confirmLosses);
+  const { note, fields, isDirty, isSaving, titleError, updateFields } = editor;
+  const isBlank = !note.stored && !note.restoredDraft;
+
+  async function saveAndClose() {
+    await editor.submitNote();
+    showToast({ message: 'Note saved', tone: 'success' });
+    router.back();
+  }
+
+  const requestClose = useExclusiveHandler(async () => {
+    if (isSaving || (isDirty && !(await confirmDiscard('Keep editing')))) return;
+    await editor.discardDraft();
+    router.back();
+  });
+  useBackHandler(requestClose);
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <ScreenHeader
+          title="Note"
+          subtitle={describeSaveState(note, isDirty)}
+          onBack={requestClose}
+          primaryAction={{
+            label: 'Save',
+            isDisabled: !isDirty,
+            isLoading: isSaving,
+            onPress: saveAndClose,
+          }}
+        />
+      }
+      bottomBar={<NoteOptionsBar fields={fields} isDisabled={isSaving} onChange={updateFields} />}
+      contentStyle={styles.content}
+    >
+      <NoteNotices note={note} draftError={editor.draftError} />
+      <NoteDetails note={note} />
+      {hasTitle(note) && (
+        <TextField
+          label="Title"
+          helperText="The title is the file name, so it is not encrypted."
+          error={titleError && ERROR_MESSAGES[titleError]}
+          autoFocus={isBlank}
+          readOnly={isSaving}
+          value={fields.title}
+          onChangeText={(title) => updateFields({ title })}
+        />
+      )}
+      <NoteBodyInput
+        autoFocus={isBlank && !hasTitle(note)}
+        readOnly={isSaving}
+        value={fields.body}
+        onChangeText={(body) => updateFields({ body })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

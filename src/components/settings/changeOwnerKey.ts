@@ -1,0 +1,44 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import { OWNER_KEY_PROBLEMS } from '@/constants/keyProblems';
+import type { Services } from '@/services/Services';
+import { chooseOwnerKey } from '@/services/setup/chooseOwnerKey';
+import { showToast } from '@/store/toastStore';
+
+import { DEMO_KEY_TOPIC } from './helpTopics';
+import { showHelpSheet } from './showHelpSheet';
+
+async function runKeyChoice(services: Services, source: 'existing' | 'demo'): Promise<void> {
+  const { settingsStore } = services;
+  const previousKeyId = settingsStore.getSettings().ownKeyId;
+  const choice = await chooseOwnerKey(services, source);
+  if (choice === 'canceled') return;
+  if (choice === 'chosen') {
+    const isSameKey = settingsStore.getSettings().ownKeyId === previousKeyId;
+    showToast({ message: isSameKey ? 'This is already your key' : 'Key changed', tone: 'success' });
+    return;
+  }
+  await showMessageDialog({
+    icon: KeyRound,
+    tone: 'error',
+    title: 'Your key was not changed',
+    message: OWNER_KEY_PROBLEMS[choice],
+  });
+}
+
+export async function changeOwnerKey(services: Services): Promise<void> {
+  const isConfirmed = await showConfirmation({
+    icon: KeyRound,
+    title: 'Change your key?',
+    message:
+      'New files will use the key that you choose. Your existing files still open as long as the current key stays in OpenKeychain.',
+    confirmLabel: 'Choose key',
+  });
+  if (isConfirmed) await runKeyChoice(services, 'existing');
+}
+
+export async function offerDemoKey(services: Services): Promise<void> {
+  if (await showHelpSheet(DEMO_KEY_TOPIC)) await runKeyChoice(services, 'demo');
+}
