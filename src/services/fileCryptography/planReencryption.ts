@@ -11,6 +11,8 @@ import { resolveRecipients } from './resolveRecipients';
 export interface ReencryptionPlan {
   /** Primary key IDs of the known recipients, without the current and former owner keys. */
   recipientKeyIds: string[];
+  /** True if the file is encrypted to the current owner key and to no former one. */
+  isOwnerKeyCurrent: boolean;
   /** True if one of the signatures that the replacement invalidates is the owner's. */
   isSignedByOwner: boolean;
   /** The user must accept these before the file is replaced. */
@@ -39,8 +41,10 @@ export async function planReencryption(
   if (header.hasHiddenRecipient) losses.push({ type: 'hiddenRecipient' });
   if (header.hasPassphrase) losses.push({ type: 'passphrase' });
 
+  const { ownKeyId } = dependencies.settingsStore.getSettings();
   return {
     recipientKeyIds: resolved.recipients.map(({ keyId }) => keyId),
+    isOwnerKeyCurrent: resolved.ownerKeyIds.length === 1 && resolved.ownerKeyIds[0] === ownKeyId,
     isSignedByOwner: signatures.some((signature) => isOwnerSignature(dependencies, signature)),
     losses,
     staleSignatureIds: staleSignatures.map(({ signatureFile }) => signatureFile.id),

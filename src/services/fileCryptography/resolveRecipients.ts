@@ -1,4 +1,5 @@
 import { findKeyRef } from '@/database/keyRefs';
+import type { FileEntry } from '@/types/files';
 import type { KeyRef } from '@/types/keys';
 
 import { getOwnerKeyIds, resolveKeyRef, type KeyDependencies } from '../keys/keyLookup';
@@ -6,6 +7,8 @@ import { getOwnerKeyIds, resolveKeyRef, type KeyDependencies } from '../keys/key
 interface ResolvedRecipients {
   /** Each key once, without the current and former owner keys. */
   recipients: KeyRef[];
+  /** The current and former owner keys that the header names. */
+  ownerKeyIds: string[];
   unknownKeyIds: string[];
 }
 
@@ -27,13 +30,27 @@ export async function resolveRecipients(
   dependencies: KeyDependencies,
   headerKeyIds: readonly string[],
 ): Promise<ResolvedRecipients> {
-  const recipientsById = new Map<string, KeyRef>();
+  const keyRefsById = new Map<string, KeyRef>();
   const unknownKeyIds: string[] = [];
   for (const headerKeyId of headerKeyIds) {
     const keyRef = await resolveHeaderKeyId(dependencies, headerKeyId);
-    if (keyRef) recipientsById.set(keyRef.keyId, keyRef);
+    if (keyRef) keyRefsById.set(keyRef.keyId, keyRef);
     else unknownKeyIds.push(headerKeyId);
   }
-  getOwnerKeyIds(dependencies).forEach((keyId) => recipientsById.delete(keyId));
-  return { recipients: [...recipientsById.values()], unknownKeyIds };
+  const ownerKeyIds = getOwnerKeyIds(dependencies).filter((keyId) => keyRefsById.has(keyId));
+  const recipients = [...keyRefsById.values()].filter(({ keyId }) => !ownerKeyIds.includes(keyId));
+  return { recipients, ownerKeyIds, unknownKeyIds };
+}
+
+/** Lists everyone but the owner who can open any of `files`, and those who can open them all. */
+export async function compareRecipients(
+  dependencies: KeyDependencies,
+  files: Pick<FileEntry, 'recipientKeyIds'>[],
+): Promise<{ recipients: KeyRef[]; commonKeyIds: string[] }> {
+  const headerKeyIds = new Set(files.flatMap(({ recipientKeyIds }) => recipientKeyIds));
+  const { recipients } = await resolveRecipients(dependencies, [...headerKeyIds]);
+  const commonRecipients = recipients.filter(({ subkeyIds }) =>
+    files.every(({ recipientKeyIds }) => recipientKeyIds.some((id) => subkeyIds.includes(id))),
+  );
+  return { recipients, commonKeyIds: commonRecipients.map(({ keyId }) => keyId) };
 }

@@ -1,0 +1,1 @@
+export { PlainCopyScreen as default } from '@/components/plainCopies/PlainCopyScreen';

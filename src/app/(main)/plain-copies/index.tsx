@@ -1,0 +1,1 @@
+export { PlainCopiesScreen as default } from '@/components/plainCopies/PlainCopiesScreen';

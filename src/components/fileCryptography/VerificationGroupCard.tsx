@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/primitives/Button';
+import { ListRow } from '@/components/primitives/ListRow';
+import { RowGroup } from '@/components/primitives/RowGroup';
+import type { VerificationResult } from '@/services/fileCryptography/verificationResults';
+import { getDisplayName } from '@/utils/attachmentNames';
+import { formatCount, formatFingerprint } from '@/utils/format';
+import { getKeyName } from '@/utils/keyNames';
+
+import type { VerificationGroup } from './verificationGroups';
+
+const INITIAL_ROW_COUNT = 5;
+const ADDITIONAL_ROW_COUNT = 30;
+
+interface VerificationGroupCardProps {
+  group: VerificationGroup;
+  onAccept: (results: VerificationResult[]) => Promise<void>;
+}
+
+function describeResult({ file, signer, status }: VerificationResult): string | undefined {
+  const clauses: string[] = [];
+  if (signer) clauses.push(`Signed by ${signer.isOwn ? 'you' : getKeyName(signer)}`);
+  else if (file.signerKeyId) clauses.push(`Key ${formatFingerprint(file.signerKeyId)}`);
+  else if (status === 'changed') clauses.push('Unsigned');
+  if (file.containsPlaintext) clauses.push('Not encrypted');
+  return status === 'damaged' ? undefined : clauses.join(' · ');
+}
+
+export function VerificationGroupCard({ group, onAccept }: VerificationGroupCardProps) {
+  const { icon, tone, title, message, status, results } = group;
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const canAccept = status === 'changed';
+
+  function renderResult(result: VerificationResult) {
+    const name = getDisplayName(result.file.name);
+    const acceptButton = canAccept && (
+      <Button
+        isCompact
+        variant="tonal"
+        label="Accept"
+        accessibilityLabel={`Accept ${name}`}
+        onPress={() => onAccept([result])}
+      />
+    );
+    return (
+      <ListRow
+        key={result.file.id}
+        title={name}
+        subtitle={describeResult(result)}
+        trailing={acceptButton}
+      />
+    );
+  }
+
+  return (
+    <RowGroup role="group" aria-label={title}>
+      <ListRow
+        icon={icon}
+        iconTone={tone}
+        title={title}
+        subtitle={message}
+        valueText={formatCount(results.length, 'file')}
+      />
+      {results.slice(0, rowCount).map(renderResult)}
+      {results.length > rowCount && (
+        <Button
+          variant="text"
+          label="Show more"
+          onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
+        />
+      )}
+      {canAccept && results.length > 1 && (
+        <Button variant="text" label="Accept all" onPress={() => onAccept(results)} />
+      )}
+    </RowGroup>
+  );
+}

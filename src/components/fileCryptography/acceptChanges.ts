@@ -1,0 +1,33 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { runBatchAction } from '@/components/batch/runBatchAction';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { describeItems } from '@/components/transfer/describeItems';
+import {
+  acceptChange,
+  type VerificationResult,
+} from '@/services/fileCryptography/verificationResults';
+import type { Services } from '@/services/Services';
+
+/** Asks first. Resolves to the new results of the files that were accepted. */
+export async function acceptChanges(
+  services: Services,
+  changedResults: VerificationResult[],
+): Promise<VerificationResult[]> {
+  const subject = describeItems(changedResults.map(({ file }) => file));
+  const isConfirmed = await showConfirmation({
+    icon: TriangleAlert,
+    tone: 'warning',
+    title: `Accept the change to ${subject}?`,
+    message: 'Sealfolio will stop warning about it. Accept only a change that you expected.',
+    confirmLabel: 'Accept change',
+  });
+  if (!isConfirmed) return [];
+  const { results } = await runBatchAction({
+    progressTitle: 'Accepting',
+    pastParticiple: 'accepted',
+    items: changedResults.map((result) => ({ name: result.file.name, result })),
+    operation: ({ result }) => acceptChange(services, result),
+  });
+  return results;
+}

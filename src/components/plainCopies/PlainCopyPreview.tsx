@@ -1,0 +1,41 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import File from 'lucide-react-native/icons/file';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { Text } from '@/components/primitives/Text';
+import { useServices } from '@/contexts/ServicesContext';
+import type { PlainCopyContent } from '@/services/fileCryptography/plainCopies';
+
+import { openCopyInOtherApp } from './plainCopyActions';
+import { ZoomableImage } from './ZoomableImage';
+
+export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
+  const services = useServices();
+  const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
+
+  if (copy.contentType.kind === 'photo' && !hasDecodeFailed) {
+    const uri = services.fileStore.getImageUri(copy.path);
+    return <ZoomableImage uri={uri} label={copy.name} onError={() => setHasDecodeFailed(true)} />;
+  }
+  if (copy.text !== null) {
+    return (
+      <ScrollView>
+        <Text selectable variant="editor">
+          {copy.text}
+        </Text>
+      </ScrollView>
+    );
+  }
+  return (
+    <EmptyState icon={File} title="Sealfolio cannot show this file">
+      <Button
+        icon={ExternalLink}
+        label="Open in another app"
+        onPress={() => openCopyInOtherApp(services, copy)}
+      />
+    </EmptyState>
+  );
+}

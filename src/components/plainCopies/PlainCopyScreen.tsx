@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { ActionBar } from '@/components/primitives/ActionBar';
+import { Screen } from '@/components/primitives/Screen';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { useServices } from '@/contexts/ServicesContext';
+import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { usePlainCopyQuery } from '@/hooks/plainCopies/usePlainCopyQuery';
+import { loadPlainCopy } from '@/services/fileCryptography/plainCopies';
+
+import { getPlainCopyActions } from './plainCopyActions';
+import { PlainCopyFallback } from './PlainCopyFallback';
+import { PlainCopyPreview } from './PlainCopyPreview';
+
+export function PlainCopyScreen() {
+  const services = useServices();
+  const themeName = useTheme().name;
+  const { fileId } = useLocalSearchParams<{ fileId: string }>();
+  const query = usePlainCopyQuery(['content', fileId], () => loadPlainCopy(services, fileId));
+  const copy = query.isSuccess ? query.data : null;
+  const isPhoto = copy?.contentType.kind === 'photo';
+  const title = copy?.name ?? 'Plain copy';
+  const subtitle = copy ? 'Plain copy, not encrypted' : undefined;
+
+  return (
+    <ThemeProvider preference={isPhoto ? 'media' : themeName}>
+      <Screen
+        isPadded={!isPhoto}
+        header={<ScreenHeader title={title} subtitle={subtitle} onBack={router.back} />}
+        bottomBar={
+          copy && <ActionBar actions={getPlainCopyActions(services, [copy], router.back)} />
+        }
+      >
+        {copy ? (
+          <PlainCopyPreview copy={copy} />
+        ) : (
+          <PlainCopyFallback query={query} emptyTitle="This plain copy was removed" />
+        )}
+      </Screen>
+    </ThemeProvider>
+  );
+}

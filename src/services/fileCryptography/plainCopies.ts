@@ -1,0 +1,82 @@
+import { Buffer } from 'buffer';
+
+import { MAX_NOTE_BYTES } from '@/constants/limits';
+import type { DirectoryItem, FileStore } from '@/types/fileStore';
+import type { ContentType } from '@/utils/contentTypes';
+import { hasErrorCode } from '@/utils/errors';
+import { joinPath } from '@/utils/paths';
+
+import { readContentType } from '../files/inspectFile';
+import type { Services } from '../Services';
+
+// A copy is stored as `<file ID>/<name>`. The native purge job deletes it, so it has no index row.
+
+type Dependencies = Pick<Services, 'fileStore' | 'plaintextStore'>;
+
+export interface PlainCopy extends DirectoryItem {
+  /** The ID of the encrypted file. */
+  fileId: string;
+  path: string;
+}
+
+export interface PlainCopyContent extends PlainCopy {
+  contentType: ContentType;
+  /** Set for text of at most `MAX_NOTE_BYTES`. */
+  text: string | null;
+}
+
+/** A purge can delete `path` at any time. */
+async function listIfPresent(fileStore: FileStore, path: string): Promise<DirectoryItem[]> {
+  try {
+    return await fileStore.listDirectory(path);
+  } catch (error) {
+    if (hasErrorCode(error, 'fileNotFound')) return [];
+    throw error;
+  }
+}
+
+export async function listPlainCopyIds({
+  fileStore,
+  plaintextStore,
+}: Dependencies): Promise<string[]> {
+  const items = await listIfPresent(fileStore, plaintextStore.getAreaPath('plainCopies'));
+  return items.map(({ name }) => name);
+}
+
+function getCopyDirectory({ plaintextStore }: Dependencies, fileId: string): string {
+  return joinPath(plaintextStore.getAreaPath('plainCopies'), fileId);
+}
+
+async function findPlainCopy(dependencies: Dependencies, fileId: string) {
+  const directoryPath = getCopyDirectory(dependencies, fileId);
+  const [item] = await listIfPresent(dependencies.fileStore, directoryPath);
+  return item ? { ...item, fileId, path: joinPath(directoryPath, item.name) } : null;
+}
+
+/** Returns the newest copy first. */
+export async function listPlainCopies(dependencies: Dependencies): Promise<PlainCopy[]> {
+  const fileIds = await listPlainCopyIds(dependencies);
+  const copies = await Promise.all(fileIds.map((fileId) => findPlainCopy(dependencies, fileId)));
+  return copies
+    .filter((copy) => copy !== null)
+    .sort((left, right) => right.modifiedAtMs - left.modifiedAtMs);
+}
+
+/** `fileId` is a route parameter, so it becomes a path only if the listing has it. */
+export async function loadPlainCopy(
+  dependencies: Dependencies,
+  fileId: string,
+): Promise<PlainCopyContent | null> {
+  const { fileStore } = dependencies;
+  const isListed = (await listPlainCopyIds(dependencies)).includes(fileId);
+  const copy = isListed ? await findPlainCopy(dependencies, fileId) : null;
+  if (!copy) return null;
+  const contentType = await readContentType(fileStore, copy.path, copy.name);
+  const isShortText = contentType.kind === 'note' && copy.sizeBytes <= MAX_NOTE_BYTES;
+  const text = isShortText ? Buffer.from(await fileStore.readBytes(copy.path)).toString() : null;
+  return { ...copy, contentType, text };
+}
+
+export function deletePlainCopy(dependencies: Dependencies, fileId: string): Promise<void> {
+  return dependencies.fileStore.deletePath(getCopyDirectory(dependencies, fileId));
+}

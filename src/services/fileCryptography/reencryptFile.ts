@@ -1,0 +1,91 @@
+import type { EncryptOptions } from '@/security/KeyService';
+import type { SignatureResult } from '@/types/keys';
+import { AppError } from '@/utils/errors';
+import { getInnerFileName } from '@/utils/fileNames';
+
+import { replaceFile } from '../files/replaceFile';
+import { getWrittenSignatureState } from '../files/signatureStates';
+import { withStagingFile } from '../files/staging';
+import { listOwnerKeys } from '../keys/keyLookup';
+import type { CryptoDependencies } from '../Services';
+import type { FileCheck } from '../verification/checkFile';
+import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
+import type { ConfirmLosses } from './losses';
+import { deleteStaleSignatures, planReencryption, type ReencryptionPlan } from './planReencryption';
+
+/** `unchanged`: the file was already as requested. `declined`: the user refused a loss. */
+export type ChangeOutcome = 'changed' | 'unchanged' | 'declined';
+
+interface ReencryptOptions {
+  /** Primary key IDs besides the owner's. By default the file keeps its recipients. */
+  recipientKeyIds?: string[];
+  /** Also signs content that the owner had not signed. */
+  addSignature?: boolean;
+  confirmLosses: ConfirmLosses;
+}
+
+export function isValidSignatureBy(keyId: string, signature: SignatureResult | undefined): boolean {
+  return signature?.status === 'valid' && signature.signerKeyId === keyId;
+}
+
+export function assertEncrypted({ file, decryption }: FileCheck): void {
+  if (!decryption || decryption.encryption === 'none') {
+    throw new AppError('fileNotEncrypted', `file is not encrypted (path=${file.path})`);
+  }
+}
+
+function hasExactRecipients(plan: ReencryptionPlan, keyIds: string[]): boolean {
+  return (
+    plan.losses.every(({ type }) => type === 'signature') &&
+    plan.recipientKeyIds.length === keyIds.length &&
+    plan.recipientKeyIds.every((keyId) => keyIds.includes(keyId))
+  );
+}
+
+/** Encryption needs only a public key, so the owner's secret key is tried before the replacement. */
+function replaceWithVerifiedCiphertext(
+  dependencies: CryptoDependencies,
+  { file, contentPath }: FileContent,
+  encryptOptions: EncryptOptions,
+): Promise<void> {
+  const { keyService } = dependencies;
+  const request = { input: { path: contentPath }, innerFileName: getInnerFileName(file.name) };
+  return withStagingFile(dependencies, async (path) => {
+    await keyService.encryptData({ ...encryptOptions, ...request, outputPath: path });
+    await keyService.decryptData({ input: { path }, ownerKeys: await listOwnerKeys(dependencies) });
+    const signature = getWrittenSignatureState(encryptOptions);
+    await replaceFile(dependencies, file, { sourcePath: path, signature, hasSameContent: true });
+  });
+}
+
+/**
+ * Atomically replaces a file with the same content, encrypted to the current owner key and the
+ * recipients. The name, format and date stay, and so does the owner's signature.
+ */
+export function reencryptFile(
+  dependencies: CryptoDependencies,
+  fileId: string,
+  { recipientKeyIds, addSignature = false, confirmLosses }: ReencryptOptions,
+): Promise<ChangeOutcome> {
+  return withFileContent(dependencies, fileId, async (content) => {
+    assertNotInvalid(content);
+    assertEncrypted(content);
+    const { file, decryption } = content;
+    const { ownKeyId } = dependencies.settingsStore.getSettings();
+    const plan = await planReencryption(dependencies, content);
+
+    const needsRecipients = recipientKeyIds && !hasExactRecipients(plan, recipientKeyIds);
+    const needsSignature = addSignature && !isValidSignatureBy(ownKeyId, decryption?.signature);
+    if (plan.isOwnerKeyCurrent && !needsRecipients && !needsSignature) return 'unchanged';
+    if (plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) return 'declined';
+
+    await replaceWithVerifiedCiphertext(dependencies, content, {
+      ownerKeyId: ownKeyId,
+      recipientKeyIds: recipientKeyIds ?? plan.recipientKeyIds,
+      sign: addSignature || plan.isSignedByOwner,
+      armor: file.armor,
+    });
+    await deleteStaleSignatures(dependencies, plan);
+    return 'changed';
+  });
+}

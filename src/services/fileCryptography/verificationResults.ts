@@ -1,0 +1,80 @@
+import type { FileEntry } from '@/types/files';
+import type { KeyRef, SignatureStatus } from '@/types/keys';
+import { AppError, hasErrorCode } from '@/utils/errors';
+
+import { resolveKeyRef } from '../keys/keyLookup';
+import type { CryptoDependencies, Services } from '../Services';
+import type { FileCheck } from '../verification/checkFile';
+import { acceptChangedFile, verifyFile } from '../verification/verifyFile';
+import { findSignedFile } from '../viewer/fileDetails';
+import { isSignatureName } from './detachedSignatures';
+
+/**
+ * The index records three of these as `invalid`: `damaged` does not decrypt, `invalid` has a bad
+ * signature, and `changed` has neither fault but another hash than the recorded one.
+ */
+export type VerificationStatus = SignatureStatus | 'damaged' | 'changed';
+
+export interface VerificationResult {
+  file: FileEntry;
+  status: VerificationStatus;
+  signer: KeyRef | null;
+  /** For `changed`, the hash of the version that was checked. */
+  changedSha256: string | null;
+}
+
+/** Replaces each `.sig` by the file that it covers, if that exists, and lists every file once. */
+export async function listVerificationTargets(
+  { database }: Pick<Services, 'database'>,
+  files: FileEntry[],
+): Promise<FileEntry[]> {
+  const targetsById = new Map<string, FileEntry>();
+  for (const file of files) {
+    const target = (await findSignedFile(database, file)) ?? file;
+    targetsById.set(target.id, target);
+  }
+  return [...targetsById.values()];
+}
+
+async function describeCheck(
+  dependencies: CryptoDependencies,
+  { file, actualSha256, decryption }: FileCheck,
+): Promise<VerificationResult> {
+  const { signed, signerKeyId, sigStatus, sha256 } = file;
+  // Without the key, the issuer ID is only a claim and must not name anyone.
+  const isKeyUnknown = [sigStatus, decryption?.signature.status].includes('unknownKey');
+  const isSignerProven = signerKeyId !== null && !isKeyUnknown;
+  const signer = isSignerProven ? await resolveKeyRef(dependencies, signerKeyId) : null;
+  const hasBadSignature = signed && signerKeyId === null;
+  return sha256 === actualSha256 || hasBadSignature
+    ? { file, signer, status: sigStatus, changedSha256: null }
+    : { file, signer, status: 'changed', changedSha256: actualSha256 };
+}
+
+/** Verifies an entry of `listVerificationTargets`. Damage is a result here, not a failure. */
+export async function verifyTarget(
+  dependencies: CryptoDependencies,
+  file: FileEntry,
+): Promise<VerificationResult> {
+  // `gpg --sign --output a.sig` gives a whole message that name, and it verifies by itself.
+  if (isSignatureName(file.name) && !file.encrypted && !file.containsPlaintext) {
+    throw new AppError('signedFileMissing', `signature has no target (path=${file.path})`);
+  }
+  try {
+    return await describeCheck(dependencies, await verifyFile(dependencies, file.id));
+  } catch (error) {
+    if (!hasErrorCode(error, 'fileDamaged')) throw error;
+    return { file, status: 'damaged', signer: null, changedSha256: null };
+  }
+}
+
+/** Accepts only the version that `result` describes. A later change is reported as `changed` again. */
+export async function acceptChange(
+  dependencies: CryptoDependencies,
+  result: VerificationResult,
+): Promise<VerificationResult> {
+  const { file, changedSha256 } = result;
+  if (changedSha256 === null) return result;
+  const check = await acceptChangedFile(dependencies, { file, actualSha256: changedSha256 });
+  return describeCheck(dependencies, check);
+}
