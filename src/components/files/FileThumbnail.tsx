@@ -13,7 +13,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useThumbnailUri } from '@/hooks/files/useThumbnailUri';
 import type { FileEntry, FileKind } from '@/types/files';
 
-const KIND_APPEARANCES: Record<FileKind, { icon: LucideIcon; tone: Tone }> = {
+export const KIND_APPEARANCES: Record<FileKind, { icon: LucideIcon; tone: Tone }> = {
   photo: { icon: Image, tone: 'muted' },
   note: { icon: FileText, tone: 'warning' },
   zip: { icon: FileArchive, tone: 'primary' },

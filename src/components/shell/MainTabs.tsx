@@ -1,13 +1,17 @@
 import { router, useGlobalSearchParams } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
 
 import { TabBar } from '@/components/primitives/TabBar';
 import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
 import { useSelectionStore } from '@/store/selectionStore';
 
 /** Each `key` is the name of a route in the `(tabs)` group. */
-const TABS = [{ key: '(home)', label: 'Home', icon: House }];
+const TABS = [
+  { key: '(home)', label: 'Home', icon: House },
+  { key: 'settings', label: 'Settings', icon: Settings },
+];
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const isSelecting = useSelectionStore(({ isActive }) => isActive);

@@ -6,6 +6,7 @@ import { FILE_ACTIONS } from '@/components/files/actions/fileActions';
 import { FileListScreen } from '@/components/files/FileListScreen';
 import { ListSkeleton } from '@/components/files/list/ListSkeleton';
 import { DraftNotice } from '@/components/notes/DraftNotice';
+import { PlainCopiesRow } from '@/components/plainCopies/PlainCopiesRow';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDirectoryIndex } from '@/hooks/files/useDirectoryIndex';
 
@@ -51,6 +52,7 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
           <CaptureNotice />
           <DraftNotice />
           {isRoot && details.totals.fileCount > 0 && <SummaryCard totals={details.totals} />}
+          {directoryId === 'private' && <PlainCopiesRow />}
         </>
       }
       listFooter={renderFooter()}
