@@ -1,4 +1,3 @@
-import { readMessageHeader } from '@/security/packets/messageHeader';
 import type { FileStore } from '@/types/fileStore';
 import type { FileProperties } from '@/types/files';
 import {
@@ -7,6 +6,9 @@ import {
   getKindFromName,
   type ContentType,
 } from '@/utils/contentTypes';
+
+import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
+import { inspectOpenPgpContent } from './inspectOpenPgpContent';
 
 export async function readContentType(
   fileStore: FileStore,
@@ -17,35 +19,32 @@ export async function readContentType(
   return detectContentType(await fileStore.readBytes(plaintextPath, range), fileName);
 }
 
-/** Classifies the file at `path`, to be listed as `fileName`, from its leading bytes. */
+/** Classifies the file at `path`, to be listed as `fileName`, with range reads only. */
 export async function inspectFile(
   fileStore: FileStore,
   path: string,
   fileName: string,
 ): Promise<FileProperties> {
-  const { type, armor, recipientKeyIds } = await readMessageHeader(fileStore, path);
-  const properties = { armor, recipientKeyIds, encrypted: false, containsPlaintext: false };
+  const { type, armor, recipientKeyIds, isPlaintextFree } = await inspectOpenPgpContent((length) =>
+    fileStore.readBytes(path, { offset: 0, length }),
+  );
+  const encrypted = type === 'encrypted';
+  const properties = { armor, recipientKeyIds, encrypted, containsPlaintext: !isPlaintextFree };
 
   switch (type) {
     case 'encrypted':
-      return { ...properties, kind: getKindFromName(fileName), encrypted: true };
     case 'unencrypted':
-      return { ...properties, kind: getKindFromName(fileName), containsPlaintext: true };
-    case 'damaged': {
-      // Without one whole recipient packet, the start may resemble OpenPGP only by chance.
-      const encrypted = recipientKeyIds.length > 0;
-      const kind = getKindFromName(fileName);
-      return { ...properties, kind, encrypted, containsPlaintext: !encrypted };
-    }
+    case 'damaged':
+      return { ...properties, kind: getKindFromName(fileName) };
     case 'detachedSignature':
     case 'publicKey':
+    case 'secretKey':
     case 'empty':
       return { ...properties, kind: 'document' };
-    case 'secretKey':
-      return { ...properties, kind: 'document', containsPlaintext: true };
     case 'notOpenPgp': {
       const { kind } = await readContentType(fileStore, path, fileName);
-      return { ...properties, kind, containsPlaintext: true };
+      const containsPlaintext = kind !== 'zip' || !(await isPlaintextFreeZip(fileStore, path));
+      return { ...properties, kind, containsPlaintext };
     }
   }
 }

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { infoAction } from '@/components/files/actions/infoAction';
+import { noteAction } from '@/components/files/actions/noteAction';
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { IconButton } from '@/components/primitives/IconButton';
+import { Screen } from '@/components/primitives/Screen';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { Skeleton } from '@/components/primitives/Skeleton';
+import { OpenFailure } from '@/components/viewer/OpenFailure';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
+import { useArchive } from '@/hooks/archive/useArchive';
+import type { ArchiveEntry } from '@/services/archive/openArchive';
+import type { FileEntry } from '@/types/files';
+import { getDisplayName } from '@/utils/attachmentNames';
+import { getUserMessage } from '@/utils/errors';
+import { formatByteSize, formatCount } from '@/utils/format';
+import { selectFile } from '@/utils/selection';
+
+import { ArchiveContents } from './ArchiveContents';
+import { isArchiveFault } from './isArchiveFault';
+import { unzipFiles } from './unzipFiles';
+
+const SKELETON_ROW_COUNT = 5;
+
+function ArchiveSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Opening ZIP" style={styles.skeleton}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Skeleton key={index} height={SIZES.row} borderRadius={RADII.card} />
+      ))}
+    </View>
+  );
+}
+
+function formatSubtitle(file: FileEntry, entries: ArchiveEntry[] | undefined): string {
+  const fileCount = entries?.filter(({ isDirectory }) => !isDirectory).length;
+  const contents = fileCount === undefined ? 'ZIP' : formatCount(fileCount, 'file');
+  return `${contents} · ${formatByteSize(file.sizeBytes)}`;
+}
+
+function ArchiveHeader({ file, entries }: { file?: FileEntry; entries?: ArchiveEntry[] }) {
+  const services = useServices();
+  if (!file) return <ScreenHeader title="ZIP" onBack={router.back} />;
+  return (
+    <ScreenHeader
+      title={getDisplayName(file.name)}
+      subtitle={formatSubtitle(file, entries)}
+      onBack={router.back}
+      actions={[noteAction, infoAction].map((action) => (
+        <IconButton
+          key={action.label}
+          icon={action.icon}
+          label={action.label}
+          onPress={() => action.runAction(services, selectFile(file))}
+        />
+      ))}
+    />
+  );
+}
+
+export function ArchiveScreen({ fileId }: { fileId: string }) {
+  const services = useServices();
+  const { file, entries, error, openOptions, retryListing } = useArchive(fileId);
+
+  function renderBody() {
+    if (!error) {
+      return file && entries ? (
+        <ArchiveContents file={file} entries={entries} />
+      ) : (
+        <ArchiveSkeleton />
+      );
+    }
+    if (file && !isArchiveFault(error)) {
+      return <OpenFailure file={file} error={error} onRetry={retryListing} />;
+    }
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        tone="error"
+        title="This ZIP did not open"
+        message={getUserMessage(error)}
+      />
+    );
+  }
+
+  const canUnzip = !error && entries?.some(({ errorCode }) => errorCode === null);
+  const footer = file && canUnzip && (
+    <Button
+      label="Unzip"
+      icon={PackageOpen}
+      isDisabled={file.sigStatus === 'invalid'}
+      onPress={() => unzipFiles(services, [file], openOptions)}
+    />
+  );
+  return (
+    <Screen header={<ArchiveHeader file={file} entries={entries} />} footer={footer}>
+      {renderBody()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.sm } });

@@ -1,0 +1,82 @@
+import { runWithProgress } from '@/components/batch/runWithProgress';
+import { showFailures } from '@/components/batch/showFailures';
+import { pickDirectory } from '@/components/directories/pickDirectory';
+import { DEFAULT_LOCATION } from '@/constants/locations';
+import { ArchiveExtraction, type ExtractionResult } from '@/services/archive/ArchiveExtraction';
+import { runBatch, type BatchFailure } from '@/services/batch/runBatch';
+import type { Services } from '@/services/Services';
+import type { OpenOptions } from '@/services/verification/checkFile';
+import { showToast } from '@/store/toastStore';
+import type { DirectoryEntry, FileEntry } from '@/types/files';
+import { formatCount } from '@/utils/format';
+
+import { isArchiveFault } from './isArchiveFault';
+
+interface NamedExtraction {
+  name: string;
+  extraction: ArchiveExtraction;
+}
+
+function describeResults(
+  extractions: ExtractionResult[],
+  directory: DirectoryEntry,
+): string | undefined {
+  const contents = extractions.flatMap(({ results }) => results);
+  if (contents.length === 0) return undefined;
+  const summary = `${formatCount(contents.length, 'file')} unzipped to ${directory.name}`;
+  const encryptedCount = contents.filter(({ wasPlaintext }) => wasPlaintext).length;
+  if (encryptedCount === 0) return summary;
+  return `${summary}. ${formatCount(encryptedCount, 'was', 'were')} encrypted on the way.`;
+}
+
+function listEntryFailures({ failures }: ExtractionResult): BatchFailure<{ name: string }>[] {
+  return failures.map(({ item, error }) => ({ item: { name: item.rawName || 'No name' }, error }));
+}
+
+async function runExtractions(items: NamedExtraction[], directory: DirectoryEntry): Promise<void> {
+  const batch = await runWithProgress('Unzipping', (control) =>
+    runBatch(items, ({ extraction }) => extraction.extractEntries(control), {
+      signal: control.signal,
+    }),
+  );
+  const message = describeResults(batch.results, directory);
+  const failures = [...batch.failures, ...batch.results.flatMap(listEntryFailures)];
+
+  if (failures.length > 0) {
+    const title = `${formatCount(failures.length, 'file')} could not be unzipped`;
+    const canRetry = failures.some(({ error }) => !isArchiveFault(error));
+    if (await showFailures({ title, message, failures, canRetry })) {
+      await runExtractions(items, directory);
+    }
+  } else if ([batch, ...batch.results].some(({ isCanceled }) => isCanceled)) {
+    if (message) showToast({ message: `Stopped early. ${message}`, tone: 'warning' });
+  } else {
+    showToast({ message: message ?? 'There were no files to unzip', tone: 'success' });
+  }
+}
+
+/** Asks for a directory and unzips `files` into it. Resolves to false if the user picks none. */
+export async function unzipFiles(
+  services: Services,
+  files: FileEntry[],
+  options?: OpenOptions,
+): Promise<boolean> {
+  const directory = await pickDirectory({
+    title: 'Unzip to',
+    subtitle: files.length === 1 ? files[0]?.name : formatCount(files.length, 'ZIP'),
+    confirmLabel: 'Unzip here',
+    initialDirectoryId: files[0]?.directoryId ?? DEFAULT_LOCATION,
+  });
+  if (!directory) return false;
+
+  const items = files.map(({ id, name }) => ({
+    name,
+    extraction: new ArchiveExtraction(services, {
+      ...options,
+      fileId: id,
+      directoryId: directory.id,
+    }),
+  }));
+  await runExtractions(items, directory);
+  return true;
+}

@@ -1,0 +1,139 @@
+import { MAX_UNZIPPED_BYTES } from '@/constants/archiveLimits';
+import { AppError } from '@/utils/errors';
+import { joinPath } from '@/utils/paths';
+
+import { runBatch, type BatchResult, type TaskControl } from '../batch/runBatch';
+import { ensureDirectoryPath } from '../directories/createDirectory';
+import { AttachmentNameMap } from '../files/attachments';
+import type { CryptoDependencies } from '../Services';
+import { storeContent, type StoredContent } from '../transfer/storeContent';
+import type { OpenOptions } from '../verification/checkFile';
+import { assertNotInvalid } from '../verification/fileContent';
+import { groupEntries, type GroupedEntry } from './groupEntries';
+import { withOpenArchive, type ArchiveEntry, type OpenArchive } from './openArchive';
+import { openFileSource, yieldToEventLoop } from './zip/byteSource';
+import { readEntryContent } from './zip/readEntryContent';
+import { sumSizeBytes } from './zip/zipLimits';
+
+export type ExtractionResult = BatchResult<ArchiveEntry, StoredContent>;
+
+interface ExtractionRequest extends OpenOptions {
+  fileId: string;
+  directoryId: string;
+}
+
+/**
+ * Unzips one archive into a directory, encrypting its plaintext entries. It remembers what it has
+ * stored, so a retry, or a repeat after a purge, stores no entry twice.
+ */
+export class ArchiveExtraction {
+  private readonly storedByIndex = new Map<number, StoredContent>();
+  private readonly directoryIdsByPath = new Map<string, string>();
+
+  constructor(
+    private readonly dependencies: CryptoDependencies,
+    private readonly request: ExtractionRequest,
+  ) {}
+
+  /** Extracts the entries that are not stored yet. `results` includes those of earlier calls. */
+  extractEntries(control: TaskControl = {}): Promise<ExtractionResult> {
+    const { dependencies, request } = this;
+    const operation = (archive: OpenArchive) => this.extractArchive(archive, control);
+    return withOpenArchive(dependencies, request.fileId, operation, request);
+  }
+
+  private async extractArchive(
+    archive: OpenArchive,
+    control: TaskControl,
+  ): Promise<ExtractionResult> {
+    assertNotInvalid(archive);
+    const entries = groupEntries(archive.entries).filter(
+      ({ index }) => !this.storedByIndex.has(index),
+    );
+    await this.assertOutputFits(sumSizeBytes(entries.filter(({ errorCode }) => !errorCode)));
+
+    let startedCount = 0;
+    const extractNextEntry = (entry: GroupedEntry) => {
+      const completedCount = startedCount++;
+      return this.extractEntry(archive, entry, (fraction) => {
+        control.onProgress?.({
+          completedCount: completedCount + fraction,
+          totalCount: entries.length,
+        });
+        return yieldToEventLoop(control.signal);
+      });
+    };
+    const batch = await runBatch(entries, extractNextEntry, control);
+    if (batch.failures.length > 0 && !batch.isCanceled) {
+      // This throws if a purge deleted the decrypted archive, which is then decrypted again.
+      await openFileSource(this.dependencies.fileStore, archive.contentPath);
+    }
+    return { ...batch, results: [...this.storedByIndex.values()] };
+  }
+
+  /** `readEntryContent` stops at the declared size, so this bounds the actual output too. */
+  private async assertOutputFits(outputBytes: number): Promise<void> {
+    const { fileStore, storagePaths } = this.dependencies;
+    if (outputBytes > MAX_UNZIPPED_BYTES) {
+      throw new AppError(
+        'zipOutputTooLarge',
+        `outputBytes=${outputBytes} exceeds ${MAX_UNZIPPED_BYTES}`,
+      );
+    }
+    const freeBytes = await fileStore.getFreeBytes(storagePaths.cacheDirectory);
+    if (outputBytes > freeBytes) {
+      throw new AppError('diskFull', `outputBytes=${outputBytes} exceeds freeBytes=${freeBytes}`);
+    }
+  }
+
+  private async extractEntry(
+    { source }: OpenArchive,
+    entry: GroupedEntry,
+    onChunk: (completedFraction: number) => Promise<void>,
+  ): Promise<void> {
+    const { fileStore, plaintextStore } = this.dependencies;
+    if (entry.errorCode) {
+      throw new AppError(entry.errorCode, `entry is rejected (index=${entry.index})`);
+    }
+    if (entry.isDirectory) {
+      await this.ensureDirectory([...entry.directoryNames, entry.name]);
+      return;
+    }
+
+    const name = this.resolveName(entry);
+    const storedContent = await plaintextStore.withWorkingFile(async (sourcePath) => {
+      await fileStore.writeBytes(sourcePath, new Uint8Array());
+      let outputBytes = 0;
+      for await (const chunk of readEntryContent(source, entry)) {
+        await fileStore.appendBytes(sourcePath, chunk);
+        outputBytes += chunk.length;
+        await onChunk(outputBytes / entry.sizeBytes);
+      }
+      const directoryId = await this.ensureDirectory(entry.directoryNames);
+      return storeContent(this.dependencies, { sourcePath, directoryId, name });
+    });
+    this.storedByIndex.set(entry.index, storedContent);
+  }
+
+  /** Gives a note or signature the name that matches the stored name of its target. */
+  private resolveName({ name, target }: GroupedEntry): string {
+    if (!target) return name;
+    const storedTarget = this.storedByIndex.get(target.index);
+    // Without its own target, it could attach to a stored file that has the same name.
+    if (!storedTarget) {
+      throw new AppError('zipEntryTargetFailed', `target is not stored (index=${target.index})`);
+    }
+    const nameMap = new AttachmentNameMap();
+    nameMap.recordStoredName(target.name, storedTarget.file.name);
+    return nameMap.resolveName(name);
+  }
+
+  private async ensureDirectory(names: string[]): Promise<string> {
+    const path = joinPath(...names);
+    const directoryId =
+      this.directoryIdsByPath.get(path) ??
+      (await ensureDirectoryPath(this.dependencies, this.request.directoryId, names)).id;
+    this.directoryIdsByPath.set(path, directoryId);
+    return directoryId;
+  }
+}

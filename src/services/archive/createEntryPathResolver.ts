@@ -1,0 +1,33 @@
+import { getAttachmentNames } from '@/utils/attachmentNames';
+import { appendCopyNumber, parseFileName, replaceStem } from '@/utils/fileNames';
+import { joinPath } from '@/utils/paths';
+import { foldCase } from '@/utils/text';
+
+import { AttachmentNameMap } from '../files/attachments';
+import type { SelectedFile } from '../files/expandSelection';
+
+/**
+ * Returns a function that gives each file, in `sortTargetsFirst` order, a unique path in an archive.
+ * Files from different directories can have one name; then a whole group gets a number.
+ */
+export function createEntryPathResolver(): (file: SelectedFile) => string {
+  const usedPaths = new Set<string>();
+  const nameMapsByDirectoryId = new Map<string, AttachmentNameMap>();
+
+  return ({ name, directoryId, directoryNames }) => {
+    const nameMap = nameMapsByDirectoryId.get(directoryId) ?? new AttachmentNameMap();
+    nameMapsByDirectoryId.set(directoryId, nameMap);
+    const getPath = (entryName: string) => joinPath(...directoryNames, entryName);
+    const isUsed = (entryName: string) => usedPaths.has(foldCase(getPath(entryName)));
+
+    const requestedName = nameMap.resolveName(name);
+    const { stem } = parseFileName(requestedName);
+    for (let copyNumber = 1; ; copyNumber += 1) {
+      const candidate = replaceStem(requestedName, appendCopyNumber(stem, copyNumber));
+      if ([candidate, ...getAttachmentNames(candidate)].some(isUsed)) continue;
+      nameMap.recordStoredName(name, candidate);
+      usedPaths.add(foldCase(getPath(candidate)));
+      return getPath(candidate);
+    }
+  };
+}

@@ -1,0 +1,21 @@
+import { MAX_ZIP_BYTES, MAX_ZIP_ENTRY_COUNT } from '@/constants/archiveLimits';
+import { AppError } from '@/utils/errors';
+
+export function sumSizeBytes(items: { sizeBytes: number }[]): number {
+  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}
+
+export function assertZipSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_ZIP_BYTES) {
+    throw new AppError('zipTooLarge', `sizeBytes=${sizeBytes} exceeds ${MAX_ZIP_BYTES}`);
+  }
+}
+
+export function assertEntryCount(entryCount: number): void {
+  if (entryCount > MAX_ZIP_ENTRY_COUNT) {
+    throw new AppError(
+      'zipTooManyEntries',
+      `entryCount=${entryCount} exceeds ${MAX_ZIP_ENTRY_COUNT}`,
+    );
+  }
+}

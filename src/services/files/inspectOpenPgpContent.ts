@@ -1,0 +1,59 @@
+import { Buffer } from 'buffer';
+
+import { KIB, MAX_HEADER_BYTES } from '@/constants/limits';
+import { skipByteOrderMark } from '@/security/packets/armor';
+import { parseMessageHeader, type MessageHeader } from '@/security/packets/messageHeader';
+import { PacketTag, readPackets } from '@/security/packets/packet';
+
+const FIRST_READ_BYTES = 4 * KIB;
+const MAX_PUBLIC_DATA_BYTES = 256 * KIB;
+const PUBLIC_BEGIN_LINE = /^BEGIN PGP (PUBLIC KEY BLOCK|SIGNATURE)$/;
+const TRUST_TAG = 12;
+const USER_ID_TAG = 13;
+const USER_ATTRIBUTE_TAG = 17;
+const PUBLIC_TAGS = new Set<number>([
+  PacketTag.signature,
+  PacketTag.publicKey,
+  PacketTag.publicSubkey,
+  PacketTag.marker,
+  TRUST_TAG,
+  USER_ID_TAG,
+  USER_ATTRIBUTE_TAG,
+]);
+
+/** Returns the first `length` bytes of some content, or all of a shorter one. */
+export type ReadLeadingBytes = (length: number) => Promise<Uint8Array>;
+
+function hasOnlyPublicBlocks(bytes: Uint8Array): boolean {
+  // Each block splits into the text before it, its begin line, its body and its end line.
+  const parts = Buffer.from(skipByteOrderMark(bytes)).toString('latin1').split('-----');
+  return (
+    parts.length % 4 === 1 &&
+    parts.every((part, index) => index % 4 !== 0 || part.trim() === '') &&
+    parts.every((part, index) => index % 4 !== 1 || PUBLIC_BEGIN_LINE.test(part))
+  );
+}
+
+function hasOnlyPublicPackets(bytes: Uint8Array): boolean {
+  return [...readPackets(bytes)].every(({ tag, isComplete }) => isComplete && PUBLIC_TAGS.has(tag));
+}
+
+/**
+ * Reads the OpenPGP header of some content. `isPlaintextFree` is true for ciphertext, signatures,
+ * public keys and empty content. A `damaged` header proves nothing about the bytes after it.
+ */
+export async function inspectOpenPgpContent(
+  readLeadingBytes: ReadLeadingBytes,
+): Promise<MessageHeader & { isPlaintextFree: boolean }> {
+  let header = parseMessageHeader(await readLeadingBytes(FIRST_READ_BYTES));
+  if (header.type === 'damaged')
+    header = parseMessageHeader(await readLeadingBytes(MAX_HEADER_BYTES));
+  if (header.type !== 'publicKey' && header.type !== 'detachedSignature') {
+    return { ...header, isPlaintextFree: header.type === 'encrypted' || header.type === 'empty' };
+  }
+
+  // Read to the end, because an exported key pair has its secret key after the public one.
+  const bytes = await readLeadingBytes(MAX_PUBLIC_DATA_BYTES);
+  const isPublic = header.armor ? hasOnlyPublicBlocks(bytes) : hasOnlyPublicPackets(bytes);
+  return { ...header, isPlaintextFree: isPublic && bytes.length < MAX_PUBLIC_DATA_BYTES };
+}
