@@ -8,6 +8,8 @@ import type { Database } from './Database';
 import { buildSubtreeTotalsSource } from './directoryTotals';
 import { buildSql, type SqlStatement } from './sql';
 
+type SummaryRow = Omit<DirectorySummary, 'hasNote'> & { hasNote: number };
+
 const COLUMNS = buildSql`
   d.id, d.parent_id AS parentId, d.location, d.name, d.path, d.created_at AS createdAt`;
 
@@ -57,11 +59,11 @@ export async function listDirectorySummaries(
   database: Database,
   parentId: string,
 ): Promise<DirectorySummary[]> {
-  const rows = await database.queryRows<
-    DirectoryEntry & { fileCount: number; hasNote: number }
-  >(buildSql`
+  const totalsSource = buildSubtreeTotalsSource(buildSql`d.path`);
+  const rows = await database.queryRows<SummaryRow>(buildSql`
     SELECT ${COLUMNS},
-      (SELECT total(file_count) FROM ${buildSubtreeTotalsSource(buildSql`d.path`)}) AS fileCount,
+      (SELECT total(file_count) FROM ${totalsSource}) AS fileCount,
+      (SELECT total(size_bytes) FROM ${totalsSource}) AS sizeBytes,
       EXISTS (
         SELECT 1 FROM files WHERE directory_id = d.id AND is_missing = 0
           AND note_target_name = ${foldCase(DIRECTORY_NOTE_TARGET)}

@@ -19,9 +19,10 @@ export interface FileTotals {
   sizeBytes: number;
 }
 
-/** A directory as a list shows it. `fileCount` includes its subdirectories. */
+/** A directory as a list shows it. The totals include its subdirectories. */
 export interface DirectorySummary extends DirectoryEntry {
   fileCount: number;
+  sizeBytes: number;
   hasNote: boolean;
 }
 

@@ -62,7 +62,10 @@ export function detectContentType(leadingBytes: Uint8Array, fileName: string): C
   const extension = getInnerExtension(fileName);
   const documentMimeType = DOCUMENT_MIME_TYPES.get(extension);
   const format = KNOWN_FORMATS.find(({ signature }) => signature.test(text));
+  const isText = !BINARY_CHARACTER.test(text);
 
+  // A note may begin with the signature of another format, such as `%PDF-`.
+  if (isText && extension === TEXT_TYPE.extension) return TEXT_TYPE;
   if (format && !(format.kind === 'zip' && documentMimeType)) {
     const { kind, mimeType, extensions } = format;
     return {
@@ -71,7 +74,7 @@ export function detectContentType(leadingBytes: Uint8Array, fileName: string): C
       extension: extensions.includes(extension) ? extension : extensions[0],
     };
   }
-  if (['', '.txt'].includes(extension) && !BINARY_CHARACTER.test(text)) return TEXT_TYPE;
+  if (isText && extension === '') return TEXT_TYPE;
   return { kind: 'document', mimeType: documentMimeType ?? GENERIC_MIME_TYPE, extension };
 }
 

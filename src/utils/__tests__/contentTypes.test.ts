@@ -8,6 +8,7 @@ test.each([
   ['PK\x03\x04', 'files', 'zip', '.zip'],
   ['PK\x03\x04', 'letter.docx', 'document', '.docx'],
   ['Policy #A12\r\n', 'policy', 'note', '.txt'],
+  ['%PDF- is how a PDF starts', 'memo.txt', 'note', '.txt'],
   ['a;b\r\n', 'table.csv', 'document', '.csv'],
   ['\x00\x01\x02', 'data.txt', 'document', '.txt'],
 ])('content %j named %s is a %s with the extension %s', (content, name, kind, extension) => {
