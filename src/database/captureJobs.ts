@@ -3,7 +3,7 @@ import type { CaptureJob } from '@/types/capture';
 import type { Database } from './Database';
 import { buildSql, joinSql } from './sql';
 
-type FlagName = 'armor' | 'needsSignature' | 'hasSkippedRecipient' | 'isRedirected';
+type FlagName = 'armor' | 'sign' | 'isSigned' | 'hasSkippedRecipient' | 'isRedirected';
 type CaptureJobRow = Omit<CaptureJob, FlagName | 'recipientKeyIds'> &
   Record<FlagName, number> & { recipientKeyIds: string };
 
@@ -13,14 +13,15 @@ export async function listCaptureJobs(database: Database): Promise<CaptureJob[]>
     SELECT id, burst_index AS burstIndex, state, temp_path AS tempPath, error,
       captured_at AS capturedAt, inner_file_name AS innerFileName, file_id AS fileId,
       directory_id AS directoryId, location, recipient_key_ids AS recipientKeyIds, armor,
-      needs_signature AS needsSignature, ciphertext_sha256 AS ciphertextSha256,
+      sign, is_signed AS isSigned, ciphertext_sha256 AS ciphertextSha256,
       has_skipped_recipient AS hasSkippedRecipient, is_redirected AS isRedirected
     FROM capture_jobs ORDER BY captured_at, burst_index`);
   return rows.map((row) => ({
     ...row,
     recipientKeyIds: row.recipientKeyIds.split(' ').filter(Boolean),
     armor: row.armor === 1,
-    needsSignature: row.needsSignature === 1,
+    sign: row.sign === 1,
+    isSigned: row.isSigned === 1,
     hasSkippedRecipient: row.hasSkippedRecipient === 1,
     isRedirected: row.isRedirected === 1,
   }));
@@ -29,11 +30,11 @@ export async function listCaptureJobs(database: Database): Promise<CaptureJob[]>
 export function saveCaptureJob(database: Database, job: CaptureJob): Promise<void> {
   return database.runStatements(buildSql`
     INSERT OR REPLACE INTO capture_jobs (id, burst_index, state, temp_path, error, captured_at,
-      inner_file_name, file_id, directory_id, location, recipient_key_ids, armor, needs_signature,
+      inner_file_name, file_id, directory_id, location, recipient_key_ids, armor, sign, is_signed,
       ciphertext_sha256, has_skipped_recipient, is_redirected)
     VALUES (${job.id}, ${job.burstIndex}, ${job.state}, ${job.tempPath}, ${job.error},
       ${job.capturedAt}, ${job.innerFileName}, ${job.fileId}, ${job.directoryId}, ${job.location},
-      ${job.recipientKeyIds.join(' ')}, ${job.armor}, ${job.needsSignature},
+      ${job.recipientKeyIds.join(' ')}, ${job.armor}, ${job.sign}, ${job.isSigned},
       ${job.ciphertextSha256}, ${job.hasSkippedRecipient}, ${job.isRedirected})`);
 }
 

@@ -20,8 +20,10 @@ export interface CaptureJob {
   location: StorageLocation;
   recipientKeyIds: string[];
   armor: boolean;
-  /** True while a requested signature is missing. */
-  needsSignature: boolean;
+  /** Whether a signature is requested. */
+  sign: boolean;
+  /** Whether the ciphertext has one. */
+  isSigned: boolean;
   /** Recorded before the ciphertext is written, so that recovery can recognize it. */
   ciphertextSha256: string | null;
   /** True when an unusable key was removed from `recipientKeyIds`. */

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureJobs } from '@/hooks/camera/useCaptureJobs';
+import { isSignatureMissing } from '@/services/capture/CaptureJobStore';
 import type { CaptureJob } from '@/types/capture';
 import { formatCount, formatList } from '@/utils/format';
 
@@ -25,7 +26,7 @@ export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
   const writtenJobs = jobs.filter(({ state }) => state === 'written');
   if (failedJobs.length === 0 && writtenJobs.length === 0) return null;
 
-  const unsignedJobs = writtenJobs.filter((job) => job.needsSignature);
+  const unsignedJobs = writtenJobs.filter(isSignatureMissing);
   const skippedRecipientJobs = writtenJobs.filter((job) => job.hasSkippedRecipient);
   const redirectedJobs = writtenJobs.filter((job) => job.isRedirected);
 
@@ -45,7 +46,7 @@ export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
           title={`${formatCount(unsignedJobs.length, 'photo')} saved unsigned`}
           message={formatCauses(unsignedJobs)}
           action={{ label: 'Sign', onPress: () => captureQueue.retrySigning(unsignedJobs) }}
-          onDismiss={() => captureJobStore.updateJobs(unsignedJobs, { needsSignature: false })}
+          onDismiss={() => captureJobStore.updateJobs(unsignedJobs, { sign: false })}
         />
       )}
       {skippedRecipientJobs.length > 0 && (

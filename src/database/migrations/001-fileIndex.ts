@@ -116,7 +116,8 @@ CREATE TABLE capture_jobs (
   -- Separated by spaces.
   recipient_key_ids TEXT NOT NULL,
   armor INTEGER NOT NULL,
-  needs_signature INTEGER NOT NULL,
+  sign INTEGER NOT NULL,
+  is_signed INTEGER NOT NULL,
   ciphertext_sha256 TEXT,
   has_skipped_recipient INTEGER NOT NULL,
   is_redirected INTEGER NOT NULL

@@ -8,8 +8,12 @@ export function isAwaitingEncryption({ state }: CaptureJob): boolean {
   return state === 'captured' || state === 'encrypting';
 }
 
+export function isSignatureMissing({ sign, isSigned }: CaptureJob): boolean {
+  return sign && !isSigned;
+}
+
 function isStoredAsRequested(job: CaptureJob): boolean {
-  const hasDeviation = job.needsSignature || job.hasSkippedRecipient || job.isRedirected;
+  const hasDeviation = isSignatureMissing(job) || job.hasSkippedRecipient || job.isRedirected;
   return job.state === 'written' && !hasDeviation;
 }
 

@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 
+import { getFile } from '@/database/files/fileLookups';
 import type { CaptureJob } from '@/types/capture';
 import type { FileEntry } from '@/types/files';
-import { getErrorCode, hasErrorCode, OperationCanceled } from '@/utils/errors';
+import { getErrorCode, OperationCanceled } from '@/utils/errors';
 
 import type { CaptureDependencies } from '../Services';
+import { isSignatureMissing } from './CaptureJobStore';
 import { signPhoto } from './signPhoto';
 import { storePhoto } from './storePhoto';
 
@@ -45,47 +47,55 @@ export class CaptureQueue {
 
   /** Signs the photos in the state `signing`. Only the first `maxPromptCount` of them may prompt. */
   signPendingPhotos(maxPromptCount: number): Promise<void> {
-    const { captureJobStore } = this.dependencies;
-    const findNextJob = () => captureJobStore.getJobs().find(({ state }) => state === 'signing');
-
-    return this.runSigning(async () => {
-      let promptCount = 0;
-      for (let job = findNextJob(); job; job = findNextJob()) {
-        try {
-          const allowPrompt = promptCount < maxPromptCount;
-          if (await signPhoto(this.dependencies, job, allowPrompt)) promptCount += 1;
-          await captureJobStore.updateJobs([job], { state: 'written', needsSignature: false });
-        } catch (error) {
-          const isCanceled = error instanceof OperationCanceled;
-          const isDeclined = isCanceled || hasErrorCode(error, 'promptRequired');
-          if (isDeclined) promptCount = maxPromptCount;
-          const errorCode = isDeclined ? 'promptRequired' : getErrorCode(error);
-          await captureJobStore.updateJobs([job], { state: 'written', error: errorCode });
-        }
-      }
-    });
+    return this.runSigning(() => this.signJobs(maxPromptCount));
   }
 
   /** Each photo may prompt here, because a security token confirms every operation. */
-  async retrySigning(jobs: CaptureJob[]): Promise<void> {
-    await this.dependencies.captureJobStore.updateJobs(jobs, { state: 'signing', error: null });
-    await this.signPendingPhotos(jobs.length);
+  retrySigning(jobs: CaptureJob[]): Promise<void> {
+    return this.runSigning(async () => {
+      await this.dependencies.captureJobStore.updateJobs(jobs, { state: 'signing', error: null });
+      await this.signJobs(jobs.length);
+    });
+  }
+
+  private async signJobs(maxPromptCount: number): Promise<void> {
+    const { captureJobStore } = this.dependencies;
+    const findNextJob = () => captureJobStore.getJobs().find(({ state }) => state === 'signing');
+    let remainingPromptCount = maxPromptCount;
+
+    for (let job = findNextJob(); job; job = findNextJob()) {
+      try {
+        if (await signPhoto(this.dependencies, job, remainingPromptCount > 0))
+          remainingPromptCount -= 1;
+        await captureJobStore.updateJobs([job], { state: 'written', isSigned: true });
+      } catch (error) {
+        const errorCode =
+          error instanceof OperationCanceled ? 'promptRequired' : getErrorCode(error);
+        if (errorCode === 'promptRequired') remainingPromptCount = 0;
+        await captureJobStore.updateJobs([job], { state: 'written', error: errorCode });
+      }
+    }
   }
 
   private async runJob(job: CaptureJob, frameSaved: Promise<void>): Promise<FileEntry | null> {
     try {
       await frameSaved;
       const { file, job: storedJob } = await storePhoto(this.dependencies, job);
-      const { thumbnailCache } = this.dependencies;
       // The photo is committed, so no later step may fail the job.
-      await Promise.allSettled([thumbnailCache.ensureThumbnail(file, job.tempPath)]);
-      const state = storedJob.needsSignature ? 'signing' : 'written';
+      const fileWithThumbnail = await this.addThumbnail(file, job.tempPath).catch(() => file);
+      const state = isSignatureMissing(storedJob) ? 'signing' : 'written';
       await this.finishJob({ ...storedJob, fileId: file.id, state, error: null });
-      return file;
+      return fileWithThumbnail;
     } catch (error) {
       await this.finishJob({ ...job, state: 'failed', error: getErrorCode(error) });
       return null;
     }
+  }
+
+  private async addThumbnail(file: FileEntry, framePath: string): Promise<FileEntry> {
+    const { database, thumbnailCache } = this.dependencies;
+    await thumbnailCache.ensureThumbnail(file, framePath);
+    return getFile(database, file.id);
   }
 
   private async finishJob(job: CaptureJob): Promise<void> {

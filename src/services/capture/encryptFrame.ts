@@ -9,10 +9,10 @@ type Dependencies = Pick<Services, 'keyService' | 'settingsStore'>;
 /** Uses the current owner key, because the user may have replaced it since the shutter. */
 export function getJobEncryptOptions(
   { settingsStore }: Pick<Services, 'settingsStore'>,
-  { recipientKeyIds, armor, needsSignature }: CaptureJob,
+  { recipientKeyIds, armor, sign }: CaptureJob,
 ): EncryptOptions {
   const ownerKeyId = settingsStore.getSettings().ownKeyId;
-  return { ownerKeyId, recipientKeyIds, armor, sign: needsSignature };
+  return { ownerKeyId, recipientKeyIds, armor, sign };
 }
 
 /** Returns `options` without the part that `error` may be due to, or null if there is none. */

@@ -1,7 +1,7 @@
 import type { CameraFrame, CameraSession } from '@/types/imaging';
 import { AppError } from '@/utils/errors';
 
-export const FRAME_INTERVAL_MS = 300;
+const FRAME_INTERVAL_MS = 300;
 export const FRAME_TIMEOUT_MS = 10_000;
 
 /** Resolves after `FRAME_INTERVAL_MS`, or on abort, because timers stop in the background. */

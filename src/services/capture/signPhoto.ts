@@ -21,6 +21,7 @@ export async function signPhoto(
 
   async function replaceWithSigned(content: FileContent) {
     assertNotInvalid(content);
+    if (content.file.signed) return;
     // Other bytes may have other content or other recipients than the job recorded.
     if (content.actualSha256 !== job.ciphertextSha256) {
       throw new AppError('fileChanged', `file changed after capture (path=${content.file.path})`);

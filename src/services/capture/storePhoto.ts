@@ -66,7 +66,7 @@ export async function storePhoto(
       ...job,
       state: 'encrypting',
       recipientKeyIds: options.recipientKeyIds,
-      needsSignature: job.needsSignature && !options.sign,
+      isSigned: options.sign,
       ciphertextSha256: await fileStore.computeSha256(sourcePath),
       hasSkippedRecipient:
         job.hasSkippedRecipient || options.recipientKeyIds.length < job.recipientKeyIds.length,

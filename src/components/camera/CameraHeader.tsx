@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/primitives/IconButton';
+import { Text } from '@/components/primitives/Text';
+import { Touchable } from '@/components/primitives/Touchable';
+import type { PressHandler } from '@/components/primitives/types';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useSetting } from '@/hooks/useSetting';
+import { ASPECT_RATIOS } from '@/services/settings/settingsSchema';
+
+interface CameraHeaderProps {
+  onClose: PressHandler;
+  isTorchEnabled: boolean;
+  onToggleTorch: PressHandler;
+  isRatioDisabled: boolean;
+  /** Shown in the center. */
+  children?: ReactNode;
+}
+
+export function CameraHeader({
+  onClose,
+  isTorchEnabled,
+  onToggleTorch,
+  isRatioDisabled,
+  children,
+}: CameraHeaderProps) {
+  const [aspectRatio, setAspectRatio] = useSetting('aspectRatio');
+  const nextAspectRatio = ASPECT_RATIOS[ASPECT_RATIOS.indexOf(aspectRatio) + 1] ?? ASPECT_RATIOS[0];
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton icon={X} label="Close camera" onPress={onClose} />
+      </View>
+      <View style={styles.center}>{children}</View>
+      <View style={styles.side}>
+        <IconButton
+          icon={isTorchEnabled ? Zap : ZapOff}
+          tone={isTorchEnabled ? 'warning' : 'default'}
+          isFilled={isTorchEnabled}
+          role="switch"
+          aria-checked={isTorchEnabled}
+          label="Flashlight"
+          onPress={onToggleTorch}
+        />
+        <Touchable
+          label={`Aspect ratio ${aspectRatio}`}
+          isDisabled={isRatioDisabled}
+          onPress={() => setAspectRatio(nextAspectRatio)}
+          style={styles.ratioButton}
+        >
+          <Text variant="button">{aspectRatio}</Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
+  side: { flexDirection: 'row', minWidth: 2 * SIZES.touchTarget },
+  center: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  ratioButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+});

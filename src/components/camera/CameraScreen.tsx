@@ -1,0 +1,51 @@
+import { Notice } from '@/components/primitives/Notice';
+import { RecipientChips } from '@/components/recipients/RecipientChips';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { useCapture } from '@/hooks/camera/useCapture';
+import { useCaptureTarget } from '@/hooks/camera/useCaptureTarget';
+
+import { CaptureNotice } from './CaptureNotice';
+import { CaptureView } from './CaptureView';
+import { DirectoryChip } from './DirectoryChip';
+import { RecipientKeyNotice } from './KeyNotices';
+import { LastPhotoButton } from './LastPhotoButton';
+
+interface CameraScreenProps {
+  /** The default is the root of the current location. */
+  directoryId?: string;
+  onClose: () => void;
+}
+
+export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
+  const capture = useCapture();
+  const { target, recipientKeyIds, setRecipientKeyIds, setDirectoryId } =
+    useCaptureTarget(directoryId);
+  const recipientProps = { keyIds: recipientKeyIds, onChange: setRecipientKeyIds };
+
+  return (
+    <ThemeProvider preference="media">
+      <CaptureView
+        capture={capture}
+        target={target}
+        onClose={onClose}
+        directoryControl={
+          target && <DirectoryChip directory={target.directory} onChange={setDirectoryId} />
+        }
+        recipientControl={<RecipientChips {...recipientProps} canSaveAsDefault isCentered />}
+        lastPhotoControl={<LastPhotoButton capture={capture} />}
+        notices={
+          <>
+            <CaptureNotice />
+            <RecipientKeyNotice {...recipientProps} />
+            {capture.retakeFileId !== null && (
+              <Notice
+                message="The next photo replaces the last one."
+                action={{ label: 'Cancel', onPress: () => capture.setRetakeFileId(null) }}
+              />
+            )}
+          </>
+        }
+      />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { Notice } from '@/components/primitives/Notice';
+import { getRecipientName } from '@/components/recipients/getRecipientName';
+import { ERROR_MESSAGES } from '@/constants/errorMessages';
+import { useUnusableKeys } from '@/hooks/camera/useUnusableKeys';
+import { formatList } from '@/utils/format';
+
+interface RecipientKeyNoticeProps {
+  keyIds: string[];
+  onChange: (keyIds: string[]) => void;
+}
+
+export function OwnerKeyNotice() {
+  return (
+    <Notice
+      tone="error"
+      title="Photos cannot be encrypted"
+      message={`${ERROR_MESSAGES.ownerKeyUnusable} Renew it there, or change your key in Settings.`}
+    />
+  );
+}
+
+/** Names the unusable keys among `keyIds` before the shutter, and offers to remove them. */
+export function RecipientKeyNotice({ keyIds, onChange }: RecipientKeyNoticeProps) {
+  const unusableKeys = useUnusableKeys(keyIds);
+  if (unusableKeys.length === 0) return null;
+  const usableKeyIds = keyIds.filter((id) => !unusableKeys.some(({ keyId }) => keyId === id));
+  return (
+    <Notice
+      tone="warning"
+      title={`New photos will not open for ${formatList(unusableKeys.map(getRecipientName))}`}
+      message={ERROR_MESSAGES.recipientKeyUnusable}
+      action={{ label: 'Remove', onPress: () => onChange(usableKeyIds) }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomBar } from '@/components/primitives/BottomBar';
+import { Button } from '@/components/primitives/Button';
+import { Portal } from '@/components/primitives/Portal';
+import { Screen } from '@/components/primitives/Screen';
+import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { OpenFailure } from '@/components/viewer/OpenFailure';
+import { PhotoPager } from '@/components/viewer/PhotoPager';
+import { useContentLoader } from '@/hooks/viewer/useContentLoader';
+import type { FileEntry } from '@/types/files';
+
+interface PhotoReviewProps {
+  file: FileEntry;
+  onKeep: () => void;
+  onRetake: () => void;
+}
+
+const TITLE = 'Last photo';
+
+/** Shows the stored file, decrypted as in Viewer, above the running camera. */
+export function PhotoReview({ file, onKeep, onRetake }: PhotoReviewProps) {
+  const position = { file, previousFile: null, nextFile: null, index: 0, fileCount: 1 };
+  const { loader, resultsByFileId } = useContentLoader(position);
+  const result = resultsByFileId.get(file.id);
+
+  return (
+    <Portal onBack={onKeep}>
+      <View role="dialog" aria-label={TITLE} style={styles.fill}>
+        <Screen
+          isPadded={false}
+          header={
+            <ScreenHeader
+              title={TITLE}
+              subtitle="Zoom in to check that it is sharp"
+              onBack={onKeep}
+            />
+          }
+          bottomBar={
+            <BottomBar>
+              <Button
+                label="Retake"
+                icon={RotateCcw}
+                variant="neutral"
+                onPress={onRetake}
+                style={styles.fill}
+              />
+              <Button label="Keep" onPress={onKeep} style={styles.fill} />
+            </BottomBar>
+          }
+        >
+          {result?.status === 'failed' ? (
+            <OpenFailure
+              file={file}
+              error={result.error}
+              onRetry={(options) => loader.retryCurrentFile(options)}
+            />
+          ) : (
+            <PhotoPager
+              position={position}
+              resultsByFileId={resultsByFileId}
+              onMoveToIndex={() => undefined}
+              onDecodeFailure={(content) => loader.reportDecodeFailure(content)}
+            />
+          )}
+        </Screen>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

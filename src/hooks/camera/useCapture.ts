@@ -1,0 +1,75 @@
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { captureBurst } from '@/services/capture/captureBurst';
+import type { CaptureTarget } from '@/services/capture/createCaptureJob';
+import { createCameraStore } from '@/store/cameraStore';
+import { showToast } from '@/store/toastStore';
+import type { CameraSession } from '@/types/imaging';
+import { waitForState } from '@/utils/waitForState';
+
+export type CaptureController = ReturnType<typeof useCapture>;
+
+/** The shutter, and the photos taken while the calling screen is mounted. */
+export function useCapture() {
+  const services = useServices();
+  const [store] = useState(createCameraStore);
+  const abortControllerRef = useRef<AbortController>(null);
+
+  useEffect(() => {
+    // A burst that resumed later would photograph whatever the phone then points at.
+    const abortBurst = () => abortControllerRef.current?.abort();
+    const subscription = AppState.addEventListener('change', abortBurst);
+    return () => {
+      subscription.remove();
+      abortBurst();
+    };
+  }, []);
+
+  async function startBurst(session: CameraSession, target: CaptureTarget): Promise<void> {
+    const { burst, retakeFileId } = store.getState();
+    if (burst) return;
+    const frameCount = retakeFileId ? 1 : services.settingsStore.getSettings().burstCount;
+    const abortController = new AbortController();
+    abortControllerRef.current = abortController;
+    store.setState({ burst: { frameNumber: 0, frameCount } });
+
+    function clearBurst() {
+      if (abortControllerRef.current === abortController) store.setState({ burst: null });
+    }
+
+    const storedFiles = await captureBurst(services, {
+      ...target,
+      session,
+      frameCount,
+      replacedFileId: retakeFileId,
+      signal: abortController.signal,
+      onFrameStart: (frameNumber) =>
+        store.setState(({ startedFrameCount }) => ({
+          burst: { frameNumber, frameCount },
+          startedFrameCount: startedFrameCount + 1,
+          retakeFileId: null,
+        })),
+      onFramesCaptured: clearBurst,
+      onPhotoStored: (file) =>
+        store.setState(({ files }) => ({
+          files: [...files.filter(({ id }) => id !== retakeFileId), file],
+        })),
+    }).finally(clearBurst);
+    if (storedFiles.length > 0) showToast({ message: 'Photo encrypted', tone: 'success' });
+  }
+
+  /** Skips the remaining frames and resolves when the camera has delivered the current one. */
+  function stopBurst(): Promise<void> {
+    abortControllerRef.current?.abort();
+    return waitForState(store, ({ burst }) => burst === null);
+  }
+
+  function setRetakeFileId(retakeFileId: string | null): void {
+    store.setState({ retakeFileId });
+  }
+
+  return { ...useStore(store), startBurst, stopBurst, setRetakeFileId };
+}
