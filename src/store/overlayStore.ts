@@ -7,9 +7,21 @@ export interface OverlayLayer {
   onBack: () => void;
 }
 
+export interface OverlayOptions {
+  /** The overlay reports progress or an outcome, so it stays open over Setup check. */
+  isPersistent?: boolean;
+}
+
+interface OverlayRequest extends OverlayOptions {
+  id: number;
+  element: ReactNode;
+  /** Closes the overlay with the result null. */
+  cancelRequest: () => void;
+}
+
 interface OverlayState {
   /** Elements that `showOverlay` mounted. Each one adds its own layer through `Portal`. */
-  requests: { id: number; element: ReactNode }[];
+  requests: OverlayRequest[];
   /** Open sheets and dialogs, in opening order. */
   layers: OverlayLayer[];
 }
@@ -21,16 +33,20 @@ let nextRequestId = 0;
 /** Mounts the `Sheet` or `Dialog` that `renderOverlay` returns, until it calls `close`. */
 export function showOverlay<Result>(
   renderOverlay: (close: (result: Result | null) => void) => ReactNode,
+  { isPersistent }: OverlayOptions = {},
 ): Promise<Result | null> {
   const id = nextRequestId++;
   return new Promise((resolve) => {
-    const element = renderOverlay((result) => {
+    function closeOverlay(result: Result | null) {
       useOverlayStore.setState(({ requests }) => ({
         requests: requests.filter((request) => request.id !== id),
       }));
       resolve(result);
-    });
-    useOverlayStore.setState(({ requests }) => ({ requests: [...requests, { id, element }] }));
+    }
+
+    const element = renderOverlay(closeOverlay);
+    const request = { id, element, isPersistent, cancelRequest: () => closeOverlay(null) };
+    useOverlayStore.setState(({ requests }) => ({ requests: [...requests, request] }));
   });
 }
 

@@ -48,11 +48,14 @@ export async function runWithProgress<Result>(
   const abortController = new AbortController();
   const progressStore = createStore<Progress>(() => ({ completedCount: 0, totalCount: 0 }));
   let closeDialog: ((result: null) => void) | undefined;
-  void showOverlay((close) => {
-    closeDialog = close;
-    const cancelTask = () => abortController.abort();
-    return <ProgressDialog title={title} progressStore={progressStore} onCancel={cancelTask} />;
-  });
+  void showOverlay(
+    (close) => {
+      closeDialog = close;
+      const cancelTask = () => abortController.abort();
+      return <ProgressDialog title={title} progressStore={progressStore} onCancel={cancelTask} />;
+    },
+    { isPersistent: true },
+  );
 
   try {
     return await task({ signal: abortController.signal, onProgress: progressStore.setState });

@@ -53,8 +53,14 @@ export async function showFailures({
     tone: 'warning',
     children: <FailureList failures={failures} />,
   } as const;
-  if (canRetry)
-    return showConfirmation({ ...content, confirmLabel: 'Retry', cancelLabel: 'Close' });
+  if (canRetry) {
+    return showConfirmation({
+      ...content,
+      confirmLabel: 'Retry',
+      cancelLabel: 'Close',
+      isPersistent: true,
+    });
+  }
   await showMessageDialog({ ...content, closeLabel: 'Close' });
   return false;
 }

@@ -1,8 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CaptureNotice } from '@/components/camera/CaptureNotice';
 import { Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
+import { useOverlayCancellation } from '@/hooks/setup/useOverlayCancellation';
 import { useSetupActions } from '@/hooks/setup/useSetupActions';
 import { useSetting } from '@/hooks/useSetting';
 import { useSetupStatus } from '@/hooks/useSetupStatus';
@@ -46,6 +48,7 @@ export function SetupScreen() {
   const actions = useSetupActions(step);
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const { headline, message } = getIntroduction(step, isRecovery);
+  useOverlayCancellation(!status.isReady);
 
   // The guard is replacing this screen, and the closing step must not flash during the transition.
   if (status.isReady) return <Screen />;
@@ -57,6 +60,7 @@ export function SetupScreen() {
       contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <SetupHeader step={step} />
+      <CaptureNotice />
       <View style={styles.introduction}>
         <Text variant={isCompact ? 'title' : 'display'} role="heading">
           {headline}

@@ -1,8 +1,8 @@
 import type { ButtonProps } from '@/components/primitives/Button';
 import { Dialog, type DialogContent } from '@/components/primitives/Dialog';
-import { showOverlay } from '@/store/overlayStore';
+import { showOverlay, type OverlayOptions } from '@/store/overlayStore';
 
-interface ChoiceDialogOptions<Value> extends DialogContent {
+interface ChoiceDialogOptions<Value> extends DialogContent, OverlayOptions {
   /** Main choice first. */
   choices: readonly (Pick<ButtonProps, 'label' | 'variant'> & { value: Value })[];
   cancelLabel?: string;
@@ -12,24 +12,28 @@ interface ChoiceDialogOptions<Value> extends DialogContent {
 export function showChoiceDialog<const Value>({
   choices,
   cancelLabel = 'Cancel',
+  isPersistent,
   ...content
 }: ChoiceDialogOptions<Value>): Promise<Value | null> {
-  return showOverlay<Value>((close) => {
-    const cancelDialog = () => close(null);
-    const choiceActions = choices.map(({ label, variant, value }, index): ButtonProps => ({
-      label,
-      variant: variant ?? (index === 0 ? 'primary' : 'tonal'),
-      onPress: () => close(value),
-    }));
-    return (
-      <Dialog
-        {...content}
-        actions={[
-          ...choiceActions,
-          { label: cancelLabel, variant: 'neutral', onPress: cancelDialog },
-        ]}
-        onClose={cancelDialog}
-      />
-    );
-  });
+  return showOverlay<Value>(
+    (close) => {
+      const cancelDialog = () => close(null);
+      const choiceActions = choices.map(({ label, variant, value }, index): ButtonProps => ({
+        label,
+        variant: variant ?? (index === 0 ? 'primary' : 'tonal'),
+        onPress: () => close(value),
+      }));
+      return (
+        <Dialog
+          {...content}
+          actions={[
+            ...choiceActions,
+            { label: cancelLabel, variant: 'neutral', onPress: cancelDialog },
+          ]}
+          onClose={cancelDialog}
+        />
+      );
+    },
+    { isPersistent },
+  );
 }

@@ -1,8 +1,9 @@
 import type { DialogContent } from '@/components/primitives/Dialog';
+import type { OverlayOptions } from '@/store/overlayStore';
 
 import { showChoiceDialog } from './showChoiceDialog';
 
-interface ConfirmationOptions extends DialogContent {
+interface ConfirmationOptions extends DialogContent, OverlayOptions {
   confirmLabel: string;
   cancelLabel?: string;
 }

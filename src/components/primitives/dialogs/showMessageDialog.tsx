@@ -10,11 +10,14 @@ export async function showMessageDialog({
   closeLabel = 'OK',
   ...content
 }: MessageDialogOptions): Promise<void> {
-  await showOverlay((close) => (
-    <Dialog
-      {...content}
-      actions={[{ label: closeLabel, onPress: () => close(null) }]}
-      onClose={() => close(null)}
-    />
-  ));
+  await showOverlay(
+    (close) => (
+      <Dialog
+        {...content}
+        actions={[{ label: closeLabel, onPress: () => close(null) }]}
+        onClose={() => close(null)}
+      />
+    ),
+    { isPersistent: true },
+  );
 }
