@@ -22,7 +22,7 @@ export async function renderApp(services: Services, initialUrl = '/'): Promise<v
       <ExpoRoot context={getMockContext('./src/app')} location={initialUrl} />
     </AppProviders>,
   );
-  await waitFor(() => expect(screen.queryByLabelText('Starting Sealfolio')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Starting Sealfolio')).not.toBeOnTheScreen());
 }
 
 /** Emits the event that Android sends when the activity pauses or resumes. */

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
 import type { StateCreator } from 'zustand';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -56,3 +57,6 @@ jest.mock('zustand/vanilla', () => {
 });
 
 beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));
+
+// Screens wait for real cryptography, which can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
