@@ -41,7 +41,7 @@ export function InterfaceSection() {
       <SwitchRow
         icon={MessageSquare}
         title="Toasts"
-        subtitle="Short status messages. Errors always show."
+        subtitle="Status messages; errors always show"
         value={toasts}
         onChange={setToasts}
       />

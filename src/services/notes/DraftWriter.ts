@@ -23,7 +23,8 @@ export class DraftWriter {
 
   /** Never rejects. A failed update stays pending, so the next flush retries it. */
   async flushUpdate(): Promise<void> {
-    this.cancelTimeout();
+    clearTimeout(this.timeoutId);
+    this.timeoutId = undefined;
     const update = this.pendingUpdate;
     if (!update) return;
     try {
@@ -40,10 +41,5 @@ export class DraftWriter {
   discardDraft(): Promise<void> {
     this.pendingUpdate = { draft: null };
     return this.flushUpdate();
-  }
-
-  private cancelTimeout(): void {
-    clearTimeout(this.timeoutId);
-    this.timeoutId = undefined;
   }
 }

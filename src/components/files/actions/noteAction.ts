@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
+import { isSignatureName } from '@/services/fileCryptography/detachedSignatures';
 import type { NoteAddress } from '@/services/notes/noteSchemas';
 import type { FileSelection } from '@/types/files';
-import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { getSingleDirectory, getSingleFile } from '@/utils/selection';
-import { foldCase } from '@/utils/text';
 
 import type { FileAction } from './FileAction';
 
@@ -13,7 +12,7 @@ function getNoteAddress(selection: FileSelection): NoteAddress | null {
   const directory = getSingleDirectory(selection);
   if (directory) return { type: 'directory', id: directory.id };
   const file = getSingleFile(selection);
-  if (!file || file.kind === 'note' || foldCase(file.name).endsWith(SIGNATURE_SUFFIX)) return null;
+  if (!file || file.kind === 'note' || isSignatureName(file.name)) return null;
   return { type: 'file', id: file.id };
 }
 

@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { deleteFile } from '@/services/files/deleteFile';
+import { listDrafts } from '@/services/notes/drafts';
+import { createTestServices } from '@test/support/createTestServices';
+import { renderApp, setAppState } from '@test/support/renderApp';
+import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
+import { createTestImage } from '@test/support/testImages';
+import { encryptBytes } from '@test/support/testKeys';
+import { addTestDraft } from '@test/support/testNotes';
+import { pressButton, pressSystemBack } from '@test/support/userActions';
+
+async function typeNoteText(text: string) {
+  fireEvent.changeText(await screen.findByLabelText('Note text'), text);
+}
+
+async function typeNoteOnPhoto() {
+  const context = await createTestServices();
+  const photo = await addTestFile(context.services, 'Policy.jpg');
+  await renderApp(context.services);
+  fireEvent(await screen.findByLabelText(/^Policy, /), 'longPress');
+  await pressButton('More');
+  await pressButton('Add note');
+  await typeNoteText('Policy #A12');
+  return { ...context, photo };
+}
+
+test('check 8: a note on a photo is listed with its badge and reopens with the same text', async () => {
+  await typeNoteOnPhoto();
+
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText(/^Policy, .*Note attached/)).toBeOnTheScreen();
+  await pressButton(/^Policy note, .*Note attached/);
+  expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('Policy #A12');
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+});
+
+test('system Back asks before unsaved text is discarded', async () => {
+  const { services } = await typeNoteOnPhoto();
+
+  await pressSystemBack();
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Note text')).toHaveDisplayValue('Policy #A12');
+  await pressSystemBack();
+  await pressButton('Discard');
+
+  expect(await screen.findByLabelText(/^Policy, /)).toBeOnTheScreen();
+  expect(await listDrafts(services)).toEqual([]);
+});
+
+test('leaving the foreground writes the draft without waiting for a timer', async () => {
+  const { services } = await typeNoteOnPhoto();
+
+  await setAppState('background');
+
+  const drafts = await act(() => listDrafts(services));
+  expect(drafts).toMatchObject([{ fields: { body: 'Policy #A12' } }]);
+});
+
+test('Index offers a draft until it is saved', async () => {
+  const { services } = await createTestServices();
+  const { id } = await addTestFile(services, 'Policy.jpg');
+  await addTestDraft(services, { type: 'file', id }, { body: 'Policy #A12' });
+  await renderApp(services);
+
+  await pressButton('Continue');
+  expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('Policy #A12');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText(/^Policy note, /)).toBeOnTheScreen();
+  expect(screen.queryByText('Unsaved note')).toBeNull();
+});
+
+test('the text stays as a draft when the key manager disappears during a save', async () => {
+  const { services, openKeychain } = await typeNoteOnPhoto();
+  openKeychain.setAvailability('notInstalled');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+  expect(await listDrafts(services)).toMatchObject([{ fields: { body: 'Policy #A12' } }]);
+});
+
+test('text whose photo was deleted during the edit can be saved as a new note', async () => {
+  const { services, photo } = await typeNoteOnPhoto();
+  await deleteFile(services, photo.id, { includeNotes: true });
+
+  await pressButton('Save');
+  await screen.findByText('Save this as a new note');
+  await pressButton('Save');
+
+  await screen.findByLabelText(/^Policy note, /);
+  expect(await listFileNames(services)).toEqual(['Policy note.txt.asc']);
+});
+
+test('a note that was replaced outside the app is read-only until the user accepts it', async () => {
+  const { services, keys } = await createTestServices();
+  const { name } = await addTestFile(services, 'Questions.txt', { content: 'Old' });
+  await addExternalFile(services, name, await encryptBytes('New', { recipients: [keys.owner] }));
+  await renderApp(services);
+  await pressButton(/^Questions, /);
+
+  await screen.findByText(/cannot be edited/);
+  expect(screen.queryByLabelText('Note text')).toBeNull();
+  await pressButton(/Changed after it was saved/);
+  await pressButton(/^Accept/);
+
+  expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('New');
+});
+
+test('a photo that is named like a note opens in Viewer', async () => {
+  const { services, keys } = await createTestServices();
+  const ciphertext = await encryptBytes(createTestImage(), { recipients: [keys.owner] });
+  await addExternalFile(services, 'Scan.txt.gpg', ciphertext);
+  await renderApp(services);
+
+  await pressButton(/^Scan, /);
+
+  expect(await screen.findByRole('button', { name: 'Note' })).toBeOnTheScreen();
+  expect(await screen.findByText('Unsigned')).toBeOnTheScreen();
+});
+
+describe('changing the owner key in Settings', () => {
+  async function startKeyChange() {
+    const context = await createTestServices();
+    const { services, openKeychain, keys } = context;
+    await addTestFile(services, 'Questions.txt', { content: 'Old' });
+    openKeychain.addSecretKey(keys.accountant);
+    const keyIds = [keys.accountant.keyId];
+    openKeychain.setPromptChoice('selectSigningKey', { result: 'confirmed', keyIds });
+    await renderApp(services);
+    fireEvent.press(await screen.findByLabelText('Settings'));
+    await pressButton(/^Your key/);
+    await pressButton('Change my key');
+    return context;
+  }
+
+  test('keeps a note of the previous key readable', async () => {
+    const { services, keys } = await startKeyChange();
+
+    await pressButton('Choose key');
+    await screen.findByText('Key changed');
+    fireEvent.press(screen.getByLabelText('Home'));
+    await pressButton(/^Questions, /);
+
+    expect(services.settingsStore.getSettings().ownKeyId).toBe(keys.accountant.keyId);
+    expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('Old');
+  });
+
+  test('refuses a key that cannot encrypt', async () => {
+    const { services, openKeychain, keys } = await startKeyChange();
+    openKeychain.failNextRequest('ENCRYPT');
+
+    await pressButton('Choose key');
+
+    expect(await screen.findByText('Your key was not changed')).toBeOnTheScreen();
+    expect(services.settingsStore.getSettings().ownKeyId).toBe(keys.owner.keyId);
+  });
+});
