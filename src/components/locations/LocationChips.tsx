@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/primitives/Chip';
 import { SPACING } from '@/constants/layout';
@@ -26,14 +26,7 @@ export function LocationChips({ value, onChange }: LocationChipsProps) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Location"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label="Location" style={styles.chips}>
       {locations.map((location) => (
         <Chip
           key={location}
@@ -44,12 +37,10 @@ export function LocationChips({ value, onChange }: LocationChipsProps) {
           onPress={() => selectLocation(location)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Cancels the screen padding, so that the chips scroll to the edge.
-  scrollView: { marginHorizontal: -SPACING.screen },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

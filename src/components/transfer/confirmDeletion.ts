@@ -12,7 +12,7 @@ function describeConsequence(items: SelectionItem[], counts: DeletionCounts): st
   const directoryCount = items.filter(isDirectoryItem).length;
   if (directoryCount === 0) return warning;
   const contents = describeCounts(counts.nestedDirectoryCount, counts.nestedFileCount);
-  if (contents !== '') return `The ${contents} inside will be deleted too. ${warning}`;
+  if (contents !== '') return `This includes the ${contents} inside and cannot be undone.`;
   return `${directoryCount === 1 ? 'The folder is' : 'The folders are'} empty. ${warning}`;
 }
 
@@ -39,7 +39,7 @@ export function confirmDeletion(
   const notes = noteCount === 1 ? 'note' : formatCount(noteCount, 'note');
   return showChoiceDialog({
     ...heading,
-    message: `${consequence} Delete the attached ${notes} too?`,
+    message: `${consequence}\n\nDelete the attached ${notes} too?`,
     choices: [
       { label: `Delete with ${notes}`, variant: 'danger', value: { includeNotes: true } },
       { label: `Delete, but keep ${notes}`, value: { includeNotes: false } },

@@ -37,7 +37,7 @@ async function reportDroppedSignatures(imports: ImportedFile[]): Promise<void> {
     icon: PenOff,
     tone: 'warning',
     title: 'Signature not kept',
-    message: `${describeItems(files)} arrived signed but not encrypted. Sealfolio encrypted the content without the signature. Only the original shows who signed it.`,
+    message: `${describeItems(files)} arrived signed but not encrypted. Sealfolio encrypted the content without the signature. Keep the original as proof of who signed it.`,
   });
 }
 

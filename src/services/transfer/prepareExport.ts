@@ -3,7 +3,7 @@ import type { Services } from '@/services/Services';
 import { getAttachmentNames } from '@/utils/attachmentNames';
 import { throwIfCanceled } from '@/utils/errors';
 import { appendCopyNumber, parseFileName, replaceStem } from '@/utils/fileNames';
-import { joinPath } from '@/utils/paths';
+import { getParentPath, joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
 import type { ExportItem, ExportSource } from './exportFile';
@@ -19,7 +19,7 @@ export interface ExportContent {
  * which hides its type and separates it from its notes and signatures.
  */
 class NameAllocator {
-  private readonly nameMap = new AttachmentNameMap();
+  private readonly nameMapsBySourceDirectory = new Map<string, AttachmentNameMap>();
   private readonly usedNames: Set<string>;
 
   constructor(existingNames: string[]) {
@@ -30,14 +30,18 @@ class NameAllocator {
     return this.allocateGroup((copyNumber) => [appendCopyNumber(name, copyNumber)]);
   }
 
-  allocateFileName(originalName: string): string {
-    const name = this.nameMap.resolveName(originalName);
+  allocateFileName({ path, name: originalName }: ExportSource): string {
+    const sourceDirectory = getParentPath(path);
+    const nameMap = this.nameMapsBySourceDirectory.get(sourceDirectory) ?? new AttachmentNameMap();
+    this.nameMapsBySourceDirectory.set(sourceDirectory, nameMap);
+
+    const name = nameMap.resolveName(originalName);
     const { stem } = parseFileName(name);
     const allocatedName = this.allocateGroup((copyNumber) => {
       const candidate = replaceStem(name, appendCopyNumber(stem, copyNumber));
       return [candidate, ...getAttachmentNames(candidate)];
     });
-    this.nameMap.recordStoredName(originalName, allocatedName);
+    nameMap.recordStoredName(originalName, allocatedName);
     return allocatedName;
   }
 
@@ -83,10 +87,10 @@ export async function prepareExport(
 
   for (const directoryNames of directoryPaths) await ensureDirectory(directoryNames);
   const items: ExportItem[] = [];
-  for (const { path, name, directoryNames = [] } of sortTargetsFirst(files)) {
-    const directoryUri = await ensureDirectory(directoryNames);
-    const unusedName = directoryUri === rootUri ? rootNames.allocateFileName(name) : name;
-    items.push({ path, name: unusedName, directoryUri });
+  for (const file of sortTargetsFirst(files)) {
+    const directoryUri = await ensureDirectory(file.directoryNames ?? []);
+    const name = directoryUri === rootUri ? rootNames.allocateFileName(file) : file.name;
+    items.push({ path: file.path, name, directoryUri });
   }
   return items;
 }

@@ -1,0 +1,167 @@
+import { runBatch } from '@/services/batch/runBatch';
+import { createDirectory } from '@/services/directories/createDirectory';
+import { deleteFile } from '@/services/files/deleteFile';
+import { expandSelection } from '@/services/files/expandSelection';
+import { exportToDirectory, exportToSaveTarget } from '@/services/transfer/exportFile';
+import { prepareExport } from '@/services/transfer/prepareExport';
+import { shareFile } from '@/services/transfer/shareFile';
+import type { FileSelection } from '@/types/files';
+import { OperationCanceled } from '@/utils/errors';
+import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import {
+  addExternalFile,
+  addTestFile,
+  findPlaintextPaths,
+  listPathsBelow,
+} from '@test/support/testFiles';
+import { createTestImage } from '@test/support/testImages';
+
+let context: TestContext;
+let driveUri: string;
+
+beforeEach(async () => {
+  context = await createTestServices();
+  driveUri = (await context.documentStore.addDirectory('Drive')).uri;
+});
+
+async function exportSelection(selection: FileSelection) {
+  const { services } = context;
+  const content = await expandSelection(services, selection, { includeAttachments: true });
+  const items = await prepareExport(services, content, driveUri);
+  return runBatch(items, (item) => exportToDirectory(services, item));
+}
+
+async function listDrivePaths(): Promise<string[]> {
+  const drivePath = context.documentStore.getPath(driveUri);
+  const paths = await listPathsBelow(context.fileStore, drivePath);
+  return paths.map((path) => path.slice(drivePath.length + 1));
+}
+
+describe('exportToSaveTarget', () => {
+  test('writes the stored bytes under the stored name', async () => {
+    const { services, systemPicker, documentStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    systemPicker.queueSaveTarget('Drive');
+
+    await exportToSaveTarget(services, file);
+
+    const hashes = systemPicker.saveTargets.map(({ uri }) => documentStore.computeSha256(uri));
+    expect(await listDrivePaths()).toEqual(['a.jpg.asc']);
+    expect(await Promise.all(hashes)).toEqual([file.sha256]);
+  });
+
+  test('treats a dismissed picker as a cancel', async () => {
+    const file = await addTestFile(context.services, 'a.jpg');
+
+    await expect(exportToSaveTarget(context.services, file)).rejects.toThrow(OperationCanceled);
+  });
+
+  test('leaves no partial document on a full drive', async () => {
+    const { services, systemPicker, documentStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    systemPicker.queueSaveTarget('Drive');
+    documentStore.freeBytes = 10;
+
+    await expect(exportToSaveTarget(services, file)).rejects.toMatchObject({ code: 'diskFull' });
+    expect(await listDrivePaths()).toEqual([]);
+  });
+});
+
+describe('exportToDirectory', () => {
+  test('keeps the structure, empty directories included', async () => {
+    const { services, documentStore, fileStore } = context;
+    const parent = await createDirectory(services, 'appPublic', 'Tax');
+    const child = await createDirectory(services, parent.id, '2026');
+    await createDirectory(services, parent.id, 'Empty');
+    await addTestFile(services, 'a.jpg', { directoryId: child.id });
+
+    await exportSelection({ files: [], directories: [parent] });
+
+    const emptyPath = `${documentStore.getPath(driveUri)}/Tax/Empty`;
+    expect(await listDrivePaths()).toEqual(['Tax/2026/a.jpg.asc']);
+    expect(await fileStore.getFileStat(emptyPath)).toMatchObject({ isDirectory: true });
+  });
+
+  test('numbers a whole group when one of its names is taken', async () => {
+    const { services, documentStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    await addTestFile(services, 'a.jpg.asc.note.txt', { content: 'Note' });
+    await addExternalFile(services, 'a.jpg.sig', 'signature');
+    await documentStore.addFile('Drive/A.JPG.asc', new Uint8Array(1));
+
+    await exportSelection({ files: [file], directories: [] });
+
+    expect(await listDrivePaths()).toEqual([
+      'A.JPG.asc',
+      'a (2).jpg.asc',
+      'a (2).jpg.asc.note.txt.asc',
+      'a (2).jpg.sig',
+    ]);
+  });
+
+  test('keeps a note with its own target among same-named files of two directories', async () => {
+    const { services } = context;
+    const fileWithNote = await addTestFile(services, 'a.jpg');
+    await addTestFile(services, 'a.jpg.asc.note.txt', { content: 'Note' });
+    const otherFile = await addTestFile(services, 'a.jpg', { directoryId: 'private' });
+
+    await exportSelection({ files: [fileWithNote, otherFile], directories: [] });
+
+    expect(await listDrivePaths()).toEqual([
+      'a (2).jpg.asc',
+      'a.jpg.asc',
+      'a.jpg.asc.note.txt.asc',
+    ]);
+  });
+
+  test('does not merge into an existing directory', async () => {
+    const directory = await createDirectory(context.services, 'appPublic', 'Tax');
+    await addTestFile(context.services, 'a.jpg', { directoryId: directory.id });
+    await context.documentStore.addDirectory('Drive/Tax');
+
+    await exportSelection({ files: [], directories: [directory] });
+
+    expect(await listDrivePaths()).toEqual(['Tax (2)/a.jpg.asc']);
+  });
+
+  test('keeps only complete files when the drive fills up', async () => {
+    const firstFile = await addTestFile(context.services, 'a.jpg');
+    const secondFile = await addTestFile(context.services, 'b.jpg');
+    context.documentStore.freeBytes = firstFile.sizeBytes + 10;
+
+    const { failures } = await exportSelection({ files: [firstFile, secondFile], directories: [] });
+
+    expect(failures).toMatchObject([{ item: { name: 'b.jpg.asc' }, error: { code: 'diskFull' } }]);
+    expect(await listDrivePaths()).toEqual(['a.jpg.asc']);
+  });
+});
+
+describe('shareFile', () => {
+  test('lets the receiver read a file that the user has deleted since', async () => {
+    const { services, shareSheet, fileStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+
+    await shareFile(services, file);
+    await deleteFile(services, file.id, { includeNotes: false });
+
+    const hashes = shareSheet.sharedFiles.map(({ path }) => fileStore.computeSha256(path));
+    expect(await Promise.all(hashes)).toEqual([file.sha256]);
+  });
+
+  test('makes no second copy of plaintext', async () => {
+    const file = await addExternalFile(context.services, 'a.jpg', createTestImage());
+
+    await shareFile(context.services, file);
+
+    expect(context.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);
+    expect(await findPlaintextPaths(context.services)).toEqual([file.path]);
+  });
+
+  test('refuses a file that failed verification', async () => {
+    const file = await addTestFile(context.services, 'a.jpg');
+
+    const sharing = shareFile(context.services, { ...file, sigStatus: 'invalid' });
+
+    await expect(sharing).rejects.toMatchObject({ code: 'fileInvalid' });
+  });
+});
