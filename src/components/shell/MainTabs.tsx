@@ -1,4 +1,4 @@
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
@@ -12,12 +12,13 @@ const TABS = [
   { key: '(home)', label: 'Home', icon: House },
   { key: 'settings', label: 'Settings', icon: Settings },
 ];
+const DIRECTORY_PATHNAME = /^\/directory\/(.+)$/;
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const isSelecting = useSelectionStore(({ isActive }) => isActive);
   const location = useCurrentLocation();
-  // Among the routes that show the tab bar, only `/directory/[id]` has this parameter.
-  const { id: directoryId = location } = useGlobalSearchParams<{ id?: string }>();
+  // Not from the global parameters, which can keep `id` after its screen has closed.
+  const directoryId = DIRECTORY_PATHNAME.exec(usePathname())?.[1] ?? location;
   const activeRoute = state.routes[state.index];
   if (isSelecting || !activeRoute) return null;
 

@@ -1,0 +1,227 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { moveAction } from '@/components/files/actions/moveAction';
+import * as fileBadges from '@/components/files/fileBadges';
+import { createDirectory } from '@/services/directories/createDirectory';
+import { deleteDirectory } from '@/services/directories/deleteDirectory';
+import { scanDirectory } from '@/services/scan/scanDirectory';
+import { AppError } from '@/utils/errors';
+import { createTestServices } from '@test/support/createTestServices';
+import { renderApp, setAppState } from '@test/support/renderApp';
+import { addTestFile } from '@test/support/testFiles';
+import { pressButton, pressSystemBack } from '@test/support/userActions';
+
+const EMPTY_MESSAGE = 'No files here yet. Tap the camera to capture.';
+
+/** Stores `Scan 1`. `writeScans` adds copies of it as a file manager would. */
+async function createFixture() {
+  const context = await createTestServices({
+    settings: { sort: { field: 'name', isDescending: false } },
+  });
+  const { path } = await addTestFile(context.services, 'Scan 1.jpg');
+  const bytes = await context.fileStore.readBytes(path);
+  async function writeScans(lastNumber: number) {
+    for (let number = 2; number <= lastNumber; number++) {
+      await context.fileStore.writeBytes(path.replace('Scan 1', `Scan ${number}`), bytes);
+    }
+  }
+  return { ...context, writeScans };
+}
+
+/** Tests with many files use the list layout, which fills the viewport with fewer cells. */
+async function renderScans(fileCount: number, layout: 'grid' | 'list' = 'grid') {
+  const fixture = await createFixture();
+  await fixture.services.settingsStore.updateSettings({ layout });
+  await fixture.writeScans(fileCount);
+  await createDirectory(fixture.services, 'appPublic', 'Tax');
+  await scanDirectory(fixture.services, 'appPublic');
+  await renderApp(fixture.services);
+  await screen.findByText('Scan 1');
+  return fixture;
+}
+
+function listScanNames(): string[] {
+  return screen.queryAllByText(/^Scan \d+$/).map(({ props }) => props.children);
+}
+
+describe('browsing', () => {
+  test('shows the empty state only after the first scan', async () => {
+    const { services, fileStore } = await createTestServices();
+    const finishListing = jest.fn();
+    const listing = new Promise<[]>((resolve) => finishListing.mockImplementation(resolve));
+    jest.spyOn(fileStore, 'listDirectory').mockReturnValue(listing);
+    await renderApp(services);
+    await screen.findByText('Sealfolio');
+    await screen.findByLabelText('Loading files');
+    expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+
+    finishListing([]);
+
+    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('names the cause of a failed scan and retries it', async () => {
+    const { services, fileStore } = await createTestServices();
+    const error = new AppError('storageFailed', 'listDirectory failed');
+    const listDirectory = jest.spyOn(fileStore, 'listDirectory').mockRejectedValue(error);
+    await renderApp(services);
+    await screen.findByText('The storage could not be read or written.');
+
+    listDirectory.mockRestore();
+    await pressButton('Try again');
+
+    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['resume', () => setAppState('background').then(() => setAppState('active'))],
+    ['pull to refresh', () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())],
+  ])('finds a file from another app on %s', async (_trigger, triggerScan) => {
+    const { services, writeScans } = await createFixture();
+    await writeScans(2);
+    await renderApp(services);
+    await screen.findByText('Scan 2');
+
+    await writeScans(3);
+    await triggerScan();
+
+    expect(await screen.findByText('Scan 3')).toBeOnTheScreen();
+  });
+
+  test('applies and remembers the sort and the layout', async () => {
+    const { services } = await renderScans(3);
+
+    await pressButton('Sort');
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Name, Z to A' })));
+    await pressButton('Show as list');
+
+    expect(await screen.findByLabelText('Actions for Scan 1')).toBeOnTheScreen();
+    expect(services.settingsStore.getSettings()).toMatchObject({
+      layout: 'list',
+      sort: { field: 'name', isDescending: true },
+    });
+  });
+
+  test('returns from a nested directory to its parent', async () => {
+    const { services } = await createTestServices();
+    const parent = await createDirectory(services, 'appPublic', 'Tax');
+    await createDirectory(services, parent.id, 'Receipts');
+    await renderApp(services);
+    await pressButton(/^Tax/);
+    await pressButton(/^Receipts/);
+    await screen.findByRole('heading', { name: 'Receipts' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Tax' })).toBeOnTheScreen();
+  });
+
+  test('says so when the open directory is deleted', async () => {
+    const { services } = await createTestServices();
+    const { id } = await createDirectory(services, 'appPublic', 'Tax');
+    await renderApp(services);
+    await pressButton(/^Tax/);
+    await screen.findByText(EMPTY_MESSAGE);
+
+    await act(() => deleteDirectory(services, id));
+
+    expect(await screen.findByText('This folder is no longer there.')).toBeOnTheScreen();
+  });
+
+  test('scrolls through 10,000 files with few tiles and no key manager call', async () => {
+    const { openKeychain } = await renderScans(10_000, 'list');
+    const requestCount = openKeychain.requestLog.length;
+    let offset = 0;
+
+    await waitFor(
+      () => {
+        offset += 3500;
+        const nativeEvent = { contentOffset: { x: 0, y: offset } };
+        fireEvent.scroll(screen.getByTestId('file-list'), { nativeEvent });
+        expect(listScanNames().some((name) => Number(name.slice(5)) > 240)).toBe(true);
+      },
+      { timeout: 30_000 },
+    );
+
+    expect(listScanNames().length).toBeLessThan(70);
+    expect(openKeychain.requestLog).toHaveLength(requestCount);
+  });
+
+  test('renders only the new tile when a file is added', async () => {
+    const { services } = await renderScans(3);
+    const renderBadges = jest.spyOn(fileBadges, 'getFileBadges').mockClear();
+
+    await act(() => addTestFile(services, 'Lease.txt', { content: 'Text' }));
+    await screen.findByText('Lease');
+
+    const renderedNames = new Set(renderBadges.mock.calls.map(([file]) => file.name));
+    expect([...renderedNames]).toEqual(['Lease.txt.asc']);
+  });
+});
+
+describe('selection', () => {
+  test('starts with a long press and includes directories', async () => {
+    await renderScans(3);
+
+    fireEvent(screen.getByText('Scan 2'), 'longPress');
+    await pressButton(/^Tax/);
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { selected: true })).toHaveLength(2);
+    expect(screen.queryByLabelText('Open camera')).toBeNull();
+  });
+
+  test('renders only the tile that was tapped', async () => {
+    await renderScans(3);
+    await pressButton('Select');
+    const renderBadges = jest.spyOn(fileBadges, 'getFileBadges').mockClear();
+
+    await pressButton(/^Scan 2/);
+
+    expect(renderBadges.mock.calls).toMatchObject([[{ name: 'Scan 2.jpg.asc' }]]);
+  });
+
+  test('passes files that were never loaded to an action after "Select all"', async () => {
+    await renderScans(300, 'list');
+    const runAction = jest.spyOn(moveAction, 'runAction').mockResolvedValue(true);
+    for (const label of ['Select', 'Select all', /^Scan 2,/]) {
+      fireEvent.press(screen.getByLabelText(label));
+    }
+    await screen.findByText('300 selected');
+
+    fireEvent.press(screen.getByLabelText('Move'));
+    await screen.findByLabelText('Open camera');
+
+    const selection = runAction.mock.lastCall?.[1];
+    expect(selection?.directories).toMatchObject([{ name: 'Tax' }]);
+    expect(selection?.files).toHaveLength(299);
+    expect(selection?.files.map(({ name }) => name)).not.toContain('Scan 2.jpg.asc');
+  });
+
+  test('stays when the user backs out of an action', async () => {
+    await renderScans(1);
+    jest.spyOn(moveAction, 'runAction').mockResolvedValue(false);
+    fireEvent(screen.getByText('Scan 1'), 'longPress');
+
+    await pressButton('Move');
+
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('Back closes the sheet, then the selection, then the screen', async () => {
+    const { services } = await createTestServices();
+    const { id } = await createDirectory(services, 'appPublic', 'Tax');
+    await addTestFile(services, 'Receipt.jpg', { directoryId: id });
+    await renderApp(services);
+    await pressButton(/^Tax/);
+    fireEvent(await screen.findByText('Receipt'), 'longPress');
+    await pressButton('More');
+    await screen.findByText('Rename');
+
+    for (const expectedHeading of ['1 selected', 'Tax', 'Sealfolio']) {
+      await pressSystemBack();
+      expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+    }
+  });
+});

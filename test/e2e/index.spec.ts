@@ -1,0 +1,37 @@
+import { expect, test } from './support/fixtures';
+
+test('a long press selects a file without moving the list', async ({ page, openScenario }) => {
+  await openScenario('sample');
+  const tile = page.getByRole('button', { name: /^Identity card,/ });
+  await tile.hover();
+  const initialBox = await tile.boundingBox();
+
+  await tile.click({ delay: 800 });
+
+  await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
+  expect(await tile.boundingBox()).toEqual(initialBox);
+});
+
+test('the camera targets the directory on screen', async ({ page, openScenario }) => {
+  await openScenario('sample');
+  await page.getByRole('button', { name: /^Tax 2026,/ }).click();
+  await page.waitForURL(/\/directory\//);
+  const directoryId = new URL(page.url()).pathname.split('/').at(-1);
+
+  await page.getByRole('button', { name: 'Open camera' }).click();
+
+  await expect(page).toHaveURL(`/camera?directoryId=${directoryId}`);
+});
+
+test('scrolling 10,000 files keeps a bounded number of tiles', async ({ page, openScenario }) => {
+  test.slow();
+  await openScenario('large');
+  await page.getByRole('button', { name: /^Identity card,/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await page.getByText(/^Scan 00[5-9]/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [100] });
+
+  expect(await page.getByText(/^Scan \d+$/).count()).toBeLessThan(100);
+});
