@@ -10,7 +10,7 @@ import { useFileKeys } from '@/hooks/viewer/useFileKeys';
 import type { FileEntry } from '@/types/files';
 import type { KeyRef } from '@/types/keys';
 import { formatByteSize, formatDateTime, formatFingerprint } from '@/utils/format';
-import { getKeyEmail, getKeyName } from '@/utils/keyNames';
+import { getKeyEmail, getKeyName, OWNER_NAME } from '@/utils/keyNames';
 import { getParentPath, getRelativeSegments } from '@/utils/paths';
 
 interface DetailRowProps {
@@ -46,12 +46,16 @@ function describeKey(keyId: string, keyRef: KeyRef | null): string {
 
 export function FileDetails({ file }: { file: FileEntry }) {
   const { location, capturedAt, signerKeyId } = file;
-  const { signer, recipients } = useFileKeys(file);
+  const { signer, ownerKeyIds, recipients, unknownKeyIds } = useFileKeys(file);
   const { data: root } = useIndexQuery(['locationRoot', location], ({ database }) =>
     getDirectory(database, location),
   );
   const directoryNames = root ? getRelativeSegments(getParentPath(file.path), root.path) : [];
-  const recipientLines = recipients.map(({ keyId, keyRef }) => describeKey(keyId, keyRef));
+  const recipientLines = [
+    ...ownerKeyIds.map((keyId) => `${OWNER_NAME} (${formatFingerprint(keyId)})`),
+    ...recipients.map((keyRef) => describeKey(keyRef.keyId, keyRef)),
+    ...unknownKeyIds.map((keyId) => describeKey(keyId, null)),
+  ];
 
   return (
     <View style={styles.rows}>
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
   rows: { gap: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.md },
   label: { flex: 1 },
-  value: { flex: 2, lineHeight: TYPOGRAPHY.caption.lineHeight },
+  value: { flex: 2, minWidth: 0, lineHeight: TYPOGRAPHY.caption.lineHeight },
 });

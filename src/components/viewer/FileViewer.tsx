@@ -21,6 +21,7 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
   const { loader, resultsByFileId } = useContentLoader(position);
   const result = resultsByFileId.get(file.id);
   const content = result?.status === 'loaded' ? result : null;
+  const hasDecryptedPhoto = file.encrypted && Boolean(content?.plaintextPath);
 
   function renderBody() {
     if (result?.status === 'failed') {
@@ -64,7 +65,7 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
   return (
     <Screen
       isPadded={false}
-      header={<ViewerHeader position={position} isDecrypted={file.encrypted && content !== null} />}
+      header={<ViewerHeader position={position} hasDecryptedPhoto={hasDecryptedPhoto} />}
       bottomBar={<ViewerActionBar file={file} hasFailed={result?.status === 'failed'} />}
     >
       {renderBody()}

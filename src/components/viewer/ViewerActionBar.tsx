@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { copyOutAction } from '@/components/files/actions/copyOutAction';
 import { deleteAction } from '@/components/files/actions/deleteAction';
 import { noteAction } from '@/components/files/actions/noteAction';
+import { reencryptAction } from '@/components/files/actions/reencryptAction';
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
 import type { FileAction } from '@/components/files/actions/FileAction';
 import { ActionBar } from '@/components/primitives/ActionBar';
@@ -13,6 +14,7 @@ import { selectFile } from '@/utils/selection';
 const OPENED_FILE_ACTIONS: FileAction[] = [
   copyOutAction,
   { ...noteAction, label: 'Note' },
+  { ...reencryptAction, label: 'Recipients' },
   deleteAction,
 ];
 const FAILED_FILE_ACTIONS = [copyOutAction, deleteAction];

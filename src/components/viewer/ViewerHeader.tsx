@@ -7,8 +7,9 @@ import { showConfirmation } from '@/components/primitives/dialogs/showConfirmati
 import { IconButton } from '@/components/primitives/IconButton';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
 import type { Services } from '@/services/Services';
-import { deleteRetainedCopies } from '@/services/viewer/deleteRetainedCopies';
+import { deleteRetainedCopies, hasOtherAppCopy } from '@/services/viewer/retainedCopies';
 import type { ViewerPosition } from '@/services/viewer/ViewerCursor';
 import { showToast } from '@/store/toastStore';
 import { getDisplayName } from '@/utils/attachmentNames';
@@ -39,13 +40,17 @@ async function confirmPlainCopyDeletion(services: Services, fileId: string): Pro
 
 interface ViewerHeaderProps {
   position: ViewerPosition;
-  isDecrypted: boolean;
+  hasDecryptedPhoto: boolean;
 }
 
-export function ViewerHeader({ position, isDecrypted }: ViewerHeaderProps) {
+export function ViewerHeader({ position, hasDecryptedPhoto }: ViewerHeaderProps) {
   const services = useServices();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const { file } = position;
+  // Refetched when the user returns from the other app.
+  const { data: hasRetainedCopy } = useIndexQuery(['hasOtherAppCopy', file.id], () =>
+    hasOtherAppCopy(services, file.id),
+  );
   return (
     <>
       <ScreenHeader
@@ -54,7 +59,7 @@ export function ViewerHeader({ position, isDecrypted }: ViewerHeaderProps) {
         onBack={router.back}
         actions={
           <>
-            {isDecrypted && (
+            {(hasDecryptedPhoto || hasRetainedCopy) && (
               <IconButton
                 icon={Eraser}
                 label="Delete plain copy"

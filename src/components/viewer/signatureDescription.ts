@@ -69,21 +69,20 @@ export const SIGNATURE_DESCRIPTIONS: Record<SignatureStatus | 'changed', Signatu
   },
 };
 
-function getInlineKeyName(keyRef: KeyRef): string {
-  return keyRef.isOwn ? 'you' : getKeyName(keyRef);
-}
-
 function describeSigner({ signerKeyId }: FileEntry, { signer }: FileKeys): string | null {
   if (signerKeyId === null) return null;
-  return `signed by ${signer ? getInlineKeyName(signer) : `key ${formatFingerprint(signerKeyId)}`}`;
+  if (!signer) return `signed by key ${formatFingerprint(signerKeyId)}`;
+  return `signed by ${signer.isOwn ? 'you' : getKeyName(signer)}`;
 }
 
-function describeRecipients(file: FileEntry, { recipients }: FileKeys): string | null {
+function describeRecipients(
+  file: FileEntry,
+  { ownerKeyIds, recipients, unknownKeyIds }: FileKeys,
+): string | null {
   if (!file.encrypted) return 'opens for anyone';
-  const keyRefs = recipients.map(({ keyRef }) => keyRef).filter((keyRef) => keyRef !== null);
-  const names = [...new Set(keyRefs.map(getInlineKeyName))];
-  const unknownCount = recipients.length - keyRefs.length;
-  if (unknownCount > 0) names.push(formatCount(unknownCount, 'other key'));
+  const names = recipients.map(getKeyName);
+  if (ownerKeyIds.length > 0) names.unshift('you');
+  if (unknownKeyIds.length > 0) names.push(formatCount(unknownKeyIds.length, 'other key'));
   return names.length > 0 ? `opens for ${formatList(names)}` : null;
 }
 

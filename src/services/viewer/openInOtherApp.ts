@@ -1,6 +1,6 @@
 import { parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
-import { joinPath } from '@/utils/paths';
+import { getParentPath, joinPath } from '@/utils/paths';
 
 import type { CryptoDependencies, Services } from '../Services';
 import type { OpenOptions } from '../verification/checkFile';
@@ -43,7 +43,7 @@ export async function openInOtherApp(
   try {
     await dependencies.shareSheet.openInOtherApp(path, mimeType);
   } catch (error) {
-    await dependencies.fileStore.deletePath(path);
+    await dependencies.fileStore.deletePath(getParentPath(path));
     throw error;
   }
 }
