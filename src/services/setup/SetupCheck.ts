@@ -58,10 +58,11 @@ export class SetupCheck {
   /** Makes `keyRef` the owner key. Files encrypted to the previous one stay readable. */
   async setOwnerKey(keyRef: KeyRef): Promise<void> {
     const { settingsStore } = this.dependencies;
-    const { ownKeyId, formerOwnKeyIds } = settingsStore.getSettings();
+    const { ownKeyId, formerOwnKeyIds, defaultRecipientKeyIds } = settingsStore.getSettings();
     await settingsStore.updateSettings({
       ownKeyId: keyRef.keyId,
       formerOwnKeyIds: [...formerOwnKeyIds, ownKeyId].filter((id) => id && id !== keyRef.keyId),
+      defaultRecipientKeyIds: defaultRecipientKeyIds.filter((id) => id !== keyRef.keyId),
     });
     await this.refreshStatus();
   }

@@ -64,3 +64,15 @@ test('refuses a key that can sign but not encrypt', async () => {
   expect(await chooseOwnerKey(services, 'existing')).toBe('unusable');
   expect(services.settingsStore.getSettings().ownKeyId).toBe(keys.owner.keyId);
 });
+
+test('removes the chosen key from the default recipients', async () => {
+  const { services, keys } = await createTestServices({ settings: { ownKeyId: '' } });
+  const { settingsStore } = services;
+  await settingsStore.updateSettings({
+    defaultRecipientKeyIds: [keys.owner.keyId, keys.accountant.keyId],
+  });
+
+  await chooseOwnerKey(services, 'existing');
+
+  expect(settingsStore.getSettings().defaultRecipientKeyIds).toEqual([keys.accountant.keyId]);
+});

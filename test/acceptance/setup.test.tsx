@@ -1,0 +1,165 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+
+import { redirectSystemPath } from '@/app/+native-intent';
+import { showFailures } from '@/components/batch/showFailures';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { createServices } from '@/services/createServices';
+import { AppError } from '@/utils/errors';
+import type { Availability } from '@dev/fakes/openKeychain/KeychainState';
+import { createTestAdapters } from '@test/support/createTestAdapters';
+import { createTestServices } from '@test/support/createTestServices';
+import { renderApp, setAppState } from '@test/support/renderApp';
+import { addTestFile } from '@test/support/testFiles';
+import { pressButton } from '@test/support/userActions';
+
+const EMPTY_INDEX_TEXT = 'No files here yet. Tap the camera to capture.';
+const RECOVERY_HEADLINE = 'Your files are safe.';
+
+/** The URL of every route file, so that a route added later is checked too. */
+const ROUTE_URLS = getMockContext('./src/app')
+  .keys()
+  .filter((path) => !/\/[_+]/.test(path))
+  .map((path) => path.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '').replace(/\[\w+\]/, 'appPublic'));
+
+async function renderFirstRun(availability: Availability, initialUrl?: string) {
+  const adapters = await createTestAdapters();
+  adapters.openKeychain.setAvailability(availability);
+  await renderApp(await createServices(adapters), initialUrl);
+  return adapters;
+}
+
+async function renderIndex() {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await screen.findByText(EMPTY_INDEX_TEXT);
+  return context;
+}
+
+async function resumeApp() {
+  await setAppState('background');
+  await setAppState('active');
+}
+
+async function pressWhenEnabled(name: string) {
+  await screen.findByRole('button', { name, disabled: false });
+  await pressButton(name);
+}
+
+test('check 1: without a key manager, Setup check shows "not installed" and Index cannot be reached', async () => {
+  await renderFirstRun('notInstalled');
+
+  await act(async () => router.navigate('/'));
+
+  expect(screen.getByText(/not installed/)).toBeOnTheScreen();
+  expect(screen.queryByText(EMPTY_INDEX_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+describe('guard', () => {
+  test.each([...ROUTE_URLS, '/unknown'])('shows only Setup check for %s', async (url) => {
+    await renderFirstRun('notInstalled', url);
+    expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+
+    await act(async () => router.push(url));
+
+    expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+  });
+
+  test('ignores the path of a link from another app', () => {
+    expect(redirectSystemPath({ initial: true })).toBe('/');
+    expect(redirectSystemPath({ initial: false })).toBeNull();
+  });
+});
+
+describe('first run', () => {
+  test.each([
+    ['Choose my key', 'Signing key chosen'],
+    ['Try with a demo key', 'Demo key chosen'],
+  ])('reaches Index through "%s" and the closing step', async (buttonName, expectedText) => {
+    await renderFirstRun('notInstalled');
+
+    for (const name of ['Install key manager', 'Connect', buttonName]) await pressWhenEnabled(name);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText('Back up your key.')).toBeOnTheScreen();
+    expect(screen.getByText(/Uninstalling Sealfolio deletes its files/)).toBeOnTheScreen();
+    await pressWhenEnabled('Finish setup');
+
+    expect(await screen.findByText(EMPTY_INDEX_TEXT)).toBeOnTheScreen();
+  });
+
+  test('offers to open a key manager that is installed but unreachable', async () => {
+    await renderFirstRun('unreachable');
+    expect(screen.getByText(/does not answer/)).toBeOnTheScreen();
+
+    await pressButton('Open OpenKeychain');
+
+    expect(
+      await screen.findByRole('button', { name: 'Connect', disabled: false }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers Connect again after a canceled prompt', async () => {
+    const { openKeychain } = await renderFirstRun('available');
+    openKeychain.setPromptChoice('registration', { result: 'canceled' });
+
+    await pressButton('Connect');
+
+    expect(await screen.findByText(/Access was not granted/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
+  });
+});
+
+describe('after setup', () => {
+  test('returns while the key manager is absent, then goes straight back to Index', async () => {
+    const { openKeychain } = await renderIndex();
+
+    openKeychain.setAvailability('notInstalled');
+    await resumeApp();
+    expect(await screen.findByText(RECOVERY_HEADLINE)).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_INDEX_TEXT, { includeHiddenElements: true })).toBeNull();
+
+    openKeychain.setAvailability('available');
+    await resumeApp();
+    expect(await screen.findByText(EMPTY_INDEX_TEXT)).toBeOnTheScreen();
+  });
+
+  test('asks to restore a deleted key and offers no demo key', async () => {
+    const { openKeychain, keys } = await renderIndex();
+
+    openKeychain.removeKey(keys.owner.keyId);
+    await resumeApp();
+
+    expect(await screen.findByText(/restore your key/)).toBeOnTheScreen();
+    expect(screen.queryByText('Try with a demo key')).toBeNull();
+  });
+
+  test('can sign again after revoked access is restored', async () => {
+    const { services, openKeychain } = await renderIndex();
+    openKeychain.revokeAccess();
+    await resumeApp();
+
+    await pressButton('Connect');
+    await screen.findByText(EMPTY_INDEX_TEXT);
+    screen.unmount();
+
+    expect(await addTestFile(services, 'Receipt.jpg')).toMatchObject({ signed: true });
+  });
+
+  test('cancels an open question and keeps a failure report', async () => {
+    const { openKeychain } = await renderIndex();
+    const error = new AppError('keyManagerUnavailable', 'Injected failure');
+    const failures = [{ item: { name: 'Receipt' }, error }];
+    const handleAnswer = jest.fn();
+    await act(async () => {
+      void showConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }).then(handleAnswer);
+      void showFailures({ title: 'It could not be signed', failures, canRetry: true });
+    });
+
+    openKeychain.setAvailability('notInstalled');
+    await resumeApp();
+
+    await waitFor(() => expect(handleAnswer).toHaveBeenCalledWith(false));
+    expect(screen.getByText('Key manager not available')).toBeOnTheScreen();
+  });
+});
