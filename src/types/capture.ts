@@ -6,7 +6,7 @@ import type { StorageLocation } from './files';
 export interface CaptureJob {
   id: string;
   burstIndex: number;
-  /** In `signing` the photo is stored, encrypted and unsigned. */
+  /** In `encrypting` the ciphertext may be stored already. In `signing` it is stored unsigned. */
   state: 'captured' | 'encrypting' | 'signing' | 'written' | 'failed';
   /** The plaintext frame in private storage. */
   tempPath: string;

@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xxl + SPACING.xs,
+    paddingTop: SPACING.sm,
   },
   tallControls: { paddingTop: SPACING.xxl + SPACING.sm, paddingBottom: SPACING.xxl },
   sideControl: { width: SIDE_CONTROL_SIZE },
