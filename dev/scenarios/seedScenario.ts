@@ -1,4 +1,4 @@
-import { saveKeyRef } from '@/database/keyRefs';
+import { markKeysUsed, saveKeyRef } from '@/database/keyRefs';
 import { createServices } from '@/services/createServices';
 import type { BrowserAdapters } from '@dev/browser/createBrowserAdapters';
 import { getTestKeys, toKeyRef } from '@test/support/testKeys';
@@ -11,7 +11,7 @@ import { duplicateSampleFiles, writeSampleFiles } from './writeSampleFiles';
 /** Creates the stored state of `scenario` on an empty device. */
 export async function seedScenario(adapters: BrowserAdapters, scenario: Scenario): Promise<void> {
   const { openKeychain } = adapters;
-  const { owner, accountant, lawOffice } = await getTestKeys();
+  const { owner, accountant, lawOffice, clinic } = await getTestKeys();
   await addSampleKeys(openKeychain);
   openKeychain.grantAccess(owner.keyId);
 
@@ -24,7 +24,11 @@ export async function seedScenario(adapters: BrowserAdapters, scenario: Scenario
   await setupCheck.setOwnerKey(toKeyRef(owner, true));
 
   if (scenario.files !== 'none') {
-    for (const keyPair of [accountant, lawOffice]) await saveKeyRef(database, toKeyRef(keyPair));
+    for (const keyPair of [accountant, lawOffice, clinic]) {
+      await saveKeyRef(database, toKeyRef(keyPair));
+    }
+    const usedKeyIds = [accountant.keyId, lawOffice.keyId, clinic.keyId];
+    await markKeysUsed(database, usedKeyIds, new Date().toISOString());
     await writeSampleFiles(adapters);
     if (scenario.files === 'large') await duplicateSampleFiles(adapters);
     await indexSampleFiles(services);

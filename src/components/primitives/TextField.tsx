@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
+import { PrivateTextInput } from './PrivateTextInput';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -31,7 +32,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -50,15 +50,8 @@ export function TextField({
         ]}
       >
         {icon && <Icon icon={icon} tone="muted" />}
-        <TextInput
+        <PrivateTextInput
           aria-label={label}
-          // The keyboard's dictionary and the autofill service must not store what is typed.
-          autoCorrect={false}
-          spellCheck={false}
-          autoComplete="off"
-          importantForAutofill="no"
-          placeholderTextColor={colors.mutedText}
-          cursorColor={colors.primaryText}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
