@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/primitives/ActionBar';
 import { Notice } from '@/components/primitives/Notice';
@@ -33,7 +32,7 @@ export function PlainCopiesScreen() {
       }
     >
       {hasCopies ? (
-        <FlashList
+        <FlatList
           data={copies}
           keyExtractor={({ fileId }) => fileId}
           renderItem={({ item }) => <PlainCopyCard copy={item} onDeleted={query.refetch} />}

@@ -1,11 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import File from 'lucide-react-native/icons/file';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Text } from '@/components/primitives/Text';
+import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PlainCopyContent } from '@/services/fileCryptography/plainCopies';
 
@@ -22,7 +23,7 @@ export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
   }
   if (copy.text !== null) {
     return (
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.text}>
         <Text selectable variant="editor">
           {copy.text}
         </Text>
@@ -39,3 +40,5 @@ export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ text: { paddingVertical: SPACING.md } });

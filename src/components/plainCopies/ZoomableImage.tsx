@@ -30,8 +30,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
         {/* On Android only `fill` decodes more pixels than the view has, which zooming needs. */}
         <PrivateImage
           uri={uri}
-          contentFit={aspectRatio ? 'fill' : 'contain'}
-          style={{ width, height }}
+          contentFit="fill"
+          style={{ width, height, opacity: aspectRatio ? 1 : 0 }}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={onError}
         />

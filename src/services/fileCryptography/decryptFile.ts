@@ -1,6 +1,6 @@
 import type { FileEntry, StorageLocation } from '@/types/files';
+import { getDisplayName } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
-import { parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
 import { joinPath } from '@/utils/paths';
 
@@ -19,7 +19,7 @@ function withDecryptedContent<Result>(
   return withFileContent(dependencies, fileId, (content) => {
     assertNotInvalid(content);
     assertEncrypted(content);
-    const { stem } = parseFileName(content.file.name);
+    const stem = getDisplayName(content.file.name);
     return operation(content, sanitizeFileName(stem + content.contentType.extension));
   });
 }

@@ -27,7 +27,7 @@ export async function deleteOriginal(
   assertNotInvalid(check);
   const [, sharedSignatureName] = getSignatureNames(check.file.name);
 
-  return withStorageLock(async () => {
+  await withStorageLock(async () => {
     const current = await getFile(database, original.id);
     await assertUnchanged(fileStore, { path: current.path, sha256: original.sha256 });
     for (const member of [current, ...(await listSignatures(database, current))]) {
@@ -40,6 +40,6 @@ export async function deleteOriginal(
       }
     }
     await encryptedCache.deleteOrphans();
-    return 'changed';
   });
+  return 'changed';
 }

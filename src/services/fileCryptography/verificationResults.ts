@@ -36,15 +36,21 @@ export async function listVerificationTargets(
   return [...targetsById.values()];
 }
 
+/** Without the key in the key manager, the issuer ID is only a claim and names nobody. */
+async function findSigner(dependencies: CryptoDependencies, { signerKeyId, sigStatus }: FileEntry) {
+  if (signerKeyId === null || sigStatus === 'unknownKey') return null;
+  // A changed hash gives `invalid` whatever the signature's own status is.
+  if (sigStatus === 'invalid' && !(await dependencies.keyService.getKeyRef(signerKeyId)))
+    return null;
+  return resolveKeyRef(dependencies, signerKeyId);
+}
+
 async function describeCheck(
   dependencies: CryptoDependencies,
-  { file, actualSha256, decryption }: FileCheck,
+  { file, actualSha256 }: FileCheck,
 ): Promise<VerificationResult> {
   const { signed, signerKeyId, sigStatus, sha256 } = file;
-  // Without the key, the issuer ID is only a claim and must not name anyone.
-  const isKeyUnknown = [sigStatus, decryption?.signature.status].includes('unknownKey');
-  const isSignerProven = signerKeyId !== null && !isKeyUnknown;
-  const signer = isSignerProven ? await resolveKeyRef(dependencies, signerKeyId) : null;
+  const signer = await findSigner(dependencies, file);
   const hasBadSignature = signed && signerKeyId === null;
   return sha256 === actualSha256 || hasBadSignature
     ? { file, signer, status: sigStatus, changedSha256: null }

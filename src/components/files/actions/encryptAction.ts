@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { runBatchAction } from '@/components/batch/runBatchAction';
 import { createBatchConfirmation } from '@/components/fileCryptography/confirmLosses';
@@ -20,7 +20,7 @@ async function offerDeletion(services: Services, encryptions: Encryption[]): Pro
   const subject = describeItems(encryptions.map(({ original }) => original));
   const isSingle = encryptions.length === 1;
   const isConfirmed = await showConfirmation({
-    icon: Trash,
+    icon: Trash2,
     tone: 'error',
     title: isSingle ? 'Delete the original?' : 'Delete the originals?',
     message: `${subject} ${isSingle ? 'is' : 'are'} now encrypted. An original can still be read without a key. Deleting it is permanent, so the encrypted file is checked first.`,
