@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gallery } from 'react-native-zoom-toolkit';
 
-import { SPACING } from '@/constants/layout';
 import { useGalleryRange } from '@/hooks/viewer/useGalleryRange';
 import type { LoadResult } from '@/services/viewer/ContentLoader';
 import type { ViewerContent } from '@/services/viewer/viewerContent';
@@ -11,8 +9,7 @@ import { getDisplayName } from '@/utils/attachmentNames';
 
 import { getPagingActionProps, type PagingProps } from './pagingActions';
 import { PhotoPage } from './PhotoPage';
-
-const MAX_SCALE = 4;
+import { StableGallery } from './StableGallery';
 
 interface PhotoPagerProps extends PagingProps {
   resultsByFileId: ReadonlyMap<string, LoadResult>;
@@ -27,21 +24,18 @@ export function PhotoPager({
 }: PhotoPagerProps) {
   const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
-  const { galleryRef, rangeKey, indexes, initialIndex, handleIndexChange } = useGalleryRange(
-    position,
-    onMoveToIndex,
-  );
+  const { rangeKey, firstIndex, galleryProps } = useGalleryRange(position, onMoveToIndex);
 
-  function renderPage(index: number) {
-    const file = getFileAtIndex(position, index);
-    if (!file) return <View />;
+  function renderPage(galleryIndex: number) {
+    const file = getFileAtIndex(position, firstIndex + galleryIndex);
+    if (!file) return null;
     return (
       <PhotoPage
         key={file.id}
         file={file}
         result={resultsByFileId.get(file.id)}
         containerSize={containerSize}
-        isZoomed={isZoomed && index === position.index}
+        isZoomed={isZoomed && file === position.file}
         onDecodeFailure={onDecodeFailure}
       />
     );
@@ -59,19 +53,11 @@ export function PhotoPager({
       }
       style={styles.pager}
     >
-      <Gallery
+      <StableGallery
         key={rangeKey}
-        ref={galleryRef}
-        data={indexes}
-        initialIndex={initialIndex}
-        renderItem={renderPage}
-        windowSize={3}
-        gap={SPACING.lg}
-        maxScale={MAX_SCALE}
-        tapOnEdgeToItem={false}
-        onIndexChange={handleIndexChange}
-        onZoomBegin={() => setIsZoomed(true)}
-        onZoomEnd={() => setIsZoomed(false)}
+        {...galleryProps}
+        renderPage={renderPage}
+        onZoomChange={setIsZoomed}
       />
     </View>
   );

@@ -24,6 +24,11 @@ interface FailureDescription {
 
 const KEY_FAILURE = { icon: KeyRound, tone: 'warning' } as const;
 const FORMAT_FAILURE = { icon: FileQuestionMark, tone: 'warning' } as const;
+const SIZE_FAILURE = {
+  ...FORMAT_FAILURE,
+  message: 'Copy it out and open it on a computer.',
+  actions: [],
+};
 
 const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
   promptRequired: {
@@ -81,11 +86,8 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
     message: 'Nothing from it is shown. Restore it from a backup or ask for a new copy.',
     actions: [],
   },
-  contentTooLarge: {
-    ...FORMAT_FAILURE,
-    message: 'Copy it out and open it on a computer.',
-    actions: [],
-  },
+  contentTooLarge: SIZE_FAILURE,
+  noteTooLarge: SIZE_FAILURE,
   imageUnreadable: {
     icon: ImageOff,
     tone: 'warning',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { ViewerPosition } from '@/services/viewer/ViewerCursor';
@@ -16,7 +16,7 @@ export function useGalleryRange(
   const [centerIndex, setCenterIndex] = useState(index);
   if (Math.abs(index - centerIndex) >= RANGE_RADIUS) setCenterIndex(index);
   const firstIndex = Math.max(0, centerIndex - RANGE_RADIUS);
-  const length = Math.min(fileCount, centerIndex + RANGE_RADIUS + 1) - firstIndex;
+  const pageCount = Math.min(fileCount, centerIndex + RANGE_RADIUS + 1) - firstIndex;
   const galleryRef = useRef<GalleryRefType>(null);
   const visibleIndexRef = useRef(index);
 
@@ -26,17 +26,19 @@ export function useGalleryRange(
     visibleIndexRef.current = index;
   }, [index, firstIndex]);
 
-  function handleIndexChange(galleryIndex: number) {
-    if (visibleIndexRef.current === firstIndex + galleryIndex) return;
-    visibleIndexRef.current = firstIndex + galleryIndex;
-    onMoveToIndex(visibleIndexRef.current);
-  }
+  const onIndexChange = useCallback(
+    (galleryIndex: number) => {
+      if (visibleIndexRef.current === firstIndex + galleryIndex) return;
+      visibleIndexRef.current = firstIndex + galleryIndex;
+      onMoveToIndex(visibleIndexRef.current);
+    },
+    [firstIndex, onMoveToIndex],
+  );
 
+  const initialIndex = centerIndex - firstIndex;
   return {
-    galleryRef,
     rangeKey: centerIndex,
-    indexes: Array.from({ length }, (_value, offset) => firstIndex + offset),
-    initialIndex: index - firstIndex,
-    handleIndexChange,
+    firstIndex,
+    galleryProps: { galleryRef, pageCount, initialIndex, onIndexChange },
   };
 }

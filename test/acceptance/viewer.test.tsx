@@ -1,0 +1,185 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openFile } from '@/components/files/openFile';
+import { resolveKeyRef } from '@/services/keys/keyLookup';
+import type { Services } from '@/services/Services';
+import type { FileEntry } from '@/types/files';
+import { createTestServices } from '@test/support/createTestServices';
+import { renderApp, setAppState } from '@test/support/renderApp';
+import {
+  addExternalFile,
+  addTestFile,
+  findPlaintextPaths,
+  modifyByte,
+} from '@test/support/testFiles';
+import { createTestImage } from '@test/support/testImages';
+import { encryptBytes, signBytes } from '@test/support/testKeys';
+import { pressButton } from '@test/support/userActions';
+
+// The pager is one accessible element, so the images inside it count as hidden.
+const IMAGE_QUERY_OPTIONS = { includeHiddenElements: true };
+
+async function renderViewer(services: Services, file: FileEntry): Promise<void> {
+  await renderApp(services);
+  await act(async () => openFile(file));
+}
+
+function findPhoto() {
+  return screen.findByTestId('viewer-photo', IMAGE_QUERY_OPTIONS);
+}
+
+function listImages() {
+  return screen.queryAllByTestId(/^viewer-(photo|placeholder)$/, IMAGE_QUERY_OPTIONS);
+}
+
+test('check 4: a photo encrypted to the owner and a recipient shows with a valid signature', async () => {
+  const { services, keys } = await createTestServices();
+  await resolveKeyRef(services, keys.accountant.keyId);
+  await addTestFile(services, 'Policy.jpg', { recipientKeyIds: [keys.accountant.keyId] });
+  await renderApp(services);
+
+  await pressButton(/^Policy/);
+
+  expect(await findPhoto()).toBeOnTheScreen();
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+  expect(await screen.findByText('Signed by you · opens for you and Accountant')).toBeOnTheScreen();
+});
+
+test('check 5: a file encrypted only to another key says that it was not encrypted to your key', async () => {
+  const { services, keys } = await createTestServices();
+  const ciphertext = await encryptBytes(createTestImage(), { recipients: [keys.accountant] });
+  await addExternalFile(services, 'Contract.jpg.gpg', ciphertext);
+  await renderApp(services);
+
+  await pressButton(/^Contract/);
+
+  expect(await screen.findByText('This file was not encrypted to your key.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share my public key' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try my other keys' })).toBeOnTheScreen();
+});
+
+test.each([
+  { imageCache: false, buttonNames: ['Back'] },
+  { imageCache: true, buttonNames: ['Delete plain copy', 'Delete copy'] },
+])('leaves no plaintext after $buttonNames', async ({ imageCache, buttonNames }) => {
+  const { services } = await createTestServices({ settings: { imageCache } });
+  await renderViewer(services, await addTestFile(services, 'Policy.jpg'));
+  await findPhoto();
+
+  for (const name of buttonNames) await pressButton(name);
+
+  await waitFor(async () => expect(await findPlaintextPaths(services)).toEqual([]));
+});
+
+test('shows no image of a damaged file', async () => {
+  const { services, fileStore } = await createTestServices();
+  const file = await addTestFile(services, 'Policy.jpg');
+  await modifyByte(fileStore, file.path);
+
+  await renderViewer(services, file);
+
+  expect(await screen.findByText(/^This file is damaged/)).toBeOnTheScreen();
+  expect(listImages()).toHaveLength(0);
+  expect(await findPlaintextPaths(services)).toEqual([]);
+});
+
+test('reports an image that does not decode', async () => {
+  const { services } = await createTestServices();
+  await renderViewer(services, await addTestFile(services, 'Policy.jpg'));
+
+  fireEvent(await findPhoto(), 'error');
+
+  expect(await screen.findByText('This image could not be read.')).toBeOnTheScreen();
+});
+
+test('pages with the accessibility action', async () => {
+  const { services } = await createTestServices({
+    settings: { sort: { field: 'name', isDescending: false } },
+  });
+  await addTestFile(services, 'Page 2.jpg');
+  await renderViewer(services, await addTestFile(services, 'Page 1.jpg'));
+
+  const pager = await screen.findByRole('img', { name: 'Page 1' });
+  await act(async () =>
+    fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'next' } }),
+  );
+
+  expect(await screen.findByRole('img', { name: 'Page 2', busy: false })).toBeOnTheScreen();
+  expect(screen.getByText(/2 of 2/)).toBeOnTheScreen();
+});
+
+test('accepts a file that was replaced outside the app only on request', async () => {
+  const { services, fileStore, keys } = await createTestServices();
+  const file = await addTestFile(services, 'Policy.jpg');
+  const options = { recipients: [keys.owner], signer: keys.owner };
+  await fileStore.writeBytes(file.path, await encryptBytes(createTestImage(), options));
+  await renderViewer(services, file);
+
+  await pressButton(/Changed after it was saved/);
+  await pressButton('Accept this version');
+
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+});
+
+test('updates an unknown signer on return from importing the key', async () => {
+  const { services, openKeychain, keys } = await createTestServices();
+  const ciphertext = await encryptBytes(createTestImage(), {
+    recipients: [keys.owner],
+    signer: keys.unknown,
+  });
+  await renderViewer(services, await addExternalFile(services, 'Scan.jpg.gpg', ciphertext));
+  expect(await screen.findByText(/^Signed by key( [\dA-F]{4}){4}/)).toBeOnTheScreen();
+
+  await setAppState('background');
+  openKeychain.addPublicKey(keys.unknown);
+  await setAppState('active');
+
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+});
+
+test('hands a document to another app only after a confirmation', async () => {
+  const { services, shareSheet } = await createTestServices();
+  await renderViewer(services, await addTestFile(services, 'Return.pdf', { content: '%PDF-1.7' }));
+
+  await pressButton('Open in another app');
+  expect(shareSheet.openedFiles).toEqual([]);
+  await pressButton('Open');
+
+  await waitFor(() => expect(shareSheet.openedFiles).toHaveLength(1));
+});
+
+test('opens a file as a note when its content is text', async () => {
+  const { services, keys } = await createTestServices();
+  const ciphertext = await encryptBytes('Policy #A12', { recipients: [keys.owner] });
+
+  await renderViewer(services, await addExternalFile(services, 'Message.gpg', ciphertext));
+
+  expect(await screen.findByDisplayValue('Policy #A12')).toBeOnTheScreen();
+});
+
+test('adds a public key file to the key manager', async () => {
+  const { services, keys } = await createTestServices();
+  await renderViewer(
+    services,
+    await addExternalFile(services, 'Key.asc', keys.unknown.publicKey.armor()),
+  );
+
+  await pressButton('Add to OpenKeychain');
+
+  await waitFor(async () =>
+    expect(await services.keyService.getKeyRef(keys.unknown.keyId)).not.toBeNull(),
+  );
+});
+
+test('leads from a detached signature to the file that it covers', async () => {
+  const { services, keys } = await createTestServices();
+  const image = createTestImage();
+  await addExternalFile(services, 'Scan.jpg', image);
+  const signature = await signBytes(image, { signer: keys.accountant, detached: true });
+  await renderViewer(services, await addExternalFile(services, 'Scan.jpg.sig', signature));
+  expect(await screen.findByText(/^It covers “Scan\.jpg”/)).toBeOnTheScreen();
+
+  await pressButton('Open the signed file');
+
+  expect(await screen.findByText(/^Signed by Accountant/)).toBeOnTheScreen();
+});
