@@ -84,7 +84,7 @@ test('the text stays as a draft when the key manager disappears during a save', 
 
 test('text whose photo was deleted during the edit can be saved as a new note', async () => {
   const { services, photo } = await typeNoteOnPhoto();
-  await deleteFile(services, photo.id, { includeNotes: true });
+  await act(() => deleteFile(services, photo.id, { includeNotes: true }));
 
   await pressButton('Save');
   await screen.findByText('Save this as a new note');

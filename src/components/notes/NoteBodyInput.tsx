@@ -1,29 +1,22 @@
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
+import { PrivateTextInput } from '@/components/primitives/PrivateTextInput';
 import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
 
 const MIN_LINE_COUNT = 6;
 
 export function NoteBodyInput(
   props: Pick<TextInputProps, 'value' | 'onChangeText' | 'autoFocus' | 'readOnly'>,
 ) {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <TextInput
+    <PrivateTextInput
       {...props}
       multiline
       aria-label="Note text"
       placeholder="Write your note"
-      // The keyboard's dictionary and the autofill service must not store the note.
-      autoCorrect={false}
-      spellCheck={false}
-      autoComplete="off"
-      importantForAutofill="no"
-      placeholderTextColor={colors.mutedText}
-      cursorColor={colors.primaryText}
       style={styles.input}
     />
   );
