@@ -38,8 +38,8 @@ export class ArchiveExtraction {
   /** Extracts the entries that are not stored yet. `results` includes those of earlier calls. */
   extractEntries(control: TaskControl = {}): Promise<ExtractionResult> {
     const { dependencies, request } = this;
-    const operation = (archive: OpenArchive) => this.extractArchive(archive, control);
-    return withOpenArchive(dependencies, request.fileId, operation, request);
+    const extractOpenArchive = (archive: OpenArchive) => this.extractArchive(archive, control);
+    return withOpenArchive(dependencies, request.fileId, extractOpenArchive, request);
   }
 
   private async extractArchive(

@@ -1,7 +1,4 @@
-import './bufferGlobal';
-
 import { Buffer } from 'buffer';
-import JSZip from 'jszip';
 
 import { MIB } from '@/constants/limits';
 import type { TaskControl } from '@/services/batch/runBatch';
@@ -10,6 +7,7 @@ import { AppError } from '@/utils/errors';
 
 import { CHUNK_BYTES, openFileSource, yieldToEventLoop } from './byteSource';
 import { EntryStream } from './EntryStream';
+import { JSZip, type JSZipFileOptions } from './JSZip';
 import { assertEntryCount, assertZipSize, sumSizeBytes } from './zipLimits';
 
 /**
@@ -17,6 +15,7 @@ import { assertEntryCount, assertZipSize, sumSizeBytes } from './zipLimits';
  * stored entry, defeats readers such as Java's `ZipInputStream`, so only larger entries cause it.
  */
 const MAX_BUFFERED_ENTRY_BYTES = 16 * MIB;
+const APPEND_BYTES = MIB;
 const MINUTE_MS = 60_000;
 
 export interface ZipInput {
@@ -35,7 +34,7 @@ export interface ZipInput {
 
 /** jszip's types ask for a complete Node.js stream, of which it uses only `EntryStream`'s part. */
 interface StreamConsumer {
-  file(path: string, stream: EntryStream | null, options: JSZip.JSZipFileOptions): unknown;
+  file(path: string, stream: EntryStream | null, options: JSZipFileOptions): unknown;
 }
 
 function addInput(zip: StreamConsumer, { path, modifiedAt, withSource }: ZipInput): EntryStream {
@@ -43,7 +42,7 @@ function addInput(zip: StreamConsumer, { path, modifiedAt, withSource }: ZipInpu
   // ZIP times are local, but jszip writes the UTC fields of `date`.
   const utcDate = new Date(modifiedAt);
   const date = new Date(utcDate.getTime() - utcDate.getTimezoneOffset() * MINUTE_MS);
-  zip.file(path, withSource ? stream : null, { date, dir: !withSource, createFolders: false });
+  zip.file(path, withSource ? stream : null, { date, dir: !withSource });
   return stream;
 }
 
@@ -60,6 +59,18 @@ function addInputs(zip: JSZip, inputs: ZipInput[]) {
     );
   }
   return addedInputs;
+}
+
+/** Removes about `APPEND_BYTES` from the start of `chunks` and returns them joined. */
+function takeLeadingBytes(chunks: Uint8Array[]): Buffer {
+  let byteCount = 0;
+  let chunkCount = 0;
+  for (const { length } of chunks) {
+    if (byteCount >= APPEND_BYTES) break;
+    byteCount += length;
+    chunkCount += 1;
+  }
+  return Buffer.concat(chunks.splice(0, chunkCount));
 }
 
 /**
@@ -91,11 +102,13 @@ export async function writeZip(
   });
 
   async function flushOutput() {
-    if (outputChunks.length === 0) return;
-    const bytes = Buffer.concat(outputChunks.splice(0));
-    outputBytes += bytes.length;
-    assertZipSize(outputBytes);
-    await fileStore.appendBytes(outputPath, bytes);
+    while (outputChunks.length > 0) {
+      const bytes = takeLeadingBytes(outputChunks);
+      outputBytes += bytes.length;
+      assertZipSize(outputBytes);
+      await fileStore.appendBytes(outputPath, bytes);
+      if (outputChunks.length > 0) await yieldToEventLoop(signal);
+    }
   }
 
   for (const [index, { stream, withSource }] of files.entries()) {

@@ -1,5 +1,3 @@
-import JSZip from 'jszip';
-
 import { MAX_ZIP_ENTRY_COUNT } from '@/constants/archiveLimits';
 import { MIB } from '@/constants/limits';
 import type { FileStore } from '@/types/fileStore';
@@ -7,6 +5,7 @@ import { OperationCanceled } from '@/utils/errors';
 import { createTestAdapters } from '@test/support/createTestAdapters';
 
 import { CHUNK_BYTES } from '../byteSource';
+import { JSZip } from '../JSZip';
 import { writeZip, type ZipInput } from '../writeZip';
 
 // A lower limit keeps the test of actual output bytes small.

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_LOCATION } from '@/constants/locations';
+import { createDirectory } from '@/services/directories/createDirectory';
+import type { Services } from '@/services/Services';
+import { createTestServices } from '@test/support/createTestServices';
+import { renderApp } from '@test/support/renderApp';
+import { buildZip } from '@test/support/testArchives';
+import { addExternalFile, addTestFile, listFiles } from '@test/support/testFiles';
+import { pressButton } from '@test/support/userActions';
+
+async function hashFiles(services: Services, directoryId: string): Promise<Record<string, string>> {
+  const files = await listFiles(services, directoryId);
+  const pairs = files.map(async ({ name, path }) => [
+    name,
+    await services.fileStore.computeSha256(path),
+  ]);
+  return Object.fromEntries(await Promise.all(pairs));
+}
+
+test('check 9: three zipped files are restored identically in another directory', async () => {
+  const { services } = await createTestServices();
+  const { id: directoryId } = await createDirectory(services, DEFAULT_LOCATION, 'Tax');
+  for (const name of ['a.jpg', 'b.jpg', 'c.jpg'])
+    await addTestFile(services, name, { directoryId });
+  const expectedHashes = await hashFiles(services, directoryId);
+  await renderApp(services);
+  await pressButton(/^Tax/);
+
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('3 selected');
+  await pressButton('Zip');
+  await screen.findByText('Tax.zip created');
+  await pressButton(/^Tax.*ZIP/);
+  await pressButton('Unzip');
+  await pressButton('Up one folder');
+  await screen.findByRole('button', { name: /^Tax/ });
+  await pressButton('Unzip here');
+
+  expect(await screen.findByText(/^3 files unzipped/)).toBeOnTheScreen();
+  expect(await hashFiles(services, DEFAULT_LOCATION)).toEqual(expectedHashes);
+});
+
+test('shows the entries and the signature of an encrypted ZIP', async () => {
+  const { services } = await createTestServices();
+  await addTestFile(services, 'Tax.zip', { content: buildZip('2026/page.jpg.gpg') });
+  await renderApp(services);
+
+  await pressButton(/^Tax/);
+
+  expect(await screen.findByText('page.jpg.gpg')).toBeOnTheScreen();
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+});
+
+test('names a rejected entry and its cause after unzipping', async () => {
+  const { services } = await createTestServices();
+  const bytes = buildZip('a.jpg.gpg', { name: 'Tax/b.jpg.gpg', crc32: 1 });
+  await addExternalFile(services, 'Tax.zip', bytes);
+  await renderApp(services);
+  await pressButton(/^Tax/);
+
+  await pressButton('Unzip');
+  await screen.findByText('Folders inside');
+  await pressButton('Unzip here');
+
+  expect(await screen.findByText('Tax/b.jpg.gpg')).toBeOnTheScreen();
+  expect(screen.getByText(/^It is damaged/)).toBeOnTheScreen();
+});
+
+test('names the cause when a ZIP has a password', async () => {
+  const { services } = await createTestServices();
+  await addExternalFile(services, 'Tax.zip', buildZip({ name: 'a', flags: 1 }));
+  await renderApp(services);
+
+  await pressButton(/^Tax/);
+
+  expect(await screen.findByText(/^Password-protected ZIP/)).toBeOnTheScreen();
+});

@@ -1,0 +1,16 @@
+import { expect, test } from './support/fixtures';
+
+// Metro bundles jszip's browser build, which has no `Buffer` of its own. Jest runs its Node.js build.
+test('zips a photo with its note and unzips both', async ({ page, openScenario }) => {
+  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  await openScenario('sample');
+
+  await getButton('Select').click();
+  await getButton(/^Home policy,/).click();
+  await getButton('Zip').click();
+  await getButton(/^Home policy,.*ZIP/).click();
+  await getButton('Unzip').click();
+  await getButton('Unzip here').click();
+
+  await expect(page.getByText(/^2 files unzipped/)).toBeVisible();
+});
