@@ -1,5 +1,4 @@
-import JSZip from 'jszip';
-
+import { JSZip } from '@/services/archive/zip/JSZip';
 import type { Adapters } from '@/types/adapters';
 import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 import { fetchSampleBytes, SAMPLE_IMAGES } from '@dev/samples';

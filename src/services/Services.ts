@@ -4,6 +4,7 @@ import type { KeyService } from '@/security/KeyService';
 import type { PlaintextStore } from '@/security/PlaintextStore';
 import type { Adapters } from '@/types/adapters';
 
+import type { MaintenanceRunner } from './batch/MaintenanceRunner';
 import type { EncryptedCache } from './cache/EncryptedCache';
 import type { ThumbnailCache } from './cache/ThumbnailCache';
 import type { CaptureJobStore } from './capture/CaptureJobStore';
@@ -21,6 +22,7 @@ export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection
   encryptedCache: EncryptedCache;
   imageCache: ImageCache;
   keyService: KeyService;
+  maintenanceRunner: MaintenanceRunner;
   plaintextStore: PlaintextStore;
   settingsStore: SettingsStore;
   setupCheck: SetupCheck;

@@ -7,6 +7,7 @@ import { OpenKeychainKeyService } from '@/security/openKeychain/OpenKeychainKeyS
 import { PlaintextStore } from '@/security/PlaintextStore';
 import type { Adapters } from '@/types/adapters';
 
+import { MaintenanceRunner } from './batch/MaintenanceRunner';
 import { EncryptedCache } from './cache/EncryptedCache';
 import { ThumbnailCache } from './cache/ThumbnailCache';
 import { CaptureJobStore } from './capture/CaptureJobStore';
@@ -50,6 +51,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     encryptedCache,
     imageCache: new ImageCache({ ...adapters, database }),
     keyService,
+    maintenanceRunner: new MaintenanceRunner(),
     plaintextStore,
     settingsStore,
     setupCheck,

@@ -9,6 +9,7 @@ export const STORAGE_MESSAGES = {
   storageFailed: 'The storage could not be read or written.',
   plaintextNotAllowed: 'This file is not encrypted, so it cannot go where other apps can read it.',
   plaintextPurged: 'Plain copies were removed before this finished. Try again.',
+  maintenanceRunning: 'A backup or check is already running. Wait for it, or stop it first.',
   directoryNotFound: 'This folder is no longer there.',
   directoryTooDeep: `Folders can be nested at most ${MAX_DIRECTORY_DEPTH} levels deep.`,
   directoryMovedIntoItself: 'A folder cannot be moved into itself.',

@@ -1,4 +1,12 @@
 import { FILE_INDEX_MIGRATION } from './001-fileIndex';
+import { SEARCH_AND_TRASH_MIGRATION } from './002-searchAndTrash';
+import { BACKUP_MIGRATION } from './003-backup';
+import { INTEGRITY_MIGRATION } from './004-integrity';
 
 /** `PRAGMA user_version` counts the applied scripts. Append only: a released script never changes. */
-export const MIGRATIONS = [FILE_INDEX_MIGRATION];
+export const MIGRATIONS = [
+  FILE_INDEX_MIGRATION,
+  SEARCH_AND_TRASH_MIGRATION,
+  BACKUP_MIGRATION,
+  INTEGRITY_MIGRATION,
+];

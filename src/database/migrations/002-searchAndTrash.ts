@@ -1,0 +1,1 @@
+export const SEARCH_AND_TRASH_MIGRATION = '';
