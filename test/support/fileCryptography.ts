@@ -3,7 +3,7 @@ import type { FileEntry } from '@/types/files';
 import type { KeyPair } from '@dev/fakes/openKeychain/generateKeys';
 
 import type { TestContext } from './createTestServices';
-import { addExternalFile } from './testFiles';
+import { addExternalFile, modifyByte } from './testFiles';
 import { createTestImage } from './testImages';
 import { decryptBytes, encryptBytes, signBytes, toKeyRef } from './testKeys';
 
@@ -47,4 +47,16 @@ export async function switchOwnerKey(context: TestContext, keyPair: KeyPair): Pr
   context.openKeychain.addSecretKey(keyPair);
   context.openKeychain.grantAccess(keyPair.keyId);
   await context.services.setupCheck.setOwnerKey(toKeyRef(keyPair, true));
+}
+
+/** Changes one byte of the file while the next passphrase prompt is open. */
+export function modifyDuringPrompt(
+  { fileStore, openKeychain }: Pick<TestContext, 'fileStore' | 'openKeychain'>,
+  { path }: FileEntry,
+): void {
+  openKeychain.requirePassphrase();
+  openKeychain.setPromptHandler(async () => {
+    await modifyByte(fileStore, path);
+    return { result: 'confirmed' };
+  });
 }

@@ -2,18 +2,20 @@ import { getDirectory } from '@/database/directories';
 import { findFilesByName, getFile } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
 import { getSignatureNames, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
-import { AppError } from '@/utils/errors';
+import { AppError, hasErrorCode } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import { addFile } from '../files/addFile';
 import { AttachmentNameMap, listNotes, listSignatures } from '../files/attachments';
+import { deleteFile } from '../files/deleteFile';
 import { relocateFile } from '../files/moveFile';
 import { getOwnerKeyIds } from '../keys/keyLookup';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
 import { assertNotInvalid, withFileContent } from '../verification/fileContent';
+import { assertUnchanged } from './assertUnchanged';
 import type { Loss } from './losses';
 import { planReencryption } from './planReencryption';
 
@@ -23,6 +25,23 @@ export interface Encryption {
   encryptedFile: FileEntry;
   /** The signatures of a signed-only message, which are lost if `original` is deleted. */
   losses: Loss[];
+}
+
+/** The key manager reads `source` after any prompt, so it may have signed unchecked content. */
+async function discardIfSourceChanged(
+  dependencies: StorageDependencies,
+  source: FileEntry,
+  target: FileEntry,
+): Promise<void> {
+  try {
+    await assertUnchanged(dependencies.fileStore, source);
+  } catch (error) {
+    // If `source` has vanished, `target` is the only copy and stays.
+    if (hasErrorCode(error, 'fileChanged')) {
+      await deleteFile(dependencies, target.id, { includeNotes: false });
+    }
+    throw error;
+  }
 }
 
 function moveNotes(dependencies: StorageDependencies, source: FileEntry, target: FileEntry) {
@@ -91,6 +110,7 @@ export function encryptFile(
       modifiedAt: original.modifiedAt,
       attachmentNames: contentSignature && [contentSignature.name],
     });
+    if (!decryption) await discardIfSourceChanged(dependencies, original, file);
     await moveNotes(dependencies, original, file);
     if (contentSignature) await copySignature(dependencies, contentSignature, file);
     if (file.kind === 'photo') await thumbnailCache.ensureThumbnail(file, contentPath);

@@ -35,7 +35,7 @@ async function pickDestination(
         value: 'plainCopies',
         icon: Timer,
         label: 'Temporary copy',
-        description: 'Only Sealfolio can read it, and it is removed for you.',
+        description: 'Only Sealfolio can read it. It is removed after you leave the app.',
       },
       {
         value: 'sharedDirectory',

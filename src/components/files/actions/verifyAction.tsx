@@ -23,13 +23,16 @@ export const verifyAction = createRecursiveAction({
       operation: (file) => verifyTarget(services, file),
     });
     if (results.length > 0) {
-      await showOverlay((close) => (
-        <VerificationSheet
-          initialResults={results}
-          requestedCount={items.length}
-          onClose={() => close(null)}
-        />
-      ));
+      await showOverlay(
+        (close) => (
+          <VerificationSheet
+            initialResults={results}
+            requestedCount={items.length}
+            onClose={() => close(null)}
+          />
+        ),
+        { isPersistent: true },
+      );
     }
     return true;
   },

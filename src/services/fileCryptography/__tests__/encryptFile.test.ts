@@ -4,6 +4,7 @@ import {
   addDetachedSignature,
   decryptStoredFile,
   mockConfirmLosses,
+  modifyDuringPrompt,
   PHOTO_BYTES,
 } from '@test/support/fileCryptography';
 import {
@@ -62,6 +63,14 @@ describe('encryptFile', () => {
     await modifyByte(fileStore, original.path);
 
     await expect(encryptOriginal()).rejects.toMatchObject({ code: 'fileInvalid' });
+  });
+
+  test('keeps no ciphertext of a file that changes while the passphrase prompt is open', async () => {
+    const { services, fileStore, openKeychain, original, encryptOriginal } = await createFixture();
+    modifyDuringPrompt({ fileStore, openKeychain }, original);
+
+    await expect(encryptOriginal()).rejects.toMatchObject({ code: 'fileChanged' });
+    expect(await listFileNames(services)).toEqual(['Lease.jpg']);
   });
 
   test('refuses a file that is already encrypted', async () => {

@@ -19,7 +19,7 @@ import {
   findPlaintextPaths,
   listFileNames,
 } from '@test/support/testFiles';
-import { revokeKeyPair } from '@test/support/testKeys';
+import { encryptBytes, revokeKeyPair } from '@test/support/testKeys';
 
 import { reencryptFile } from '../reencryptFile';
 import { compareRecipients } from '../resolveRecipients';
@@ -165,6 +165,13 @@ async function addPassphraseFile() {
   return addExternalFile(services, 'Policy.txt.asc', ciphertext);
 }
 
+async function addHiddenRecipientFile() {
+  const ciphertext = await encryptBytes(PHOTO_BYTES, { recipients: [keys.owner, keys.unknown] });
+  const keyIdPattern = new RegExp(keys.unknown.subkeyIds.join('|'), 'i');
+  const hex = Buffer.from(ciphertext).toString('hex').replace(keyIdPattern, '0'.repeat(16));
+  return addExternalFile(services, 'Lease.jpg.gpg', Buffer.from(hex, 'hex'));
+}
+
 describe.each([
   ['a known signer', 'signature', () => addReceivedPhoto(context, { signer: keys.lawOffice })],
   ['an unknown signer', 'signature', () => addReceivedPhoto(context, { signer: keys.unknown })],
@@ -173,6 +180,7 @@ describe.each([
     'unknownRecipient',
     () => addReceivedPhoto(context, { recipients: [keys.owner, keys.unknown] }),
   ],
+  ['a hidden recipient', 'hiddenRecipient', addHiddenRecipientFile],
   ['a passphrase', 'passphrase', addPassphraseFile],
 ])('a file with %s', (_description, type, addFile) => {
   test('stays as it is if the user declines the loss', async () => {

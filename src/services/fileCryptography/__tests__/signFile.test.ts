@@ -7,6 +7,7 @@ import {
   addReceivedPhoto,
   decryptStoredFile,
   mockConfirmLosses,
+  modifyDuringPrompt,
   PHOTO_BYTES,
 } from '@test/support/fileCryptography';
 import { addExternalFile, addTestFile, listFileNames, modifyByte } from '@test/support/testFiles';
@@ -116,11 +117,7 @@ describe('an unencrypted file', () => {
 
   test('gets no signature if it changes while the passphrase prompt is open', async () => {
     const { services, fileStore, openKeychain, file, signPhoto } = await createFixture();
-    openKeychain.requirePassphrase();
-    openKeychain.setPromptHandler(async () => {
-      await modifyByte(fileStore, file.path);
-      return { result: 'confirmed' };
-    });
+    modifyDuringPrompt({ fileStore, openKeychain }, file);
 
     await expect(signPhoto()).rejects.toMatchObject({ code: 'fileChanged' });
     expect(await listFileNames(services)).toEqual(['Lease.jpg']);
