@@ -121,7 +121,11 @@ export async function writeZip(
         if (chunk.length === 0) {
           throw new AppError('fileChanged', `file ends at offset=${offset} (path=${sourcePath})`);
         }
-        await stream.emitEvent('data', chunk);
+        // jszip passes a plain Uint8Array through, but copies a Buffer byte by byte.
+        await stream.emitEvent(
+          'data',
+          new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length),
+        );
         offset += chunk.length;
         await flushOutput();
         onProgress?.({
