@@ -2,16 +2,21 @@ import type { DirectoryEntry, DirectorySummary } from '@/types/files';
 import { DIRECTORY_NOTE_TARGET } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { getSortKey } from '@/utils/fileNames';
-import { foldCase } from '@/utils/text';
+import { foldCase, foldCaseAndAccents } from '@/utils/text';
 
 import type { Database } from './Database';
 import { buildSubtreeTotalsSource } from './directoryTotals';
 import { buildSql, type SqlStatement } from './sql';
 
-type SummaryRow = Omit<DirectorySummary, 'hasNote'> & { hasNote: number };
+type DirectoryRow = Omit<DirectoryEntry, 'isFavorite'> & { isFavorite: number };
+type SummaryRow = Omit<DirectorySummary, 'hasNote' | 'isFavorite'> &
+  Record<'hasNote' | 'isFavorite', number>;
+
+type DirectoryPosition = Pick<DirectoryEntry, 'parentId' | 'name' | 'path'>;
 
 const COLUMNS = buildSql`
-  d.id, d.parent_id AS parentId, d.location, d.name, d.path, d.created_at AS createdAt`;
+  d.id, d.parent_id AS parentId, d.location, d.name, d.path, d.created_at AS createdAt,
+  d.is_favorite AS isFavorite, d.trashed_at AS trashedAt`;
 
 /** Selects the ID of `directoryId` and of every directory below it. */
 export function buildSubtreeQuery(directoryId: string): SqlStatement {
@@ -22,22 +27,49 @@ export function buildSubtreeQuery(directoryId: string): SqlStatement {
     ) SELECT id FROM subtree`;
 }
 
-function queryDirectories(database: Database, condition: SqlStatement): Promise<DirectoryEntry[]> {
-  return database.queryRows(buildSql`SELECT ${COLUMNS} FROM directories d WHERE ${condition}`);
+async function queryDirectories(
+  database: Database,
+  condition: SqlStatement,
+): Promise<DirectoryEntry[]> {
+  const rows = await database.queryRows<DirectoryRow>(
+    buildSql`SELECT ${COLUMNS} FROM directories d WHERE ${condition}`,
+  );
+  return rows.map((row) => ({ ...row, isFavorite: row.isFavorite === 1 }));
 }
 
+/** By default a trashed directory counts as gone, so that nothing new is stored in the trash. */
 export async function findDirectory(
   database: Database,
   id: string,
+  { includeTrashed = false } = {},
 ): Promise<DirectoryEntry | null> {
-  const [directory] = await queryDirectories(database, buildSql`id = ${id} AND is_missing = 0`);
+  const [directory] = await queryDirectories(
+    database,
+    buildSql`id = ${id} AND is_missing = 0 AND (${includeTrashed} OR trashed_at IS NULL)`,
+  );
   return directory ?? null;
 }
 
-export async function getDirectory(database: Database, id: string): Promise<DirectoryEntry> {
-  const directory = await findDirectory(database, id);
+export async function getDirectory(
+  database: Database,
+  id: string,
+  options?: { includeTrashed: boolean },
+): Promise<DirectoryEntry> {
+  const directory = await findDirectory(database, id, options);
   if (!directory) throw new AppError('directoryNotFound', `directory is not indexed (id=${id})`);
   return directory;
+}
+
+/** Falls back to the hidden row of a directory that vanished from `path`. */
+export async function findDirectoryByPath(
+  database: Database,
+  path: string,
+): Promise<DirectoryEntry | null> {
+  const [directory] = await queryDirectories(
+    database,
+    buildSql`path = ${path} ORDER BY is_missing`,
+  );
+  return directory ?? null;
 }
 
 export function listChildDirectories(
@@ -55,27 +87,41 @@ export function listSubtree(database: Database, directoryId: string): Promise<Di
   );
 }
 
-export async function listDirectorySummaries(
+/** `condition` names the directory as `d`. */
+export async function queryDirectorySummaries(
   database: Database,
-  parentId: string,
+  condition: SqlStatement,
 ): Promise<DirectorySummary[]> {
-  const totalsSource = buildSubtreeTotalsSource(buildSql`d.path`);
+  const totalsSource = buildSubtreeTotalsSource(buildSql`d.path`, buildSql`d.trashed_at`);
   const rows = await database.queryRows<SummaryRow>(buildSql`
     SELECT ${COLUMNS},
+      (SELECT name FROM directories WHERE id = d.parent_id) AS parentName,
       (SELECT total(file_count) FROM ${totalsSource}) AS fileCount,
       (SELECT total(size_bytes) FROM ${totalsSource}) AS sizeBytes,
       EXISTS (
-        SELECT 1 FROM files WHERE directory_id = d.id AND is_missing = 0
+        SELECT 1 FROM files INDEXED BY files_by_note_target
+        WHERE directory_id = d.id AND is_missing = 0
           AND note_target_name = ${foldCase(DIRECTORY_NOTE_TARGET)}
       ) AS hasNote
-    FROM directories d WHERE parent_id = ${parentId} AND is_missing = 0 ORDER BY sort_key`);
-  return rows.map((row) => ({ ...row, hasNote: row.hasNote === 1 }));
+    FROM directories d WHERE ${condition} AND is_missing = 0 ORDER BY sort_key`);
+  return rows.map((row) => ({
+    ...row,
+    hasNote: row.hasNote === 1,
+    isFavorite: row.isFavorite === 1,
+  }));
+}
+
+export function listDirectorySummaries(
+  database: Database,
+  parentId: string,
+): Promise<DirectorySummary[]> {
+  return queryDirectorySummaries(database, buildSql`d.parent_id = ${parentId}`);
 }
 
 /** Inserts `directory`, or restores the hidden row of a directory that vanished from its path. */
 export async function insertDirectory(
   database: Database,
-  directory: DirectoryEntry,
+  directory: Omit<DirectoryEntry, 'isFavorite' | 'trashedAt'>,
 ): Promise<DirectoryEntry> {
   const [indexedDirectory] = await queryDirectories(
     database,
@@ -83,26 +129,37 @@ export async function insertDirectory(
   );
   const { id, parentId, location, name, path, createdAt } = indexedDirectory ?? directory;
   await database.runStatements(buildSql`
-    INSERT INTO directories (id, parent_id, location, name, sort_key, path, created_at)
-    VALUES (${id}, ${parentId}, ${location}, ${name}, ${getSortKey(name)}, ${path}, ${createdAt})
-    ON CONFLICT (id) DO UPDATE SET is_missing = 0`);
-  return indexedDirectory ?? directory;
+    INSERT INTO directories (
+      id, parent_id, location, name, sort_key, search_name, path, created_at, trashed_at
+    ) VALUES (
+      ${id}, ${parentId}, ${location}, ${name}, ${getSortKey(name)}, ${foldCaseAndAccents(name)},
+      ${path}, ${createdAt}, (SELECT trashed_at FROM directories WHERE id = ${parentId})
+    ) ON CONFLICT (id) DO UPDATE SET is_missing = 0`);
+  return getDirectory(database, id, { includeTrashed: true });
 }
 
 /** Records a rename or a move. File rows hold no path, so the cost does not depend on them. */
-export function updateDirectoryPath(
-  database: Database,
-  directory: DirectoryEntry,
-  { parentId, name, path }: Pick<DirectoryEntry, 'parentId' | 'name' | 'path'>,
-): Promise<void> {
-  return database.runStatements(
+export function buildDirectoryMove(
+  directory: Pick<DirectoryEntry, 'id' | 'path'>,
+  { parentId, name, path }: DirectoryPosition,
+): SqlStatement[] {
+  return [
     buildSql`
       UPDATE directories SET path = ${path} || substr(path, length(${directory.path}) + 1)
       WHERE id IN (${buildSubtreeQuery(directory.id)})`,
     buildSql`
-      UPDATE directories SET parent_id = ${parentId}, name = ${name}, sort_key = ${getSortKey(name)}
+      UPDATE directories SET parent_id = ${parentId}, name = ${name}, sort_key = ${getSortKey(name)},
+        search_name = ${foldCaseAndAccents(name)}
       WHERE id = ${directory.id}`,
-  );
+  ];
+}
+
+export function updateDirectoryPath(
+  database: Database,
+  directory: DirectoryEntry,
+  position: DirectoryPosition,
+): Promise<void> {
+  return database.runStatements(...buildDirectoryMove(directory, position));
 }
 
 /** Hides a vanished directory with its contents, and keeps their recorded hashes. */

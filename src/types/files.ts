@@ -5,12 +5,15 @@ export type StorageLocation = (typeof STORAGE_LOCATIONS)[number];
 
 export interface DirectoryEntry {
   id: string;
-  /** Null for the root of a location, whose `id` is the location itself. */
+  /** Null for the root of a location, whose `id` is the location itself, and for a trash item. */
   parentId: string | null;
   location: StorageLocation;
   name: string;
   path: string;
   createdAt: string;
+  isFavorite: boolean;
+  /** Null outside the trash. */
+  trashedAt: string | null;
 }
 
 export interface FileTotals {
@@ -21,6 +24,7 @@ export interface FileTotals {
 
 /** A directory as a list shows it. The totals include its subdirectories. */
 export interface DirectorySummary extends DirectoryEntry {
+  parentName: string | null;
   fileCount: number;
   sizeBytes: number;
   hasNote: boolean;
@@ -60,6 +64,10 @@ export interface FileRecord extends FileProperties, SignatureState {
 export interface FileEntry extends FileRecord {
   location: StorageLocation;
   path: string;
+  directoryName: string;
+  isFavorite: boolean;
+  /** Null outside the trash. */
+  trashedAt: string | null;
   hasNote: boolean;
   /** For an attached note, the ID of its file or directory. */
   noteTargetId: string | null;
@@ -74,8 +82,20 @@ export interface FileSort {
   isDescending: boolean;
 }
 
+export type SearchFilter = 'all' | FileKind | 'needsAttention';
+
+export interface SearchScope {
+  type: 'search';
+  query: string;
+  filter: SearchFilter;
+}
+
 /** The set of files that a list shows and that Viewer pages through. */
-export type FileScope = { type: 'directory'; directoryId: string };
+export type FileScope =
+  | { type: 'directory'; directoryId: string }
+  | { type: 'favorites' }
+  | { type: 'trash' }
+  | SearchScope;
 
 /** The subject of a file action. */
 export interface FileSelection {

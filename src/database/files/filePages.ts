@@ -1,23 +1,14 @@
-import type {
-  DirectorySummary,
-  FileEntry,
-  FileKind,
-  FileScope,
-  FileSort,
-  FileTotals,
-} from '@/types/files';
+import type { DirectorySummary, FileEntry, FileScope, FileSort, FileTotals } from '@/types/files';
 import { getSortKey } from '@/utils/fileNames';
+import { getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from '../Database';
-import { listDirectorySummaries } from '../directories';
+import { listDirectorySummaries, queryDirectorySummaries } from '../directories';
 import { countDirectoryFiles } from '../directoryTotals';
+import { prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
 import { queryFiles } from './fileRows';
-
-export interface FileFilter {
-  scope: FileScope;
-  kind?: FileKind;
-}
+import { prepareScopeSource, type FileFilter } from './fileScopes';
 
 export interface FilePageRequest extends FileFilter {
   sort: FileSort;
@@ -35,18 +26,28 @@ const SORT_COLUMNS = {
   size: { column: buildSql`f.size_bytes`, getValue: (file: FileEntry) => file.sizeBytes },
 };
 
+const TRASH_SORT_COLUMNS = {
+  ...SORT_COLUMNS,
+  date: { column: buildSql`f.deleted_at`, getValue: (file: FileEntry) => file.trashedAt },
+};
+
 const BULK_PAGE_SIZE = 500;
 
-function buildFilterCondition({ scope, kind }: FileFilter): SqlStatement {
-  return buildSql`
-    f.directory_id = ${scope.directoryId} AND f.is_missing = 0
-    AND f.kind = coalesce(${kind ?? null}, f.kind)`;
+function getSortColumn(scope: FileScope, sort: FileSort) {
+  return (scope.type === 'trash' ? TRASH_SORT_COLUMNS : SORT_COLUMNS)[sort.field];
 }
 
-function buildAfterCondition(sort: FileSort, file: FileEntry): SqlStatement {
-  const { column, getValue } = SORT_COLUMNS[sort.field];
+function buildAfterCondition(scope: FileScope, sort: FileSort, file: FileEntry): SqlStatement {
+  const { column, getValue } = getSortColumn(scope, sort);
   const operator = sort.isDescending ? buildSql`<` : buildSql`>`;
   return buildSql`(${column}, f.id) ${operator} (${getValue(file)}, ${file.id})`;
+}
+
+async function countRows(database: Database, source: SqlStatement): Promise<number> {
+  const row = await database.queryRow<{ rowCount: number }>(
+    buildSql`SELECT count(*) AS rowCount FROM ${source}`,
+  );
+  return row?.rowCount ?? 0;
 }
 
 export function reverseSort(sort: FileSort): FileSort {
@@ -54,14 +55,21 @@ export function reverseSort(sort: FileSort): FileSort {
 }
 
 /** Pages by key, not by offset, so every page costs the same. */
-export function listFilePage(database: Database, request: FilePageRequest): Promise<FileEntry[]> {
-  const { sort, after, limit } = request;
+export async function listFilePage(
+  database: Database,
+  request: FilePageRequest,
+): Promise<FileEntry[]> {
+  const { scope, sort, after, limit } = request;
+  const source = await prepareScopeSource(database, request, sort.field);
   const direction = sort.isDescending ? buildSql`DESC` : buildSql`ASC`;
+  const order = buildSql`${getSortColumn(scope, sort).column} ${direction}, f.id ${direction}`;
+  // The page is chosen first, so that only its rows are joined.
   return queryFiles(
     database,
-    buildSql`
-      ${buildFilterCondition(request)} AND ${after ? buildAfterCondition(sort, after) : true}
-      ORDER BY ${SORT_COLUMNS[sort.field].column} ${direction}, f.id ${direction} LIMIT ${limit}`,
+    buildSql`f.rowid IN (
+      SELECT f.rowid FROM ${source} AND ${after ? buildAfterCondition(scope, sort, after) : true}
+      ORDER BY ${order} LIMIT ${limit}
+    ) ORDER BY ${order}`,
   );
 }
 
@@ -89,8 +97,10 @@ export function listDirectoryFiles(database: Database, directoryId: string): Pro
   return listAllFiles(database, { scope: { type: 'directory', directoryId } });
 }
 
-export function countFiles(database: Database, { scope, kind }: FileFilter): Promise<number> {
-  return countDirectoryFiles(database, scope.directoryId, kind);
+export async function countFiles(database: Database, filter: FileFilter): Promise<number> {
+  const { scope, kind } = filter;
+  if (scope.type === 'directory') return countDirectoryFiles(database, scope.directoryId, kind);
+  return countRows(database, await prepareScopeSource(database, filter));
 }
 
 export async function countFilesBefore(
@@ -99,10 +109,9 @@ export async function countFilesBefore(
   sort: FileSort,
   file: FileEntry,
 ): Promise<number> {
-  const row = await database.queryRow<{ fileCount: number }>(buildSql`
-    SELECT count(*) AS fileCount FROM files f
-    WHERE ${buildFilterCondition(filter)} AND ${buildAfterCondition(reverseSort(sort), file)}`);
-  return row?.fileCount ?? 0;
+  const source = await prepareScopeSource(database, filter, sort.field);
+  const condition = buildAfterCondition(filter.scope, reverseSort(sort), file);
+  return countRows(database, buildSql`${source} AND ${condition}`);
 }
 
 /** Counts the files that `scope` lists, without those in its directories. */
@@ -110,31 +119,50 @@ export async function getScopeTotals(
   database: Database,
   scope: FileScope,
 ): Promise<Pick<FileTotals, 'fileCount' | 'sizeBytes'>> {
-  const totals = await database.queryRow<{ fileCount: number; sizeBytes: number }>(buildSql`
-    SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes
-    FROM directory_totals WHERE directory_id = ${scope.directoryId}`);
+  const totals = await database.queryRow<{ fileCount: number; sizeBytes: number }>(
+    scope.type === 'directory'
+      ? buildSql`
+        SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes
+        FROM directory_totals WHERE directory_id = ${scope.directoryId}`
+      : buildSql`
+        SELECT count(*) AS fileCount, total(f.size_bytes) AS sizeBytes
+        FROM ${await prepareScopeSource(database, { scope })}`,
+  );
   return totals ?? { fileCount: 0, sizeBytes: 0 };
 }
 
-export function listScopeDirectories(
+export async function listScopeDirectories(
   database: Database,
   scope: FileScope,
 ): Promise<DirectorySummary[]> {
-  return listDirectorySummaries(database, scope.directoryId);
+  switch (scope.type) {
+    case 'directory':
+      return listDirectorySummaries(database, scope.directoryId);
+    case 'favorites':
+      return queryDirectorySummaries(
+        database,
+        buildSql`d.is_favorite = 1 AND d.trashed_at IS NULL`,
+      );
+    case 'trash':
+      return queryDirectorySummaries(database, buildSql`d.trash_item_type = 'directory'`);
+    case 'search':
+      if (scope.filter !== 'all' || getSearchTerm(scope.query) === '') return [];
+      return queryDirectorySummaries(database, await prepareDirectorySearch(database, scope.query));
+  }
 }
 
 /** Lists one file for each combination of the properties that decide which actions apply. */
-export function listRepresentativeFiles(
+export async function listRepresentativeFiles(
   database: Database,
   scope: FileScope,
   excludedIds: string[],
 ): Promise<FileEntry[]> {
+  const source = await prepareScopeSource(database, { scope });
   return queryFiles(
     database,
     buildSql`f.rowid IN (
-      SELECT min(f.rowid) FROM files f
-      WHERE ${buildFilterCondition({ scope })} AND f.id NOT IN (${joinSql(excludedIds)})
-      GROUP BY f.kind, f.encrypted, f.contains_plaintext, f.signed, f.sig_status
+      SELECT min(f.rowid) FROM ${source} AND f.id NOT IN (${joinSql(excludedIds)})
+      GROUP BY f.kind, f.encrypted, f.contains_plaintext, f.signed, f.sig_status, f.is_favorite
     )`,
   );
 }

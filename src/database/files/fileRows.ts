@@ -4,7 +4,8 @@ import { isDirectoryNoteName } from '@/utils/attachmentNames';
 import type { Database } from '../Database';
 import { buildSql, type SqlStatement } from '../sql';
 
-type BooleanField = 'encrypted' | 'containsPlaintext' | 'armor' | 'signed' | 'hasNote';
+type BooleanField =
+  'encrypted' | 'containsPlaintext' | 'armor' | 'signed' | 'hasNote' | 'isFavorite';
 
 type FileRow = Omit<FileEntry, BooleanField | 'recipientKeyIds'> &
   Record<BooleanField, number> & { recipientKeyIds: string };
@@ -14,7 +15,8 @@ const SELECT_FILES = buildSql`
     f.contains_plaintext AS containsPlaintext, f.recipient_key_ids AS recipientKeyIds,
     f.sig_status AS sigStatus, f.signer_key_id AS signerKeyId, f.size_bytes AS sizeBytes, f.sha256,
     f.captured_at AS capturedAt, f.modified_at AS modifiedAt,
-    d.location, d.path || '/' || f.name AS path,
+    d.location, d.path || '/' || f.name AS path, d.name AS directoryName,
+    f.is_favorite AS isFavorite, d.trashed_at AS trashedAt,
     thumbnail.id AS thumbnailId, target.id AS noteTargetId, target.kind AS noteTargetType,
     EXISTS (
       SELECT 1 FROM files INDEXED BY files_by_note_target
@@ -37,6 +39,7 @@ function convertRow(row: FileRow): FileEntry {
     armor: row.armor === 1,
     signed: row.signed === 1,
     hasNote: row.hasNote === 1,
+    isFavorite: row.isFavorite === 1,
     recipientKeyIds: row.recipientKeyIds.split(' ').filter(Boolean),
     noteTargetId: isDirectoryNote ? row.directoryId : row.noteTargetId,
     noteTargetType: isDirectoryNote ? 'directory' : row.noteTargetType,

@@ -3,6 +3,7 @@ import { getNoteTargetName } from '@/utils/attachmentNames';
 import { getSortKey } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
+import { getFileSearchName } from '../search';
 import { buildSql, joinSql, type SqlOperand, type SqlStatement } from '../sql';
 
 // These return statements, so that a caller can apply several in one transaction.
@@ -10,6 +11,7 @@ import { buildSql, joinSql, type SqlOperand, type SqlStatement } from '../sql';
 export interface FileChanges extends Partial<FileRecord> {
   pendingSha256?: string | null;
   isMissing?: boolean;
+  deletedAt?: string | null;
 }
 
 function getNameColumns(name: string) {
@@ -18,6 +20,7 @@ function getNameColumns(name: string) {
     folded_name: foldCase(name),
     note_target_name: getNoteTargetName(foldCase(name)),
     sort_key: getSortKey(name),
+    search_name: getFileSearchName(name),
   };
 }
 
@@ -40,6 +43,7 @@ function listAssignments(changes: FileChanges): { column: SqlStatement; value: S
     captured_at: changes.capturedAt,
     modified_at: changes.modifiedAt,
     is_missing: changes.isMissing,
+    deleted_at: changes.deletedAt,
   };
   return Object.entries(valuesByColumn).flatMap(([text, value]) =>
     value === undefined ? [] : [{ column: { text, parameters: [] }, value }],

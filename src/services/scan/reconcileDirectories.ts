@@ -17,7 +17,7 @@ export function reconcileDirectories(
   listedNames: string[],
 ): Promise<void> {
   return withStorageLock(async () => {
-    const parent = await getDirectory(database, parentId);
+    const parent = await getDirectory(database, parentId, { includeTrashed: true });
     const children = await listChildDirectories(database, parentId);
     const newNames = new Set(listedNames);
     const unlistedChildren = children.filter((child) => !newNames.delete(child.name));

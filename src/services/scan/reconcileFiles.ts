@@ -66,7 +66,7 @@ export function reconcileFiles(
 ): Promise<void> {
   const { database, withStorageLock } = dependencies;
   return withStorageLock(async () => {
-    const directory = await getDirectory(database, directoryId);
+    const directory = await getDirectory(database, directoryId, { includeTrashed: true });
     const visibleFiles = await findFilesByName(database, directoryId, names);
     const missingFiles = await findFilesByName(database, directoryId, names, { isMissing: true });
     const results = await Promise.allSettled(

@@ -29,7 +29,7 @@ function splitIntoChunks(names: string[]): string[][] {
 /** Makes the rows of one directory agree with its listing. A failed listing changes no row. */
 async function scanEntries(dependencies: StorageDependencies, directoryId: string): Promise<void> {
   const { database, fileStore, withStorageLock } = dependencies;
-  const { path } = await getDirectory(database, directoryId);
+  const { path } = await getDirectory(database, directoryId, { includeTrashed: true });
   const stat = await fileStore.getFileStat(path);
   const items = await fileStore.listDirectory(path);
 
