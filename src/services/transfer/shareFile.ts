@@ -8,12 +8,18 @@ import { joinPath } from '@/utils/paths';
 
 type Dependencies = Pick<Services, 'cryptoProvider' | 'fileStore' | 'shareSheet' | 'storagePaths'>;
 
-/** Returns the path of a copy that stays until the next launch. */
-async function createStagedCopy(dependencies: Dependencies, file: FileEntry): Promise<string> {
+/** Returns an empty directory that stays until the next launch. */
+async function createShareDirectory(dependencies: Dependencies): Promise<string> {
   const { cryptoProvider, fileStore } = dependencies;
   const directoryPath = joinPath(getStagingDirectory(dependencies), cryptoProvider.createUuid());
-  const path = joinPath(directoryPath, file.name);
   await fileStore.createDirectory(directoryPath);
+  return directoryPath;
+}
+
+async function createStagedCopy(dependencies: Dependencies, file: FileEntry): Promise<string> {
+  const { fileStore } = dependencies;
+  const directoryPath = await createShareDirectory(dependencies);
+  const path = joinPath(directoryPath, file.name);
   await fileStore.copyFileAtomically(file.path, path, {
     temporaryPath: joinPath(directoryPath, '.partial'),
     overwrite: false,
@@ -33,4 +39,20 @@ export async function shareFile(dependencies: Dependencies, file: FileEntry): Pr
     ? GENERIC_MIME_TYPE
     : (await readContentType(fileStore, path, file.name)).mimeType;
   await shareSheet.shareFile(path, mimeType);
+}
+
+/** Offers the ciphertext in the staging file `path` as `name`, moving it to where it can stay. */
+export async function shareStagingFile(
+  dependencies: Dependencies,
+  { path, name }: Pick<FileEntry, 'path' | 'name'>,
+): Promise<void> {
+  const { fileStore, shareSheet } = dependencies;
+  const sharedPath = joinPath(await createShareDirectory(dependencies), name);
+  await fileStore.renamePath(path, sharedPath);
+  try {
+    await shareSheet.shareFile(sharedPath, GENERIC_MIME_TYPE);
+  } catch (error) {
+    await fileStore.deletePath(sharedPath);
+    throw error;
+  }
 }
