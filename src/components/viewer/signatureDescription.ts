@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Tone } from '@/constants/colors';
 import type { FileKeys } from '@/services/viewer/fileDetails';
 import type { FileEntry } from '@/types/files';
-import type { KeyRef, SignatureStatus } from '@/types/keys';
+import type { SignatureStatus } from '@/types/keys';
 import { formatCount, formatFingerprint, formatList } from '@/utils/format';
 import { getKeyName } from '@/utils/keyNames';
 

@@ -19,17 +19,27 @@ export function useGalleryRange(
   const pageCount = Math.min(fileCount, centerIndex + RANGE_RADIUS + 1) - firstIndex;
   const galleryRef = useRef<GalleryRefType>(null);
   const visibleIndexRef = useRef(index);
+  /** Indexes that the user has swiped to and that `position` has yet to reach. */
+  const pendingIndexesRef = useRef<number[]>([]);
 
   useEffect(() => {
-    // After a swipe the gallery is there already, and setting it would interrupt the next gesture.
-    if (visibleIndexRef.current !== index) galleryRef.current?.setIndex(index - firstIndex);
+    const pendingIndexes = pendingIndexesRef.current;
+    if (pendingIndexes.includes(index)) {
+      // The gallery is there or beyond, and setting its index would interrupt the next gesture.
+      pendingIndexesRef.current = pendingIndexes.slice(pendingIndexes.indexOf(index) + 1);
+      return;
+    }
+    pendingIndexesRef.current = [];
+    if (visibleIndexRef.current === index) return;
     visibleIndexRef.current = index;
+    galleryRef.current?.setIndex(index - firstIndex);
   }, [index, firstIndex]);
 
   const onIndexChange = useCallback(
     (galleryIndex: number) => {
       if (visibleIndexRef.current === firstIndex + galleryIndex) return;
       visibleIndexRef.current = firstIndex + galleryIndex;
+      pendingIndexesRef.current.push(visibleIndexRef.current);
       onMoveToIndex(visibleIndexRef.current);
     },
     [firstIndex, onMoveToIndex],
