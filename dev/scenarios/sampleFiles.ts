@@ -13,12 +13,20 @@ export interface SampleFile {
   signer?: keyof TestKeys;
   /** True if the app has already checked the signature. */
   isVerified?: boolean;
+  isFavorite?: boolean;
 }
+
+export const FAVORITE_DIRECTORY_NAMES = ['Tax 2026'];
 
 /** Newest first. */
 export const SAMPLE_FILES: SampleFile[] = [
   { path: 'Home policy.jpg.asc', content: { image: 'policy' }, isVerified: true },
-  { path: 'Identity card.jpg.asc', content: { image: 'identityCard' }, isVerified: true },
+  {
+    path: 'Identity card.jpg.asc',
+    content: { image: 'identityCard' },
+    isVerified: true,
+    isFavorite: true,
+  },
   { path: 'Drill receipt.jpg.asc', content: { image: 'receipt' } },
   { path: 'Blood panel.jpg.asc', content: { image: 'labResults' }, isVerified: true },
   {
@@ -56,12 +64,13 @@ export const SAMPLE_FILES: SampleFile[] = [
     recipients: ['accountant'],
     signer: 'accountant',
   },
-  { path: 'Health/Lab report.jpg.asc', content: { image: 'labResults' } },
+  { path: 'Health/Lab report.jpg.asc', content: { image: 'labResults' }, isFavorite: true },
   {
     path: 'House/Lease.jpg.asc',
     content: { image: 'lease' },
     recipients: ['owner', 'lawOffice'],
     signer: 'lawOffice',
+    isFavorite: true,
   },
   { path: 'House/Handwritten list.jpg.asc', content: { image: 'handwrittenNote' } },
   { path: 'Identity/Card front.jpg.asc', content: { image: 'identityCard' } },

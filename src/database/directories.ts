@@ -12,7 +12,7 @@ type DirectoryRow = Omit<DirectoryEntry, 'isFavorite'> & { isFavorite: number };
 type SummaryRow = Omit<DirectorySummary, 'hasNote' | 'isFavorite'> &
   Record<'hasNote' | 'isFavorite', number>;
 
-type DirectoryPosition = Pick<DirectoryEntry, 'parentId' | 'name' | 'path'>;
+export type DirectoryPosition = Pick<DirectoryEntry, 'parentId' | 'name' | 'path'>;
 
 const COLUMNS = buildSql`
   d.id, d.parent_id AS parentId, d.location, d.name, d.path, d.created_at AS createdAt,

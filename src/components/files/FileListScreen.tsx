@@ -8,8 +8,8 @@ import { Notice } from '@/components/primitives/Notice';
 import { Screen } from '@/components/primitives/Screen';
 import type { PressHandler } from '@/components/primitives/types';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { DirectoryScan } from '@/hooks/files/useDirectoryScan';
 import type { FileListing } from '@/hooks/files/useFileListing';
+import type { Scan } from '@/hooks/files/useScan';
 import { useSelectionMode } from '@/hooks/files/useSelection';
 import { getUserMessage } from '@/utils/errors';
 
@@ -28,12 +28,14 @@ interface FileListScreenProps {
   actionSet: FileActionSet;
   /** The selection header replaces it in selection mode. */
   header: ReactNode;
+  /** Stays below the header, also in selection mode. */
+  toolbar?: ReactNode;
   emptyState: ReactElement;
   /** Scrolls with the list, above its entries. */
   listHeader?: ReactNode;
   listFooter?: ReactElement | null;
   /** Adds pull to refresh, and delays `emptyState` until the first scan has finished. */
-  scan?: DirectoryScan;
+  scan?: Scan;
   onNewDirectory?: PressHandler;
 }
 
@@ -43,6 +45,7 @@ export function FileListScreen({
   scopeName,
   actionSet,
   header,
+  toolbar,
   emptyState,
   listHeader,
   listFooter,
@@ -71,7 +74,11 @@ export function FileListScreen({
         </EmptyState>
       );
     }
-    return listing.isLoading || scan?.isFirstScanRunning ? <ListSkeleton /> : emptyState;
+    return listing.isLoading || scan?.isFirstScanRunning ? (
+      <ListSkeleton layout={listing.layout} />
+    ) : (
+      emptyState
+    );
   }
 
   return (
@@ -85,6 +92,7 @@ export function FileListScreen({
       }
       bottomBar={isSelecting && <SelectionBar listing={listing} actionSet={actionSet} />}
     >
+      {toolbar}
       <FileList
         listing={listing}
         actionSet={actionSet}

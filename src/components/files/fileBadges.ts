@@ -5,6 +5,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -21,6 +22,7 @@ export interface FileBadge {
 }
 
 export const NOTE_BADGE = { label: 'Note attached', icon: StickyNote, tone: 'warning' } as const;
+export const FAVORITE_BADGE = { label: 'Favorite', icon: Star, tone: 'primary' } as const;
 
 const SIGNATURE_BADGES: Record<SignatureStatus, FileBadge | null> = {
   none: null,
@@ -48,6 +50,7 @@ export function getFileBadges(file: FileEntry): FileBadge[] {
   if (signatureBadge) badges.push(signatureBadge);
   if (file.hasNote || file.noteTargetId !== null) badges.push(NOTE_BADGE);
   if (file.kind === 'zip') badges.push({ label: 'ZIP', tone: 'default' });
+  if (file.isFavorite) badges.push(FAVORITE_BADGE);
   return badges;
 }
 

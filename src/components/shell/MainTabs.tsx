@@ -1,15 +1,25 @@
 import { router, usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { TabBar } from '@/components/primitives/TabBar';
 import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
+import { useTrashExpiry } from '@/hooks/trash/useTrashExpiry';
 import { useSelectionStore } from '@/store/selectionStore';
 
-/** Each `key` is the name of a route in the `(tabs)` group. */
+/**
+ * Each `key` is the name of a route in the `(tabs)` group. The three groups share `/directory/[id]`,
+ * which opens in the current one, or else in the first by alphabet. That must be `(home)`.
+ */
 const TABS = [
   { key: '(home)', label: 'Home', icon: House },
+  { key: '(starred)', label: 'Favorites', icon: Star },
+  { key: '(search)', label: 'Search', icon: Search },
+  { key: 'trash', label: 'Trash', icon: Trash2 },
   { key: 'settings', label: 'Settings', icon: Settings },
 ];
 const DIRECTORY_PATHNAME = /^\/directory\/(.+)$/;
@@ -42,6 +52,7 @@ function MainTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  useTrashExpiry();
   return (
     <Tabs tabBar={(props) => <MainTabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ key }) => (

@@ -1,19 +1,34 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { showChoiceDialog } from '@/components/primitives/dialogs/showChoiceDialog';
+import { TRASH_RETENTION_DAYS } from '@/constants/trash';
 import type { DeletionCounts } from '@/services/transfer/countDeletion';
 import { isDirectoryItem, type SelectionItem } from '@/services/transfer/selectionItems';
 import { formatCount } from '@/utils/format';
 
 import { describeCounts, describeItems } from './describeItems';
 
-function describeConsequence(items: SelectionItem[], counts: DeletionCounts): string {
-  const warning = 'This cannot be undone.';
+function describeContents(items: SelectionItem[], counts: DeletionCounts): string[] {
   const directoryCount = items.filter(isDirectoryItem).length;
-  if (directoryCount === 0) return warning;
+  if (directoryCount === 0) return [];
   const contents = describeCounts(counts.nestedDirectoryCount, counts.nestedFileCount);
-  if (contents !== '') return `This includes the ${contents} inside and cannot be undone.`;
-  return `${directoryCount === 1 ? 'The folder is' : 'The folders are'} empty. ${warning}`;
+  if (contents !== '') return [`This includes the ${contents} inside.`];
+  return [`${directoryCount === 1 ? 'The folder is' : 'The folders are'} empty.`];
+}
+
+function describeConsequence(items: SelectionItem[], counts: DeletionCounts): string {
+  const { plaintextPaths } = counts;
+  const sentences = describeContents(items, counts);
+  if (plaintextPaths.size > 0) {
+    const subject = formatCount(plaintextPaths.size, 'file is', 'files are');
+    sentences.push(`${subject} not encrypted and will be deleted permanently.`);
+  }
+  if (items.some(({ path }) => !plaintextPaths.has(path))) {
+    const pronoun = items.length === 1 ? 'it' : 'them';
+    const object = plaintextPaths.size > 0 ? 'the rest' : pronoun;
+    sentences.push(`You can restore ${object} from Trash for ${TRASH_RETENTION_DAYS} days.`);
+  }
+  return sentences.join(' ');
 }
 
 /** Asks whether to delete `items`, and their notes too. Resolves to null if the user cancels. */
@@ -27,7 +42,7 @@ export function confirmDeletion(
     title: `Delete ${describeItems(items)}?`,
   } as const;
   const consequence = describeConsequence(items, counts);
-  const noteCount = counts.unselectedNoteCount;
+  const noteCount = counts.unselectedNoteIds.length;
   if (noteCount === 0) {
     return showChoiceDialog({
       ...heading,

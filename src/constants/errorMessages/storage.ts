@@ -8,6 +8,8 @@ export const STORAGE_MESSAGES = {
   diskFull: 'There is not enough free space. Free some and try again.',
   storageFailed: 'The storage could not be read or written.',
   plaintextNotAllowed: 'This file is not encrypted, so it cannot go where other apps can read it.',
+  plaintextUnconfirmed:
+    'A file that is not encrypted appeared here in the meantime. Refresh the list and delete again.',
   plaintextPurged: 'Plain copies were removed before this finished. Try again.',
   maintenanceRunning: 'A backup or check is already running. Wait for it, or stop it first.',
   directoryNotFound: 'This folder is no longer there.',

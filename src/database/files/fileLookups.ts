@@ -3,6 +3,7 @@ import { AppError } from '@/utils/errors';
 import { foldCase } from '@/utils/text';
 
 import type { Database } from '../Database';
+import { buildSubtreeQuery } from '../directories';
 import { buildSql, joinSql } from '../sql';
 import { queryFiles } from './fileRows';
 
@@ -31,6 +32,18 @@ export function findFilesByName(
     buildSql`
       f.directory_id = ${directoryId} AND f.folded_name IN (${joinSql(names.map(foldCase))})
       AND f.is_missing = ${isMissing}`,
+  );
+}
+
+export function listSubtreePlaintextFiles(
+  database: Database,
+  directoryId: string,
+): Promise<FileEntry[]> {
+  return queryFiles(
+    database,
+    buildSql`
+      f.directory_id IN (${buildSubtreeQuery(directoryId)})
+      AND f.is_missing = 0 AND f.contains_plaintext = 1`,
   );
 }
 

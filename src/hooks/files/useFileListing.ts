@@ -1,24 +1,31 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import type { Database } from '@/database/Database';
 import {
   getScopeTotals,
   listFilePage,
   listScopeDirectories,
   type FilePageRequest,
 } from '@/database/files/filePages';
-import { INDEX_QUERY_KEY, useIndexQuery } from '@/hooks/useIndexQuery';
+import { INDEX_QUERY_KEY } from '@/hooks/useIndexQuery';
 import { useSetting } from '@/hooks/useSetting';
 import type { FileScope, FileSort } from '@/types/files';
 import { sortDirectories } from '@/utils/sortDirectories';
+
+import { useListLayout } from './useListLayout';
 
 // A multiple of every column count, so that a page ends with a full row.
 const PAGE_SIZE = 120;
 const FIRST_PAGE: Pick<FilePageRequest, 'after'> = {};
 
 export type FileListing = ReturnType<typeof useFileListing>;
+
+export function sumSizes(entries: { sizeBytes: number }[]): number {
+  return entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
 
 function useFilePages(scope: FileScope, sort: FileSort) {
   const { database } = useServices();
@@ -35,21 +42,42 @@ function useFilePages(scope: FileScope, sort: FileSort) {
   });
 }
 
+function useScopeQuery<Result>(
+  name: string,
+  scope: FileScope,
+  queryScope: (database: Database, scope: FileScope) => Promise<Result>,
+  isEnabled = true,
+) {
+  const { database } = useServices();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: [INDEX_QUERY_KEY, name, scope],
+    queryFn: () => queryScope(database, scope),
+    placeholderData: keepPreviousData,
+    enabled: isFocused && isEnabled,
+  });
+}
+
 /** The directories of `scope` and the pages of its files that were scrolled to. */
 export function useFileListing(scope: FileScope) {
   const [sort] = useSetting('sort');
+  const [layout] = useListLayout(scope.type);
   const pagesQuery = useFilePages(scope, sort);
-  const summaryQuery = useIndexQuery(['scopeSummary', scope], async ({ database }) => ({
-    directories: await listScopeDirectories(database, scope),
-    totals: await getScopeTotals(database, scope),
-  }));
-
   const pages = pagesQuery.data?.pages;
-  const summary = summaryQuery.data;
+  const directoriesQuery = useScopeQuery('scopeDirectories', scope, listScopeDirectories);
+  // Totals can visit every file of the scope, so they are read only after a page that is not the last.
+  const totalsQuery = useScopeQuery('scopeTotals', scope, getScopeTotals, pagesQuery.hasNextPage);
+
+  const hasQueriedTotals = totalsQuery.isSuccess && !totalsQuery.isPlaceholderData;
+
   const files = useMemo(() => pages?.flat() ?? [], [pages]);
+  const loadedTotals = useMemo(
+    () => ({ fileCount: files.length, sizeBytes: sumSizes(files) }),
+    [files],
+  );
   const directories = useMemo(
-    () => sortDirectories(summary?.directories ?? [], sort),
-    [summary?.directories, sort],
+    () => sortDirectories(directoriesQuery.data ?? [], sort),
+    [directoriesQuery.data, sort],
   );
 
   async function loadNextPage(): Promise<void> {
@@ -62,14 +90,17 @@ export function useFileListing(scope: FileScope) {
   return {
     scope,
     sort,
+    layout,
     files,
     directories,
-    totals: summary?.totals ?? { fileCount: 0, sizeBytes: 0 },
-    isLoading: !pages || !summary,
+    totals: (pagesQuery.hasNextPage && totalsQuery.data) || loadedTotals,
+    isLoading: !pages || !directoriesQuery.data,
     isEmpty: files.length + directories.length === 0,
-    error: pagesQuery.error ?? summaryQuery.error,
+    error: pagesQuery.error ?? directoriesQuery.error ?? totalsQuery.error,
+    areTotalsExact: !pagesQuery.isPlaceholderData && (!pagesQuery.hasNextPage || hasQueriedTotals),
     hasNextPage: pagesQuery.hasNextPage,
     loadNextPage,
-    retryQueries: () => Promise.all([pagesQuery.refetch(), summaryQuery.refetch()]),
+    retryQueries: () =>
+      Promise.all([pagesQuery.refetch(), directoriesQuery.refetch(), totalsQuery.refetch()]),
   };
 }

@@ -9,11 +9,7 @@ import { endSelection, isEntrySelected, useSelectionStore } from '@/store/select
 import type { FileSelection } from '@/types/files';
 import { throwIfCanceled } from '@/utils/errors';
 
-import type { FileListing } from './useFileListing';
-
-function sumSizes(entries: { sizeBytes: number }[]): number {
-  return entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-}
+import { sumSizes, type FileListing } from './useFileListing';
 
 /** Returns whether this screen is in selection mode, which ends on Back and when it loses focus. */
 export function useSelectionMode(): boolean {

@@ -1,10 +1,11 @@
 import { LOCATION_NAMES } from '@/constants/locations';
 import {
+  buildDirectoryMove,
   findDirectory,
   insertDirectory,
   markDirectoryMissing,
-  updateDirectoryPath,
 } from '@/database/directories';
+import { buildTrashRelocation, deleteTrashRows } from '@/database/trashItems';
 import type { StoragePaths } from '@/types/fileStore';
 import { STORAGE_LOCATIONS, type StorageLocation } from '@/types/files';
 import { joinPath } from '@/utils/paths';
@@ -33,7 +34,10 @@ export async function prepareLocationRoots({
     const root = await findDirectory(database, location);
     if (path === null) {
       // A phone that is upgraded past API 29 loses Download, Pictures and DCIM.
-      if (root) await markDirectoryMissing(database, root.id);
+      if (root) {
+        await deleteTrashRows(database, location);
+        await markDirectoryMissing(database, root.id);
+      }
       continue;
     }
 
@@ -43,7 +47,10 @@ export async function prepareLocationRoots({
       const createdAt = new Date(clock.getTimeMs()).toISOString();
       await insertDirectory(database, { ...fields, id: location, location, createdAt });
     } else if (root.path !== path) {
-      await updateDirectoryPath(database, root, fields);
+      await database.runStatements(
+        ...buildDirectoryMove(root, fields),
+        buildTrashRelocation(root, path),
+      );
     }
   }
 }

@@ -8,7 +8,7 @@ import {
   mapAttachmentNames,
   SIGNATURE_SUFFIX,
 } from '@/utils/attachmentNames';
-import { getInnerFileName } from '@/utils/fileNames';
+import { getEncryptedFileName, getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
 export function listNotes(database: Database, file: FileEntry): Promise<FileEntry[]> {
@@ -22,6 +22,18 @@ export async function listSignatures(database: Database, file: FileEntry): Promi
   const [plaintextFile] = await findFilesByName(database, directoryId, [getInnerFileName(name)]);
   const names = plaintextFile ? [storedBytesName] : [storedBytesName, contentName];
   return findFilesByName(database, directoryId, names);
+}
+
+/** Lists the signatures to delete with `file`. `a.jpg.sig` outlives `a.jpg` if `a.jpg.asc` exists. */
+export async function listUnsharedSignatures(
+  database: Database,
+  file: FileEntry,
+): Promise<FileEntry[]> {
+  const signatures = await listSignatures(database, file);
+  if (signatures.length === 0) return [];
+  const encryptedNames = [true, false].map((armor) => getEncryptedFileName(file.name, armor));
+  const encryptedCopies = await findFilesByName(database, file.directoryId, encryptedNames);
+  return encryptedCopies.length > 0 ? [] : signatures;
 }
 
 export async function listAttachments(database: Database, file: FileEntry): Promise<FileEntry[]> {

@@ -2,7 +2,7 @@ import { findFile } from '@/database/files/fileLookups';
 import { buildFileDelete } from '@/database/files/fileWrites';
 
 import type { StorageDependencies } from '../Services';
-import { listNotes, listSignatures } from './attachments';
+import { listNotes, listUnsharedSignatures } from './attachments';
 
 /**
  * Permanently deletes a file with its signatures and cache entries. A file that is already gone,
@@ -17,7 +17,7 @@ export function deleteFile(
     const file = await findFile(database, fileId);
     if (!file) return;
     const notes = includeNotes ? await listNotes(database, file) : [];
-    for (const member of [file, ...notes, ...(await listSignatures(database, file))]) {
+    for (const member of [file, ...notes, ...(await listUnsharedSignatures(database, file))]) {
       await fileStore.deletePath(member.path);
       await database.runStatements(buildFileDelete(member.id));
     }

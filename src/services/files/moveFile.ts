@@ -15,12 +15,12 @@ import { writeToLocation } from './writeToLocation';
 export async function relocateFile(
   dependencies: StorageDependencies,
   file: FileEntry,
-  directory: DirectoryEntry,
+  directory: Pick<DirectoryEntry, 'id' | 'location' | 'path'>,
   name: string,
 ): Promise<void> {
   const { database, fileStore } = dependencies;
   const targetPath = joinPath(directory.path, name);
-  const changes = { directoryId: directory.id, name };
+  const changes = { directoryId: directory.id, name, deletedAt: null };
   if (targetPath === file.path) return;
 
   if (file.location === directory.location) {
@@ -41,6 +41,22 @@ export async function relocateFile(
   await fileStore.deletePath(file.path);
 }
 
+/** Moves `file` to the unused `name`, and then `attachments` to the names that match it. */
+export async function relocateMembers(
+  dependencies: StorageDependencies,
+  file: FileEntry,
+  attachments: FileEntry[],
+  directory: DirectoryEntry,
+  name: string,
+): Promise<void> {
+  await relocateFile(dependencies, file, directory, name);
+  const nameMap = new AttachmentNameMap();
+  nameMap.recordStoredName(file.name, name);
+  for (const attachment of attachments) {
+    await relocateFile(dependencies, attachment, directory, nameMap.resolveName(attachment.name));
+  }
+}
+
 /** Moves `file` with its notes and signatures. The caller holds the storage lock. */
 export async function relocateGroup(
   dependencies: StorageDependencies,
@@ -55,12 +71,7 @@ export async function relocateGroup(
     directoryId === file.directoryId ? [file, ...attachments].map(({ name }) => name) : [];
   const name = await findUnusedFileName(dependencies, directory, requestedName, ownNames);
 
-  await relocateFile(dependencies, file, directory, name);
-  const nameMap = new AttachmentNameMap();
-  nameMap.recordStoredName(file.name, name);
-  for (const attachment of attachments) {
-    await relocateFile(dependencies, attachment, directory, nameMap.resolveName(attachment.name));
-  }
+  await relocateMembers(dependencies, file, attachments, directory, name);
   return getFile(database, file.id);
 }
 

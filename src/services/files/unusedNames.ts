@@ -11,11 +11,11 @@ import type { Services } from '../Services';
 type Dependencies = Pick<Services, 'database' | 'fileStore'>;
 
 /** Asks the index, which ignores case on every volume, and the disk, which has unscanned files. */
-async function isAnyNameUsed(
+export async function isAnyNameUsed(
   { database, fileStore }: Dependencies,
   directory: DirectoryEntry,
   candidateNames: string[],
-  ownNames: string[],
+  ownNames: string[] = [],
 ): Promise<boolean> {
   const foldedOwnNames = ownNames.map(foldCase);
   const names = candidateNames.filter((name) => !foldedOwnNames.includes(foldCase(name)));

@@ -5,17 +5,22 @@ import {
   markDirectoryMissing,
   updateDirectoryPath,
 } from '@/database/directories';
+import type { DirectoryItem } from '@/types/fileStore';
 import { joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
+import { isHiddenName } from '../files/hiddenNames';
 import type { StorageDependencies } from '../Services';
 
-/** Updates the subdirectory rows of `parentId` from `listedNames`, which may be out of date. */
+/** Updates the subdirectory rows of `parentId` from `listedItems`, which may be out of date. */
 export function reconcileDirectories(
   { cryptoProvider, database, fileStore, withStorageLock }: StorageDependencies,
   parentId: string,
-  listedNames: string[],
+  listedItems: DirectoryItem[],
 ): Promise<void> {
+  const listedNames = listedItems
+    .filter(({ name, isDirectory }) => isDirectory && !isHiddenName(name))
+    .map(({ name }) => name);
   return withStorageLock(async () => {
     const parent = await getDirectory(database, parentId, { includeTrashed: true });
     const children = await listChildDirectories(database, parentId);

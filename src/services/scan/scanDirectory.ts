@@ -10,6 +10,7 @@ import { throwIfCanceled } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import { runBatch } from '../batch/runBatch';
+import { isHiddenName } from '../files/hiddenNames';
 import { isTemporaryName } from '../files/writeToLocation';
 import type { StorageDependencies } from '../Services';
 import { compareListing } from './compareListing';
@@ -38,11 +39,9 @@ async function scanEntries(dependencies: StorageDependencies, directoryId: strin
     await withStorageLock(() => fileStore.deletePath(joinPath(path, name)));
   }
 
-  const visibleItems = items.filter(({ name }) => !name.startsWith('.'));
-  const directoryNames = visibleItems.filter((item) => item.isDirectory).map(({ name }) => name);
-  await reconcileDirectories(dependencies, directoryId, directoryNames);
+  await reconcileDirectories(dependencies, directoryId, items);
 
-  const files = visibleItems.filter((item) => !item.isDirectory);
+  const files = items.filter(({ name, isDirectory }) => !isDirectory && !isHiddenName(name));
   const { names, caseChanges } = await compareListing(database, directoryId, files);
   // Shared storage ignores case, so the old name would still be found and the file listed twice.
   for (const { id, listedName } of caseChanges) {

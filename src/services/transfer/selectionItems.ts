@@ -7,6 +7,7 @@ import { moveFile } from '@/services/files/moveFile';
 import type { StorageDependencies } from '@/services/Services';
 import type { DirectoryEntry, FileEntry, FileSelection } from '@/types/files';
 import { AppError } from '@/utils/errors';
+import { getParentPath, isPathWithin } from '@/utils/paths';
 
 export type SelectionItem = DirectoryEntry | FileEntry;
 
@@ -14,8 +15,16 @@ export function isDirectoryItem(item: SelectionItem): item is DirectoryEntry {
   return 'parentId' in item;
 }
 
+/** Leaves out what lies within a selected directory, as can happen in Search and Favorites. */
+export function omitNestedEntries({ directories, files }: FileSelection): FileSelection {
+  const isOutermost = ({ path }: SelectionItem) =>
+    !directories.some((directory) => isPathWithin(getParentPath(path), directory.path));
+  return { directories: directories.filter(isOutermost), files: files.filter(isOutermost) };
+}
+
 /** Lists attachments last, so that they have followed their targets before a batch reaches them. */
-export function listSelectionItems({ directories, files }: FileSelection): SelectionItem[] {
+export function listSelectionItems(selection: FileSelection): SelectionItem[] {
+  const { directories, files } = omitNestedEntries(selection);
   return [...directories, ...sortTargetsFirst(files)];
 }
 
@@ -34,12 +43,12 @@ export async function moveItem(
   return moveFile(dependencies, file.id, directoryId);
 }
 
+/** Deletes `item` without the trash. */
 export async function deleteItem(
   dependencies: StorageDependencies,
   item: SelectionItem,
   options: { includeNotes: boolean },
-): Promise<SelectionItem> {
+): Promise<void> {
   if (isDirectoryItem(item)) await deleteDirectory(dependencies, item.id);
   else await deleteFile(dependencies, item.id, options);
-  return item;
 }

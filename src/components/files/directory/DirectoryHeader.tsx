@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWindowDimensions } from 'react-native';
@@ -30,6 +30,8 @@ interface DirectoryHeaderProps {
 export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHeaderProps) {
   const services = useServices();
   const isRoot = directory.parentId === null;
+  // A root that was opened from a search result or a favorite has a Back button like any directory.
+  const isHome = useLocalSearchParams().id !== directory.id && isRoot;
   const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
 
   async function showDirectoryActions() {
@@ -39,12 +41,12 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
 
   const actions = (
     <>
-      {!isEmpty && <ListControls isCompact={isNarrow && !isRoot} />}
+      {!isEmpty && <ListControls isCompact={isNarrow && !isHome} />}
       <IconButton icon={Plus} label="Add" onPress={() => showAddMenu(services, directory.id)} />
     </>
   );
 
-  if (isRoot) {
+  if (isHome) {
     const label = LOCATION_NAMES[directory.location];
     const selector = {
       label,
@@ -61,7 +63,9 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
       actions={
         <>
           {actions}
-          <IconButton icon={EllipsisVertical} label="More" onPress={showDirectoryActions} />
+          {!isRoot && (
+            <IconButton icon={EllipsisVertical} label="More" onPress={showDirectoryActions} />
+          )}
         </>
       }
     />

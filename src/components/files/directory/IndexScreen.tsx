@@ -27,7 +27,7 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
 
   function renderFooter() {
     if (listing.files.length > 0 || scan.error) return null;
-    return scan.isFirstScanRunning ? <ListSkeleton /> : <NoFilesFooter />;
+    return scan.isFirstScanRunning ? <ListSkeleton layout={listing.layout} /> : <NoFilesFooter />;
   }
 
   // A root keeps its header, so that the user can switch to another location.

@@ -1,36 +1,43 @@
 import Folder from 'lucide-react-native/icons/folder';
 import { View } from 'react-native';
 
-import { NOTE_BADGE } from '@/components/files/fileBadges';
-import { openDirectory } from '@/components/files/openFile';
+import { FAVORITE_BADGE, NOTE_BADGE } from '@/components/files/fileBadges';
 import { Card } from '@/components/primitives/Card';
 import { IconTile } from '@/components/primitives/IconTile';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import type { DirectorySummary } from '@/types/files';
+import { useDaysLeftLabel } from '@/hooks/files/useDaysLeftLabel';
+import type { DirectorySummary, FileScope } from '@/types/files';
 import { formatCount } from '@/utils/format';
 
 import { BadgeRow } from './BadgeRow';
-import { EntryText } from './EntryText';
+import { EntryText, joinCaption } from './EntryText';
 import { CELL_MARGIN } from './listItems';
 import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
 
 interface DirectoryCardProps {
   directory: DirectorySummary;
+  scope: FileScope;
   isSelecting: boolean;
+  onOpen: () => void;
 }
 
-export function DirectoryCard({ directory, isSelecting }: DirectoryCardProps) {
+export function DirectoryCard({ directory, scope, isSelecting, onOpen }: DirectoryCardProps) {
   const styles = useStyles();
-  const caption = formatCount(directory.fileCount, 'file');
-  const badges = directory.hasNote ? [NOTE_BADGE] : [];
+  const daysLeft = useDaysLeftLabel(directory.trashedAt);
+  const context = scope.type === 'directory' ? null : (daysLeft ?? directory.parentName);
+  const caption = joinCaption(context, formatCount(directory.fileCount, 'file'));
+  const badges = [
+    ...(directory.hasNote ? [NOTE_BADGE] : []),
+    ...(directory.isFavorite ? [FAVORITE_BADGE] : []),
+  ];
   return (
     <SelectableEntry
       id={directory.id}
       label={[directory.name, 'Folder', caption, ...badges.map(({ label }) => label)].join(', ')}
       isSelecting={isSelecting}
-      onOpen={() => openDirectory(directory.id)}
+      onOpen={onOpen}
       style={styles.target}
     >
       {(isSelected) => (
@@ -42,7 +49,7 @@ export function DirectoryCard({ directory, isSelecting }: DirectoryCardProps) {
           ) : (
             <IconTile icon={Folder} />
           )}
-          <EntryText name={directory.name} caption={caption} />
+          <EntryText name={directory.name} scope={scope} caption={caption} />
           <BadgeRow badges={badges} size="xs" />
         </Card>
       )}

@@ -7,8 +7,8 @@ import type { PressHandler } from '@/components/primitives/types';
 import { SPACING } from '@/constants/layout';
 import type { FileListing } from '@/hooks/files/useFileListing';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
-import { useSetting } from '@/hooks/useSetting';
 import { startSelection } from '@/store/selectionStore';
+import { formatCount } from '@/utils/format';
 
 import { ListCell } from './ListCell';
 import { buildListItems, CELL_MARGIN, type ListItem } from './listItems';
@@ -28,6 +28,13 @@ interface FileListProps extends Pick<FlashListProps<ListItem>, ListSlot> {
   onNewDirectory?: PressHandler;
 }
 
+/** Returns null to leave the section out. A directory keeps it for the hint in its footer. */
+function getFilesTitle({ scope, files, totals, areTotalsExact }: FileListing): string | null {
+  if (scope.type !== 'directory' && files.length === 0) return null;
+  if (scope.type !== 'search') return 'Files';
+  return areTotalsExact ? formatCount(totals.fileCount, 'result') : 'Results';
+}
+
 export function FileList({
   listing,
   actionSet,
@@ -35,8 +42,8 @@ export function FileList({
   onNewDirectory,
   ...slots
 }: FileListProps) {
-  const { scope, sort, directories, files, isLoading, loadNextPage } = listing;
-  const [layout] = useSetting('layout');
+  const { scope, sort, layout, directories, files, isLoading, loadNextPage } = listing;
+  const filesTitle = getFilesTitle(listing);
   const { tabBarClearance } = useBottomSpacing();
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   const columnCount = isWide ? 2 * COLUMN_COUNT : COLUMN_COUNT;
@@ -45,16 +52,17 @@ export function FileList({
     () =>
       buildListItems(directories, files, {
         directoriesAction: onNewDirectory && { label: 'New folder', onPress: onNewDirectory },
+        filesTitle,
         filesAction: { label: 'Select', onPress: startSelection },
       }),
-    [directories, files, onNewDirectory],
+    [directories, files, filesTitle, onNewDirectory],
   );
 
   return (
     <FlashList
       {...slots}
-      // Another layout or order starts at the top, with new measurements.
-      key={`${layout} ${sort.field} ${sort.isDescending}`}
+      // Another scope, layout or order starts at the top, with new measurements.
+      key={`${JSON.stringify(scope)} ${layout} ${sort.field} ${sort.isDescending}`}
       testID="file-list"
       data={isLoading ? [] : items}
       keyExtractor={({ id }) => id}
@@ -72,6 +80,8 @@ export function FileList({
       overrideItemLayout={(itemLayout, { type }) => {
         itemLayout.span = type === 'section' ? columnCount : COLUMN_SPANS[type];
       }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // Otherwise a new directory or file would be inserted above the viewport, out of sight.

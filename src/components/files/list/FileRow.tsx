@@ -1,44 +1,51 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
 
-import { getFileAccessibleName, getFileBadges } from '@/components/files/fileBadges';
+import { getFileBadges } from '@/components/files/fileBadges';
 import { FileThumbnail } from '@/components/files/FileThumbnail';
 import { IconButton } from '@/components/primitives/IconButton';
 import type { PressHandler } from '@/components/primitives/types';
 import { SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import type { FileEntry } from '@/types/files';
+import type { FileEntry, FileScope } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { formatByteSize, formatDate } from '@/utils/format';
 
 import { BadgeRow } from './BadgeRow';
-import { EntryText } from './EntryText';
+import { EntryText, joinCaption } from './EntryText';
 import type { FileTileProps } from './FileTile';
 import { CELL_MARGIN } from './listItems';
 import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
+import { useFileContext } from './useFileContext';
 
 interface FileRowProps extends FileTileProps {
   onShowActions: PressHandler;
 }
 
-function getCaption({ sigStatus, capturedAt, modifiedAt, sizeBytes }: FileEntry): string {
-  if (sigStatus === 'invalid') return 'Invalid: changed after it was saved';
-  return `${formatDate(capturedAt ?? modifiedAt)} · ${formatByteSize(sizeBytes)}`;
+function getCaption(file: FileEntry, scope: FileScope, daysLeft: string | null): string {
+  const directoryName = scope.type === 'directory' ? null : file.directoryName;
+  if (file.sigStatus === 'invalid') {
+    return joinCaption(daysLeft ?? directoryName, 'Invalid: changed after it was saved');
+  }
+  const date = daysLeft ? null : formatDate(file.capturedAt ?? file.modifiedAt);
+  return joinCaption(daysLeft, directoryName, date, formatByteSize(file.sizeBytes));
 }
 
-export function FileRow({ file, onShowActions, ...props }: FileRowProps) {
+export function FileRow({ file, scope, onShowActions, ...props }: FileRowProps) {
   const styles = useStyles();
+  const { accessibleName, daysLeft } = useFileContext(file, scope);
   const name = getDisplayName(file.name);
   return (
     <View style={styles.row}>
-      <SelectableEntry {...props} id={file.id} label={getFileAccessibleName(file)}>
+      <SelectableEntry {...props} id={file.id} label={accessibleName}>
         {(isSelected) => (
           <View style={[styles.content, isSelected && styles.selected]}>
             <FileThumbnail file={file} />
             <EntryText
               name={name}
-              caption={getCaption(file)}
+              scope={scope}
+              caption={getCaption(file, scope, daysLeft)}
               isError={file.sigStatus === 'invalid'}
             />
             <BadgeRow badges={getFileBadges(file)} size="sm" />

@@ -1,33 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getFileAccessibleName, getFileBadges } from '@/components/files/fileBadges';
+import { getFileBadges } from '@/components/files/fileBadges';
 import { FileThumbnail } from '@/components/files/FileThumbnail';
 import { Text } from '@/components/primitives/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { createThemedStyles, ThemeProvider } from '@/contexts/ThemeContext';
-import type { FileEntry } from '@/types/files';
+import type { FileEntry, FileScope } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 
 import { BadgeRow } from './BadgeRow';
+import { HighlightedText } from './HighlightedText';
 import { CELL_MARGIN } from './listItems';
 import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
+import { useFileContext } from './useFileContext';
 
 export interface FileTileProps {
   file: FileEntry;
+  scope: FileScope;
   isSelecting: boolean;
   onOpen: () => void;
 }
 
-export function FileTile({ file, ...props }: FileTileProps) {
+export function FileTile({ file, scope, ...props }: FileTileProps) {
   const styles = useStyles();
+  const { accessibleName, context } = useFileContext(file, scope);
   return (
-    <SelectableEntry
-      {...props}
-      id={file.id}
-      label={getFileAccessibleName(file)}
-      style={styles.tile}
-    >
+    <SelectableEntry {...props} id={file.id} label={accessibleName} style={styles.tile}>
       {(isSelected) => (
         <>
           <View>
@@ -38,9 +37,16 @@ export function FileTile({ file, ...props }: FileTileProps) {
             </ThemeProvider>
             {props.isSelecting && <SelectionMark isSelected={isSelected} isOverImage />}
           </View>
-          <Text variant="label" numberOfLines={2} style={styles.name}>
-            {getDisplayName(file.name)}
-          </Text>
+          <View style={styles.text}>
+            <Text variant="label" numberOfLines={2}>
+              <HighlightedText text={getDisplayName(file.name)} scope={scope} />
+            </Text>
+            {context !== null && (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {context}
+              </Text>
+            )}
+          </View>
         </>
       )}
     </SelectableEntry>
@@ -70,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: SPACING.sm,
     backgroundColor: colors.imageOverlay,
   },
-  name: { paddingTop: 6, paddingBottom: SPACING.xs },
+  text: { paddingTop: 6, paddingBottom: SPACING.xs },
 }));

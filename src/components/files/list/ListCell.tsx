@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FileActionSet } from '@/components/files/actions/FileActionSet';
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
-import { openFile } from '@/components/files/openFile';
+import { openDirectory, openFile } from '@/components/files/openFile';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Settings } from '@/services/settings/settingsSchema';
+import type { ListLayout } from '@/hooks/files/useListLayout';
 import type { FileScope } from '@/types/files';
-import { selectFile } from '@/utils/selection';
+import { selectDirectory, selectFile } from '@/utils/selection';
 
 import { DirectoryCard } from './DirectoryCard';
 import { FileRow } from './FileRow';
@@ -20,7 +20,7 @@ interface ListCellProps {
   item: ListItem;
   scope: FileScope;
   actionSet: FileActionSet;
-  layout: Settings['layout'];
+  layout: ListLayout;
   isSelecting: boolean;
 }
 
@@ -33,18 +33,38 @@ function ListCellContent({ item, scope, actionSet, layout, isSelecting }: ListCe
       </View>
     );
   }
+
+  // In the trash only Viewer opens, because the other screens would change what they show.
+  const isTrash = scope.type === 'trash';
   if (item.type === 'directory') {
-    return <DirectoryCard directory={item.directory} isSelecting={isSelecting} />;
+    const { directory } = item;
+    const openEntry = () =>
+      isTrash
+        ? showActionSheet(services, selectDirectory(directory), actionSet)
+        : openDirectory(directory.id);
+    return (
+      <DirectoryCard
+        directory={directory}
+        scope={scope}
+        isSelecting={isSelecting}
+        onOpen={openEntry}
+      />
+    );
   }
 
   const { file } = item;
-  const props = { file, isSelecting, onOpen: () => openFile(file, scope) };
-  if (layout === 'grid') return <FileTile {...props} />;
-  return (
-    <FileRow
-      {...props}
-      onShowActions={() => showActionSheet(services, selectFile(file), actionSet)}
-    />
+  const showActions = () => showActionSheet(services, selectFile(file), actionSet);
+  const canOpen = !isTrash || file.kind === 'photo' || file.kind === 'document';
+  const props = {
+    file,
+    scope,
+    isSelecting,
+    onOpen: canOpen ? () => openFile(file, scope) : showActions,
+  };
+  return layout === 'grid' ? (
+    <FileTile {...props} />
+  ) : (
+    <FileRow {...props} onShowActions={showActions} />
   );
 }
 

@@ -3,19 +3,21 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 
 import { IconButton } from '@/components/primitives/IconButton';
-import { useSetting } from '@/hooks/useSetting';
+import { useListLayout } from '@/hooks/files/useListLayout';
 import { showOverlay } from '@/store/overlayStore';
+import type { FileScope } from '@/types/files';
 
 import { SortSheet } from './SortSheet';
 
 interface ListControlsProps {
   /** Moves the layout toggle into the sort sheet, which leaves more room for the title. */
   isCompact?: boolean;
+  scopeType?: FileScope['type'];
 }
 
-/** The sort and layout buttons of a header. Every file list shares both settings. */
-export function ListControls({ isCompact = false }: ListControlsProps) {
-  const [layout, setLayout] = useSetting('layout');
+/** The sort and layout buttons of a header. */
+export function ListControls({ isCompact = false, scopeType = 'directory' }: ListControlsProps) {
+  const [layout, setLayout] = useListLayout(scopeType);
   const otherLayout = layout === 'grid' ? 'list' : 'grid';
   const showSortSheet = () =>
     showOverlay((close) => <SortSheet hasLayoutControl={isCompact} onClose={() => close(null)} />);

@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/primitives/Skeleton';
 import { SIZES, SPACING } from '@/constants/layout';
-import { useSetting } from '@/hooks/useSetting';
+import type { ListLayout } from '@/hooks/files/useListLayout';
 
 import { CELL_MARGIN } from './listItems';
 
 const CELL_COUNT = 9;
 
-export function ListSkeleton() {
-  const [layout] = useSetting('layout');
+export function ListSkeleton({ layout }: { layout: ListLayout }) {
   const isGrid = layout === 'grid';
   return (
     <View accessible role="progressbar" aria-label="Loading files" style={styles.cells}>

@@ -10,7 +10,8 @@ export type ListItem =
   | { type: 'directory'; id: string; directory: DirectorySummary }
   | { type: 'file'; id: string; file: FileEntry };
 
-interface SectionActions {
+interface SectionOptions {
+  filesTitle: string | null;
   directoriesAction?: LabeledAction;
   filesAction?: LabeledAction;
 }
@@ -19,7 +20,7 @@ interface SectionActions {
 export function buildListItems(
   directories: DirectorySummary[],
   files: FileEntry[],
-  { directoriesAction, filesAction }: SectionActions,
+  { directoriesAction, filesTitle, filesAction }: SectionOptions,
 ): ListItem[] {
   const items: ListItem[] = [];
   if (directories.length + files.length === 0) return items;
@@ -28,7 +29,9 @@ export function buildListItems(
   }
   for (const directory of directories)
     items.push({ type: 'directory', id: directory.id, directory });
-  items.push({ type: 'section', id: 'files', title: 'Files', action: filesAction });
+  if (filesTitle) {
+    items.push({ type: 'section', id: 'files', title: filesTitle, action: filesAction });
+  }
   for (const file of files) items.push({ type: 'file', id: file.id, file });
   return items;
 }

@@ -41,16 +41,24 @@ export function SelectionBar({ listing, actionSet }: SelectionBarProps) {
     if (action) await runAction(action);
   }
 
+  const { barActions, quickActions, rowActions } = actionSet;
+  const hasMore = [...quickActions, ...rowActions].some((action) => !barActions.includes(action));
+  const moreAction = {
+    label: 'More',
+    icon: Ellipsis,
+    isDisabled: entryCount === 0,
+    onPress: showAllActions,
+  };
   return (
     <ActionBar
       actions={[
-        ...actionSet.barActions.map((action) => ({
+        ...barActions.map((action) => ({
           label: action.label,
           icon: action.icon,
           isDisabled: !isActionAvailable(action, loadedEntries),
           onPress: () => runAction(action),
         })),
-        { label: 'More', icon: Ellipsis, isDisabled: entryCount === 0, onPress: showAllActions },
+        ...(hasMore ? [moreAction] : []),
       ]}
     />
   );

@@ -1,0 +1,85 @@
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/primitives/Chip';
+import { IconButton } from '@/components/primitives/IconButton';
+import { TextField } from '@/components/primitives/TextField';
+import { FILE_KIND_OPTIONS } from '@/constants/fileKinds';
+import { SPACING } from '@/constants/layout';
+import { MAX_FILE_NAME_BYTES } from '@/constants/limits';
+import type { SearchFilter } from '@/types/files';
+
+const FILTER_OPTIONS: { label: string; value: SearchFilter }[] = [
+  { label: 'All', value: 'all' },
+  ...FILE_KIND_OPTIONS,
+  { label: 'Needs attention', value: 'needsAttention' },
+];
+
+interface SearchControlsProps {
+  text: string;
+  filter: SearchFilter;
+  onChangeText: (text: string) => void;
+  onChangeFilter: (filter: SearchFilter) => void;
+}
+
+export function SearchControls({
+  text,
+  filter,
+  onChangeText,
+  onChangeFilter,
+}: SearchControlsProps) {
+  return (
+    <View>
+      <View style={styles.field}>
+        <TextField
+          isLabelHidden
+          label="Search files"
+          placeholder="Search files"
+          icon={Search}
+          value={text}
+          onChangeText={onChangeText}
+          maxLength={MAX_FILE_NAME_BYTES}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon={X}
+                label="Clear search"
+                size="md"
+                tone="muted"
+                onPress={() => onChangeText('')}
+              />
+            )
+          }
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Filter"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.filters}
+      >
+        {FILTER_OPTIONS.map(({ label, value }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            icon={value === filter ? Check : undefined}
+            isSelected={value === filter}
+            onPress={() => onChangeFilter(value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+});

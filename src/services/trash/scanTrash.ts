@@ -1,0 +1,118 @@
+import { findDirectoryByPath } from '@/database/directories';
+import {
+  hasTrashRows,
+  insertTrashItem,
+  listItemsTrashedUntil,
+  listPendingTrashItems,
+  listTrashItems,
+  type TrashItem,
+} from '@/database/trashItems';
+import { STORAGE_LOCATIONS, type StorageLocation } from '@/types/files';
+import { getRelativeSegments, joinPath } from '@/utils/paths';
+
+import { runBatch } from '../batch/runBatch';
+import { getLegacyAccess, isLegacyLocation } from '../locations/locationAccess';
+import type { Services, StorageDependencies } from '../Services';
+import { deleteTrashItem } from './deleteForever';
+import { deleteEmptyEntry, reconcileTrashItem } from './reconcileTrashItem';
+import { getExpiryCutoff } from './retention';
+import { getTrashPath, isEntryName, readTrashItem } from './trashLayout';
+
+type Dependencies = StorageDependencies & Pick<Services, 'device'>;
+type Step = () => Promise<unknown>;
+
+/** Runs every step, so that one unreadable item blocks no other, and then throws the first error. */
+async function runSteps(steps: Step[]): Promise<void> {
+  const { failures } = await runBatch(steps, (runStep) => runStep());
+  if (failures[0]) throw failures[0].error;
+}
+
+/** Without the storage permission a legacy trash would look empty, and its rows would be dropped. */
+async function listTrashLocations(dependencies: Dependencies): Promise<StorageLocation[]> {
+  const hasLegacyAccess = (await getLegacyAccess(dependencies)) === 'granted';
+  return STORAGE_LOCATIONS.filter((location) => hasLegacyAccess || !isLegacyLocation(location));
+}
+
+export async function listAllTrashItems(dependencies: Dependencies): Promise<TrashItem[]> {
+  const locations = await listTrashLocations(dependencies);
+  const itemGroups = await Promise.all(
+    locations.map((location) => listTrashItems(dependencies.database, location)),
+  );
+  return itemGroups.flat();
+}
+
+async function compareEntries(
+  dependencies: Dependencies,
+  location: StorageLocation,
+): Promise<{ newEntryNames: string[]; vanishedIds: string[] }> {
+  const { database, fileStore } = dependencies;
+  const trashPath = await getTrashPath(database, location);
+  const items = await listTrashItems(database, location);
+  const idsByEntryName = new Map(
+    items.map(({ id, path }) => [getRelativeSegments(path, trashPath)[0], id]),
+  );
+  const hasTrash = (await fileStore.getFileStat(trashPath))?.isDirectory;
+  const newEntryNames = (hasTrash ? await fileStore.listDirectory(trashPath) : [])
+    .filter(({ name, isDirectory }) => isDirectory && isEntryName(name))
+    .map(({ name }) => name)
+    .filter((name) => !idsByEntryName.delete(name));
+  return { newEntryNames, vanishedIds: [...idsByEntryName.values()] };
+}
+
+function indexEntry(
+  dependencies: Dependencies,
+  location: StorageLocation,
+  entryName: string,
+): Promise<void> {
+  const { database, withStorageLock } = dependencies;
+  return withStorageLock(async () => {
+    const item = await readTrashItem(dependencies, location, entryName);
+    if (!item) {
+      const entryPath = joinPath(await getTrashPath(database, location), entryName);
+      await deleteEmptyEntry(dependencies, entryPath);
+    } else if (!(await findDirectoryByPath(database, item.path))) {
+      await insertTrashItem(database, item);
+    }
+  });
+}
+
+async function scanLocation(dependencies: Dependencies, location: StorageLocation): Promise<void> {
+  const { newEntryNames, vanishedIds } = await compareEntries(dependencies, location);
+  await runSteps([
+    ...newEntryNames.map((name) => () => indexEntry(dependencies, location, name)),
+    ...vanishedIds.map((id) => () => reconcileTrashItem(dependencies, id)),
+  ]);
+}
+
+/**
+ * Rebuilds the rows of the trash, finishes interrupted steps and deletes what has expired. Unless
+ * `isForced`, it lists only a trash of which the index knows nothing, as after the loss of the
+ * database. So at startup its cost does not depend on the number of items.
+ */
+export async function scanTrash(
+  dependencies: Dependencies,
+  { isForced = false } = {},
+): Promise<void> {
+  const { clock, database } = dependencies;
+  const locations = await listTrashLocations(dependencies);
+
+  async function processItems(
+    items: TrashItem[],
+    operation: (dependencies: Dependencies, itemId: string) => Promise<void>,
+  ): Promise<void> {
+    const accessibleItems = items.filter(({ location }) => locations.includes(location));
+    await runSteps(accessibleItems.map((item) => () => operation(dependencies, item.id)));
+  }
+
+  await runSteps([
+    ...locations.map((location) => async () => {
+      const isIndexed = await hasTrashRows(database, await getTrashPath(database, location));
+      if (isForced || !isIndexed) await scanLocation(dependencies, location);
+    }),
+    async () => processItems(await listPendingTrashItems(database), reconcileTrashItem),
+    async () => {
+      const cutoff = getExpiryCutoff(clock.getTimeMs());
+      await processItems(await listItemsTrashedUntil(database, cutoff), deleteTrashItem);
+    },
+  ]);
+}
