@@ -15,7 +15,6 @@ ALTER TABLE directories ADD COLUMN is_favorite INTEGER NOT NULL DEFAULT 0;
 CREATE INDEX favorite_files_by_date ON files (sort_date, id) WHERE is_favorite = 1;
 CREATE INDEX favorite_files_by_sort_key ON files (sort_key, id) WHERE is_favorite = 1;
 CREATE INDEX favorite_files_by_size ON files (size_bytes, id) WHERE is_favorite = 1;
-CREATE INDEX favorite_directories ON directories (trashed_at, sort_key) WHERE is_favorite = 1;
 
 -- Set on every directory inside the trash.
 ALTER TABLE directories ADD COLUMN trashed_at TEXT;
@@ -27,6 +26,7 @@ ALTER TABLE directories ADD COLUMN is_trash_pending INTEGER NOT NULL DEFAULT 0;
 -- Set on the files that Trash lists, and not on their attachments or in a deleted directory.
 ALTER TABLE files ADD COLUMN deleted_at TEXT;
 CREATE INDEX directories_by_trashed_at ON directories (trashed_at, path);
+CREATE INDEX favorite_directories ON directories (trashed_at, sort_key) WHERE is_favorite = 1;
 CREATE INDEX deleted_directories ON directories (sort_key) WHERE trash_item_type = 'directory';
 CREATE INDEX pending_trash_items ON directories (id) WHERE is_trash_pending = 1;
 CREATE INDEX deleted_files_by_date ON files (deleted_at, id) WHERE deleted_at IS NOT NULL;
