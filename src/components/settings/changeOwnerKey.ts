@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 
+import { offerRotation } from '@/components/health/rotationActions';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { OWNER_KEY_PROBLEMS } from '@/constants/keyProblems';
@@ -18,6 +19,8 @@ async function runKeyChoice(services: Services, source: 'existing' | 'demo'): Pr
   if (choice === 'chosen') {
     const isSameKey = settingsStore.getSettings().ownKeyId === previousKeyId;
     showToast({ message: isSameKey ? 'This is already your key' : 'Key changed', tone: 'success' });
+    // A demo key has no passphrase, so moving existing files to it is not suggested.
+    if (!isSameKey && source === 'existing') await offerRotation(services);
     return;
   }
   await showMessageDialog({

@@ -1,6 +1,9 @@
-import type { EncryptOptions } from '@/security/KeyService';
+import { MAX_NOTE_BYTES } from '@/constants/limits';
+import { getFile } from '@/database/files/fileLookups';
+import { insertStaleSignatures } from '@/database/staleSignatures';
+import type { DataInput, EncryptOptions } from '@/security/KeyService';
 import type { SignatureResult } from '@/types/keys';
-import { AppError } from '@/utils/errors';
+import { AppError, hasErrorCode } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 
 import { replaceFile } from '../files/replaceFile';
@@ -9,7 +12,7 @@ import { withStagingFile } from '../files/staging';
 import { listOwnerKeys } from '../keys/keyLookup';
 import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
-import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
+import { assertNotInvalid, readFileBytes, withFileContent } from '../verification/fileContent';
 import type { ConfirmLosses } from './losses';
 import { deleteStaleSignatures, planReencryption, type ReencryptionPlan } from './planReencryption';
 
@@ -22,6 +25,10 @@ interface ReencryptOptions {
   /** Also signs content that the owner had not signed. */
   addSignature?: boolean;
   confirmLosses: ConfirmLosses;
+}
+
+interface DecryptedFile extends FileCheck {
+  input: DataInput;
 }
 
 export function isValidSignatureBy(keyId: string, signature: SignatureResult | undefined): boolean {
@@ -45,47 +52,75 @@ function hasExactRecipients(plan: ReencryptionPlan, keyIds: string[]): boolean {
 /** Encryption needs only a public key, so the owner's secret key is tried before the replacement. */
 function replaceWithVerifiedCiphertext(
   dependencies: CryptoDependencies,
-  { file, contentPath }: FileContent,
+  { file, input }: DecryptedFile,
+  { staleSignatureIds }: ReencryptionPlan,
   encryptOptions: EncryptOptions,
 ): Promise<void> {
-  const { keyService } = dependencies;
-  const request = { input: { path: contentPath }, innerFileName: getInnerFileName(file.name) };
+  const { database, fileStore, keyService } = dependencies;
+  const request = { input, innerFileName: getInnerFileName(file.name) };
   return withStagingFile(dependencies, async (path) => {
     await keyService.encryptData({ ...encryptOptions, ...request, outputPath: path });
     await keyService.decryptData({ input: { path }, ownerKeys: await listOwnerKeys(dependencies) });
+    if (staleSignatureIds.length > 0) {
+      // Recorded first, so that after a crash they do not make the new bytes `invalid`.
+      await insertStaleSignatures(database, staleSignatureIds, await fileStore.computeSha256(path));
+    }
     const signature = getWrittenSignatureState(encryptOptions);
     await replaceFile(dependencies, file, { sourcePath: path, signature, hasSameContent: true });
   });
+}
+
+async function reencryptContent(
+  dependencies: CryptoDependencies,
+  content: DecryptedFile,
+  { recipientKeyIds, addSignature = false, confirmLosses }: ReencryptOptions,
+): Promise<ChangeOutcome> {
+  assertNotInvalid(content);
+  assertEncrypted(content);
+  const { file, decryption } = content;
+  const { ownKeyId } = dependencies.settingsStore.getSettings();
+  const plan = await planReencryption(dependencies, content);
+
+  const needsRecipients = recipientKeyIds && !hasExactRecipients(plan, recipientKeyIds);
+  const needsSignature = addSignature && !isValidSignatureBy(ownKeyId, decryption?.signature);
+  if (plan.isOwnerKeyCurrent && !needsRecipients && !needsSignature) return 'unchanged';
+  if (plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) return 'declined';
+
+  await replaceWithVerifiedCiphertext(dependencies, content, plan, {
+    ownerKeyId: ownKeyId,
+    recipientKeyIds: recipientKeyIds ?? plan.recipientKeyIds,
+    sign: addSignature || plan.isSignedByOwner,
+    armor: file.armor,
+  });
+  await deleteStaleSignatures(dependencies, plan);
+  return 'changed';
+}
+
+/** Decrypts a note into memory, so that its text never reaches the disk. Other files give null. */
+async function readNoteBytes(dependencies: CryptoDependencies, fileId: string) {
+  if ((await getFile(dependencies.database, fileId)).kind !== 'note') return null;
+  try {
+    return await readFileBytes(dependencies, fileId, MAX_NOTE_BYTES);
+  } catch (error) {
+    if (hasErrorCode(error, 'contentTooLarge')) return null;
+    throw error;
+  }
 }
 
 /**
  * Atomically replaces a file with the same content, encrypted to the current owner key and the
  * recipients. The name, format and date stay, and so does the owner's signature.
  */
-export function reencryptFile(
+export async function reencryptFile(
   dependencies: CryptoDependencies,
   fileId: string,
-  { recipientKeyIds, addSignature = false, confirmLosses }: ReencryptOptions,
+  options: ReencryptOptions,
 ): Promise<ChangeOutcome> {
-  return withFileContent(dependencies, fileId, async (content) => {
-    assertNotInvalid(content);
-    assertEncrypted(content);
-    const { file, decryption } = content;
-    const { ownKeyId } = dependencies.settingsStore.getSettings();
-    const plan = await planReencryption(dependencies, content);
-
-    const needsRecipients = recipientKeyIds && !hasExactRecipients(plan, recipientKeyIds);
-    const needsSignature = addSignature && !isValidSignatureBy(ownKeyId, decryption?.signature);
-    if (plan.isOwnerKeyCurrent && !needsRecipients && !needsSignature) return 'unchanged';
-    if (plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) return 'declined';
-
-    await replaceWithVerifiedCiphertext(dependencies, content, {
-      ownerKeyId: ownKeyId,
-      recipientKeyIds: recipientKeyIds ?? plan.recipientKeyIds,
-      sign: addSignature || plan.isSignedByOwner,
-      armor: file.armor,
-    });
-    await deleteStaleSignatures(dependencies, plan);
-    return 'changed';
-  });
+  const note = await readNoteBytes(dependencies, fileId);
+  if (note) {
+    return reencryptContent(dependencies, { ...note, input: { bytes: note.bytes } }, options);
+  }
+  return withFileContent(dependencies, fileId, (content) =>
+    reencryptContent(dependencies, { ...content, input: { path: content.contentPath } }, options),
+  );
 }

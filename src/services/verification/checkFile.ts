@@ -1,15 +1,14 @@
-import { MAX_HEADER_BYTES } from '@/constants/limits';
 import { getFile } from '@/database/files/fileLookups';
+import { listStaleSignatureIds } from '@/database/staleSignatures';
 import type { DataInput, DecryptRequest, DecryptResult } from '@/security/KeyService';
 import { readMessageHeader } from '@/security/packets/messageHeader';
 import type { FileEntry } from '@/types/files';
 import type { SignatureResult } from '@/types/keys';
-import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { AppError, hasErrorCode, OperationCanceled } from '@/utils/errors';
 import { parseFileName } from '@/utils/fileNames';
-import { foldCase } from '@/utils/text';
 
-import { listSignatures } from '../files/attachments';
+import { verifyDetachedSignatures } from '../fileCryptography/detachedSignatures';
+import { deleteStaleSignatures } from '../fileCryptography/planReencryption';
 import { recoverReplacements } from '../files/replaceFile';
 import { listOwnerKeys } from '../keys/keyLookup';
 import { refreshFile } from '../scan/reconcileFiles';
@@ -48,21 +47,12 @@ async function isMessage({ fileStore }: CryptoDependencies, file: FileEntry): Pr
 
 /** Returns the worst result among `embedded` and the detached signatures of `file`. */
 async function verifySignatures(
-  { database, fileStore, keyService }: CryptoDependencies,
+  dependencies: CryptoDependencies,
   file: FileEntry,
   embedded: SignatureResult,
   content: DataInput | null,
 ): Promise<SignatureResult> {
-  const results = [embedded];
-  for (const { name, path } of await listSignatures(database, file)) {
-    const coversStoredBytes = foldCase(name) === foldCase(file.name + SIGNATURE_SUFFIX);
-    const input = coversStoredBytes ? { path: file.path } : content;
-    if (!input) continue;
-    const signature = await fileStore.readBytes(path, { offset: 0, length: MAX_HEADER_BYTES });
-    results.push(
-      await keyService.verifyDetachedSignature({ input, signature, allowPrompt: false }),
-    );
-  }
+  const results = [embedded, ...(await verifyDetachedSignatures(dependencies, file, content))];
   const signatures = results.filter(({ status }) => status !== 'none');
   return signatures.find(({ status }) => status === 'invalid') ?? signatures[0] ?? NO_SIGNATURE;
 }
@@ -123,6 +113,9 @@ export async function checkFile(
     });
   }
 
+  // A crash may have come between a replacement and the deletion of the signatures that it ended.
+  const staleSignatureIds = await listStaleSignatureIds(database, actualSha256);
+  await deleteStaleSignatures(dependencies, { staleSignatureIds });
   const { status, signerKeyId } = await verifySignatures(
     dependencies,
     file,

@@ -1,0 +1,1 @@
+export { HealthGroupScreen as default } from '@/components/health/HealthGroupScreen';

@@ -1,0 +1,52 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { Notice } from '@/components/primitives/Notice';
+import { Skeleton } from '@/components/primitives/Skeleton';
+import { ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
+import { useGroupFiles } from '@/hooks/health/useHealthQueries';
+import type { HealthGroup } from '@/types/health';
+import { getUserMessage } from '@/utils/errors';
+
+import { GROUP_DESCRIPTIONS } from './groupDescriptions';
+import { HealthFileRow } from './HealthFileRow';
+
+export function GroupFileList({ group }: { group: HealthGroup }) {
+  const { data: files, error, fetchNextPage, hasNextPage, refetch } = useGroupFiles(group);
+  const { emptyTitle, emptyMessage, explanation } = GROUP_DESCRIPTIONS[group];
+
+  if (error) {
+    const text = { title: 'Could not list the files', message: getUserMessage(error) };
+    return (
+      <EmptyState icon={TriangleAlert} tone="error" {...text}>
+        <Button label="Try again" onPress={refetch} />
+      </EmptyState>
+    );
+  }
+  if (!files) return <Skeleton height={SIZES.row} />;
+  if (files.length === 0) {
+    return (
+      <EmptyState icon={BadgeCheck} tone="success" title={emptyTitle} message={emptyMessage} />
+    );
+  }
+
+  return (
+    <FlatList
+      data={files}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <HealthFileRow file={item} group={group} />}
+      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+      ListHeaderComponent={<Notice message={explanation} style={styles.notice} />}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Rows have their own padding, which replaces that of the screen.
+  list: { marginHorizontal: -ROW_PADDING.horizontal },
+  notice: { marginHorizontal: ROW_PADDING.horizontal, marginBottom: SPACING.sm },
+});

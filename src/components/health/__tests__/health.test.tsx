@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { Services } from '@/services/Services';
+import { createTestServices } from '@test/support/createTestServices';
+import { addReceivedPhoto, switchOwnerKey } from '@test/support/fileCryptography';
+import { renderApp } from '@test/support/renderApp';
+import { backUpToDrive } from '@test/support/testBackup';
+import { addTestFile, modifyByte } from '@test/support/testFiles';
+import { stopTaskAfter } from '@test/support/testHealth';
+import { pressButton } from '@test/support/userActions';
+
+async function openHealth(services: Services): Promise<void> {
+  await renderApp(services);
+  await screen.findByLabelText('Settings');
+  act(() => router.push('/backup'));
+}
+
+test('finds a damaged file and repairs it from the backup', async () => {
+  const context = await createTestServices();
+  const file = await addTestFile(context.services, 'Receipt.jpg');
+  await backUpToDrive(context);
+  await modifyByte(context.fileStore, file.path);
+  await openHealth(context.services);
+
+  await pressButton('Check now');
+  await screen.findByText('Your backup has a good copy');
+  await pressButton('Repair damaged files');
+
+  expect(await screen.findByText('1 file is intact')).toBeOnTheScreen();
+  expect(screen.queryByText('1 file is damaged')).not.toBeOnTheScreen();
+});
+
+test('resumes a stopped check', async () => {
+  const { services } = await createTestServices();
+  await addTestFile(services, 'Lease.jpg');
+  await addTestFile(services, 'Receipt.jpg');
+  stopTaskAfter(services, 1);
+  await openHealth(services);
+
+  await pressButton('Check now');
+  await pressButton('Resume check');
+
+  expect(await screen.findByText('2 files are intact')).toBeOnTheScreen();
+  expect(screen.getByText('Last check · today')).toBeOnTheScreen();
+});
+
+test('names a missing file and dismisses it', async () => {
+  const { services, fileStore } = await createTestServices();
+  await fileStore.deletePath((await addTestFile(services, 'Receipt.jpg')).path);
+  await openHealth(services);
+
+  await pressButton('Check now');
+  await pressButton(/^1 file is missing/);
+  await pressButton('Dismiss Receipt');
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('No missing files')).toBeOnTheScreen();
+});
+
+test('offers the rotation after a key change and reports what still needs the old key', async () => {
+  const { services, openKeychain, keys } = await createTestServices();
+  await addTestFile(services, 'Receipt.jpg');
+  openKeychain.addSecretKey(keys.accountant);
+  const keyIds = [keys.accountant.keyId];
+  openKeychain.setPromptChoice('selectSigningKey', { result: 'confirmed', keyIds });
+  await renderApp(services);
+  fireEvent.press(await screen.findByLabelText('Settings'));
+
+  await pressButton(/^Your key/);
+  await pressButton('Change my key');
+  await pressButton('Choose key');
+  await pressButton('Move now');
+
+  expect(await screen.findByText('1 file moved to your current key')).toBeOnTheScreen();
+  expect(screen.getByText('Earlier backups')).toBeOnTheScreen();
+});
+
+test('lists a file that was skipped in the rotation with its cause', async () => {
+  const context = await createTestServices();
+  await addReceivedPhoto(context, { signer: context.keys.lawOffice });
+  await addTestFile(context.services, 'Receipt.jpg');
+  await switchOwnerKey(context, context.keys.accountant);
+  await openHealth(context.services);
+
+  await pressButton(/^2 files use your old key/);
+  await pressButton('Move to my current key');
+  await pressButton('Skip this file');
+  await pressButton('Show files');
+
+  expect(await screen.findByText(/^You skipped it/)).toBeOnTheScreen();
+});

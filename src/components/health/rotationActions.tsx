@@ -1,0 +1,50 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+
+import { createBatchConfirmation } from '@/components/fileCryptography/confirmLosses';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import { countOldKeyFiles } from '@/services/health/healthSummary';
+import { rotateOwnerKey, type RotationReport } from '@/services/health/rotateOwnerKey';
+import type { Services } from '@/services/Services';
+import { showErrorToast } from '@/store/toastStore';
+import { formatCount } from '@/utils/format';
+
+import { GROUP_DESCRIPTIONS } from './groupDescriptions';
+import { openHealthGroup } from './openHealthGroup';
+import { RotationReportRows } from './RotationReportRows';
+
+async function showRotationReport(report: RotationReport): Promise<void> {
+  const content = {
+    icon: KeyRound,
+    title: `${formatCount(report.rotatedCount, 'file')} moved to your current key`,
+    message: 'Keep your old key in OpenKeychain. You still need it for:',
+    children: <RotationReportRows report={report} />,
+  };
+  if (report.remainingCount === 0) return showMessageDialog({ ...content, tone: 'success' });
+  const labels = { confirmLabel: 'Show files', cancelLabel: 'Close' };
+  if (await showConfirmation({ ...content, ...labels, tone: 'warning', isPersistent: true })) {
+    openHealthGroup('oldKey');
+  }
+}
+
+/** Starts or resumes the rotation, and then reports what still needs the old key. */
+export async function startRotation(services: Services): Promise<void> {
+  const confirmLosses = createBatchConfirmation(await countOldKeyFiles(services));
+  await showRotationReport(await rotateOwnerKey(services, confirmLosses));
+}
+
+/** Resolves once the user has answered. The rotation continues on its own screen. */
+export async function offerRotation(services: Services): Promise<void> {
+  const fileCount = await countOldKeyFiles(services);
+  if (fileCount === 0) return;
+  const isConfirmed = await showConfirmation({
+    icon: KeyRound,
+    title: `Move ${formatCount(fileCount, 'file')} to your new key?`,
+    message: `${GROUP_DESCRIPTIONS.oldKey.explanation} You can also do this later in Backup and health.`,
+    confirmLabel: 'Move now',
+    cancelLabel: 'Later',
+  });
+  if (!isConfirmed) return;
+  openHealthGroup('oldKey');
+  startRotation(services).catch(showErrorToast);
+}

@@ -1,0 +1,172 @@
+import { createDirectory } from '@/services/directories/createDirectory';
+import { setFavorite } from '@/services/favorites/setFavorite';
+import { dismissMissingFiles, repairGroup } from '@/services/health/repairGroup';
+import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
+import type { Services } from '@/services/Services';
+import { PROVIDER_STORAGE_PATH } from '@dev/fakes/storagePaths';
+import { createTestServices } from '@test/support/createTestServices';
+import { FAULT_TYPES, injectFaults } from '@test/support/faultInjection';
+import { addDetachedSignature } from '@test/support/fileCryptography';
+import { backUpToDrive } from '@test/support/testBackup';
+import { addTestFile, listFiles, listPathsBelow, modifyByte } from '@test/support/testFiles';
+import { getGroupNames, listGroup } from '@test/support/testHealth';
+import { encryptBytes } from '@test/support/testKeys';
+
+async function createBackedUpPhoto() {
+  const context = await createTestServices();
+  const file = await addTestFile(context.services, 'A.jpg');
+  await backUpToDrive(context);
+  return { ...context, file };
+}
+
+describe('a damaged file', () => {
+  test.each([
+    ['header', 0],
+    ['content', undefined],
+  ])('gets its recorded bytes back after a change in the %s', async (_part, offset) => {
+    const { services, fileStore, file } = await createBackedUpPhoto();
+    await modifyByte(fileStore, file.path, offset);
+    await runIntegrityCheck(services);
+
+    await repairGroup(services, 'damaged');
+
+    expect(await fileStore.computeSha256(file.path)).toBe(file.sha256);
+    expect(await listGroup(services, 'intact')).toMatchObject([{ id: file.id, kind: 'photo' }]);
+  });
+
+  test('that still opens is kept beside the repaired one', async () => {
+    const { services, fileStore, file, keys } = await createBackedUpPhoto();
+    await fileStore.writeBytes(file.path, await encryptBytes('Edit', { recipients: [keys.owner] }));
+    const editedSha256 = await fileStore.computeSha256(file.path);
+    await runIntegrityCheck(services);
+
+    expect(await repairGroup(services, 'damaged')).toMatchObject({ keptCopyCount: 1 });
+
+    expect(await fileStore.computeSha256(file.path)).toBe(file.sha256);
+    expect(await fileStore.computeSha256(file.path.replace('A.', 'A (2).'))).toBe(editedSha256);
+  });
+
+  test('stays as it is if the copy in the backup is damaged too', async () => {
+    const { services, fileStore, file } = await createBackedUpPhoto();
+    const backupPaths = await listPathsBelow(fileStore, PROVIDER_STORAGE_PATH);
+    for (const path of backupPaths) await fileStore.appendBytes(path, new Uint8Array(1));
+    await modifyByte(fileStore, file.path);
+    const damagedSha256 = await fileStore.computeSha256(file.path);
+    await runIntegrityCheck(services);
+
+    const { failures } = await repairGroup(services, 'damaged');
+
+    expect(failures).toMatchObject([
+      { item: { name: file.name }, error: { code: 'backupObjectDamaged' } },
+    ]);
+    expect(await fileStore.computeSha256(file.path)).toBe(damagedSha256);
+  });
+
+  test('is not repairable if only its signature is wrong', async () => {
+    const context = await createBackedUpPhoto();
+    await addDetachedSignature(context, 'A.jpg.asc.sig', context.keys.accountant);
+
+    await runIntegrityCheck(context.services);
+
+    expect(await listGroup(context.services, 'damaged')).toMatchObject([{ isRepairable: false }]);
+  });
+});
+
+describe('a missing file', () => {
+  test('returns to its vanished directory with its date and favorite', async () => {
+    const context = await createTestServices();
+    const { services, fileStore } = context;
+    const parent = await createDirectory(services, 'appPublic', 'Tax');
+    const directory = await createDirectory(services, parent.id, '2026');
+    const file = await addTestFile(services, 'A.jpg', { directoryId: directory.id });
+    await setFavorite(services, [file], true);
+    await backUpToDrive(context);
+    await fileStore.deletePath(parent.path);
+    await runIntegrityCheck(services);
+
+    await repairGroup(services, 'missing');
+
+    const { path, sha256, modifiedAt } = file;
+    expect(await listGroup(services, 'intact')).toMatchObject([
+      { path, sha256, modifiedAt, isFavorite: true },
+    ]);
+    expect(await listGroup(services, 'missing')).toEqual([]);
+  });
+
+  test('whose name was taken gets a number and keeps its note', async () => {
+    const context = await createBackedUpPhoto();
+    const { services, fileStore, file } = context;
+    const note = await addTestFile(services, 'A.jpg.asc.note.txt', { content: 'Text' });
+    await backUpToDrive(context);
+    await Promise.all([fileStore.deletePath(file.path), fileStore.deletePath(note.path)]);
+    await runIntegrityCheck(services);
+    await addTestFile(services, 'A.jpg');
+
+    await repairGroup(services, 'missing');
+
+    expect(await getGroupNames(services)).toEqual({
+      intact: ['A (2).jpg.asc', 'A (2).jpg.asc.note.txt.asc'],
+      unchecked: ['A.jpg.asc'],
+    });
+  });
+
+  test('stays listed while the drive is not connected', async () => {
+    const { services, fileStore, documentStore, file } = await createBackedUpPhoto();
+    await fileStore.deletePath(file.path);
+    await runIntegrityCheck(services);
+    documentStore.access = 'missing';
+
+    const repair = repairGroup(services, 'missing');
+
+    await expect(repair).rejects.toMatchObject({ code: 'backupDriveMissing' });
+    expect(await getGroupNames(services)).toEqual({ missing: [file.name] });
+  });
+
+  test('is not reported again once it is dismissed', async () => {
+    const { services, fileStore, file } = await createBackedUpPhoto();
+    await fileStore.deletePath(file.path);
+    await fileStore.deletePath((await addTestFile(services, 'B.jpg')).path);
+    await runIntegrityCheck(services);
+
+    await dismissMissingFiles(services, file.id);
+    await runIntegrityCheck(services);
+
+    expect(await getGroupNames(services)).toEqual({ missing: ['B.jpg.asc'] });
+    expect(await listFiles(services)).toEqual([]);
+  });
+});
+
+async function repairAllFiles(services: Services): Promise<void> {
+  await repairGroup(services, 'damaged');
+  await repairGroup(services, 'missing');
+}
+
+test.each(FAULT_TYPES)('a repair completes after %s at any write', async (faultType) => {
+  const faultCount = await injectFaults(faultType, {
+    settings: { thumbCache: false },
+    async prepareState(context) {
+      const { services, fileStore } = context;
+      const directory = await createDirectory(services, 'appPublic', 'Tax');
+      const damagedFile = await addTestFile(services, 'A.jpg');
+      const missingFile = await addTestFile(services, 'B.jpg', { directoryId: directory.id });
+      await backUpToDrive(context);
+      await modifyByte(fileStore, damagedFile.path);
+      await fileStore.deletePath(directory.path);
+      await runIntegrityCheck(services);
+      return [damagedFile, missingFile];
+    },
+    runOperation: ({ services }) => repairAllFiles(services),
+    async verifyState({ services, fileStore, storagePaths }, files) {
+      await repairAllFiles(services);
+      await runIntegrityCheck(services);
+
+      const paths = await listPathsBelow(fileStore, storagePaths.appPublicDirectory);
+      const hashes = await Promise.all(paths.map((path) => fileStore.computeSha256(path)));
+      expect(paths).toEqual(files.map(({ path }) => path));
+      expect(hashes).toEqual(files.map(({ sha256 }) => sha256));
+      expect(await getGroupNames(services)).toEqual({ intact: files.map(({ name }) => name) });
+    },
+  });
+
+  expect(faultCount).toBeGreaterThan(10);
+});
