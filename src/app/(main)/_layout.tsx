@@ -1,8 +1,14 @@
+import { ReceiveSheet } from '@/components/receive/ReceiveSheet';
 import { ThemedStack } from '@/components/shell/ThemedStack';
 
 // Puts Index below a deep-linked screen, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout() {
-  return <ThemedStack />;
+  return (
+    <>
+      <ThemedStack />
+      <ReceiveSheet />
+    </>
+  );
 }

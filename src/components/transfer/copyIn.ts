@@ -4,10 +4,12 @@ import PenOff from 'lucide-react-native/icons/pen-off';
 import { runBatchAction } from '@/components/batch/runBatchAction';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import type { BatchResult } from '@/services/batch/runBatch';
 import type { Services } from '@/services/Services';
 import { createImportBatch } from '@/services/transfer/createImportBatch';
 import type { ImportedFile, ImportedPublicKey, ImportResult } from '@/services/transfer/importFile';
 import { showToast } from '@/store/toastStore';
+import type { ExternalFile } from '@/types/documents';
 import { formatCount } from '@/utils/format';
 
 import { describeItems } from './describeItems';
@@ -52,21 +54,29 @@ function reportPlaintextOriginals(imports: ImportedFile[]): void {
   });
 }
 
-/** Has the user pick files in the system picker, imports them and reports the result. */
-export async function copyIn(services: Services, directoryId: string): Promise<void> {
-  const externalFiles = await services.systemPicker.pickFiles();
-  if (externalFiles.length === 0) return;
-
-  const { results } = await runBatchAction({
+/** Imports files of other apps with progress, and reports the result. */
+export async function copyInFiles(
+  services: Services,
+  externalFiles: ExternalFile[],
+  directoryId: string,
+): Promise<BatchResult<ExternalFile, ImportResult>> {
+  const batch = await runBatchAction({
     ...createImportBatch(services, externalFiles, directoryId),
     progressTitle: 'Copying in',
     pastParticiple: 'copied in',
     describeResults: describeImport,
   });
-  const imports = results.filter((result) => result.type === 'file');
+  const imports = batch.results.filter((result) => result.type === 'file');
   await reportDroppedSignatures(imports);
-  for (const result of results) {
+  for (const result of batch.results) {
     if (result.type === 'publicKey') await offerKeyImport(services, result);
   }
   reportPlaintextOriginals(imports);
+  return batch;
+}
+
+/** Has the user pick files in the system picker and imports them. */
+export async function copyIn(services: Services, directoryId: string): Promise<void> {
+  const externalFiles = await services.systemPicker.pickFiles();
+  if (externalFiles.length > 0) await copyInFiles(services, externalFiles, directoryId);
 }

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { addPendingFiles, useIncomingFileStore } from '@/store/incomingFileStore';
+import { showErrorToast } from '@/store/toastStore';
+import type { ExternalFile } from '@/types/documents';
+
+/** Returns the received files to confirm now: none while the app is locked or an import runs. */
+export function useIncomingFiles(): ExternalFile[] {
+  const { incomingFileSource, plaintextStore } = useServices();
+  const { pendingFiles, isImporting } = useIncomingFileStore();
+  const isLocked = useStore(plaintextStore.state, (state) => state.isLocked);
+
+  useEffect(() => {
+    const collectFiles = () =>
+      void incomingFileSource.takeFiles().then(addPendingFiles, showErrorToast);
+    // In the other order, a file that arrives between the two calls would go unnoticed.
+    const removeListener = incomingFileSource.addListener(collectFiles);
+    collectFiles();
+    return removeListener;
+  }, [incomingFileSource]);
+
+  return isLocked || isImporting ? [] : pendingFiles;
+}
