@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { OverlayHost } from '@/components/primitives/OverlayHost';
 import { StartupScreen } from '@/components/shell/StartupScreen';
 import { ThemedStack } from '@/components/shell/ThemedStack';
@@ -20,20 +21,22 @@ export default function RootLayout() {
 
   return (
     <ThemeProvider preference={theme}>
-      <OverlayHost areStatusToastsEnabled={toasts}>
-        {connectionStatus === 'checking' ? (
-          <StartupScreen />
-        ) : (
-          <ThemedStack>
-            <Stack.Protected guard={isReady}>
-              <Stack.Screen name="(main)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isReady}>
-              <Stack.Screen name="(setup)/setup" />
-            </Stack.Protected>
-          </ThemedStack>
-        )}
-      </OverlayHost>
+      <LockGate>
+        <OverlayHost areStatusToastsEnabled={toasts}>
+          {connectionStatus === 'checking' ? (
+            <StartupScreen />
+          ) : (
+            <ThemedStack>
+              <Stack.Protected guard={isReady}>
+                <Stack.Screen name="(main)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isReady}>
+                <Stack.Screen name="(setup)/setup" />
+              </Stack.Protected>
+            </ThemedStack>
+          )}
+        </OverlayHost>
+      </LockGate>
     </ThemeProvider>
   );
 }

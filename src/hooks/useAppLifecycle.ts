@@ -10,12 +10,21 @@ export function useAppLifecycle(): void {
   const services = useServices();
 
   useEffect(() => {
-    void services.setupCheck.refreshStatus();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      const isActive = appState === 'active';
+    function setActive(isActive: boolean) {
       focusManager.setFocused(isActive);
       (isActive ? enterForeground(services) : enterBackground(services)).catch(showErrorToast);
-    });
-    return () => subscription.remove();
+    }
+
+    // A recreated activity resumes before the root mounts, so that event is never received.
+    if (AppState.currentState === 'background') void services.setupCheck.refreshStatus();
+    else setActive(true);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setActive(appState === 'active'),
+    );
+    return () => {
+      subscription.remove();
+      // No event is received on the failure screen, so the time there counts toward the timeout.
+      if (AppState.currentState === 'active') setActive(false);
+    };
   }, [services]);
 }

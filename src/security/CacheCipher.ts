@@ -2,14 +2,15 @@ import pLimit from 'p-limit';
 
 import type { Adapters } from '@/types/adapters';
 
-const SECRET_NAME = 'cacheKey';
-
-/** AES-GCM under a random device key. The key opens only the caches, so losing it loses no file. */
+/** AES-GCM under a random device key. It opens only caches or drafts, never a stored file. */
 export class CacheCipher {
   private readonly runExclusively = pLimit(1);
   private keyHex: string | null = null;
 
-  constructor(private readonly adapters: Pick<Adapters, 'cryptoProvider' | 'secretStore'>) {}
+  constructor(
+    private readonly adapters: Pick<Adapters, 'cryptoProvider' | 'secretStore'>,
+    private readonly secretName: string,
+  ) {}
 
   async encryptBytes(plaintext: Uint8Array): Promise<Uint8Array> {
     return this.adapters.cryptoProvider.encryptAesGcm(await this.getKey(), plaintext);
@@ -28,7 +29,7 @@ export class CacheCipher {
 
   private getKey(): Promise<string> {
     return this.runExclusively(async () => {
-      this.keyHex ??= await this.adapters.secretStore.getItem(SECRET_NAME);
+      this.keyHex ??= await this.adapters.secretStore.getItem(this.secretName);
       this.keyHex ??= await this.createKey();
       return this.keyHex;
     });
@@ -36,7 +37,7 @@ export class CacheCipher {
 
   private async createKey(): Promise<string> {
     const keyHex = await this.adapters.cryptoProvider.generateAesKey();
-    await this.adapters.secretStore.setItem(SECRET_NAME, keyHex);
+    await this.adapters.secretStore.setItem(this.secretName, keyHex);
     return keyHex;
   }
 }

@@ -96,11 +96,15 @@ export class PlaintextStore {
     }
   }
 
-  /** True after `BACKGROUND_TIMEOUT_MS` in the background, or if the clock was set back there. */
+  /** True after `BACKGROUND_TIMEOUT_MS` in the background. */
   hasTimedOut(): boolean {
     const { backgroundSinceMs } = this.state.getState();
-    if (backgroundSinceMs === null) return false;
-    const elapsedMs = this.dependencies.clock.getTimeMs() - backgroundSinceMs;
+    return backgroundSinceMs !== null && this.hasTimedOutSince(backgroundSinceMs);
+  }
+
+  /** A clock that was set back to before `startMs` counts as a timeout. */
+  hasTimedOutSince(startMs: number): boolean {
+    const elapsedMs = this.dependencies.clock.getTimeMs() - startMs;
     return elapsedMs < 0 || elapsedMs >= BACKGROUND_TIMEOUT_MS;
   }
 

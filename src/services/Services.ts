@@ -9,16 +9,20 @@ import type { EncryptedCache } from './cache/EncryptedCache';
 import type { ThumbnailCache } from './cache/ThumbnailCache';
 import type { CaptureJobStore } from './capture/CaptureJobStore';
 import type { CaptureQueue } from './capture/CaptureQueue';
+import type { AppLock } from './lock/AppLock';
 import type { SettingsStore } from './settings/SettingsStore';
 import type { SetupCheck } from './setup/SetupCheck';
 import type { ImageCache } from './viewer/ImageCache';
 
 /** The adapters and the objects that hold state. A use case picks the ones that it needs. */
 export interface Services extends Omit<Adapters, 'openKeychain' | 'sqlConnection'> {
+  appLock: AppLock;
   cacheCipher: CacheCipher;
   captureJobStore: CaptureJobStore;
   captureQueue: CaptureQueue;
   database: Database;
+  /** Has its own key, because "Clear caches" replaces the key of `cacheCipher`. */
+  draftCipher: CacheCipher;
   encryptedCache: EncryptedCache;
   imageCache: ImageCache;
   keyService: KeyService;

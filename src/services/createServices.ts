@@ -16,6 +16,8 @@ import { recoverCaptureJobs } from './capture/recoverCaptureJobs';
 import { prepareLocationRoots } from './directories/locationRoots';
 import { recoverReplacements } from './files/replaceFile';
 import { getStagingDirectory } from './files/staging';
+import { AppLock } from './lock/AppLock';
+import { deferExternalScreens } from './lock/deferExternalScreens';
 import type { Services } from './Services';
 import { SettingsStore } from './settings/SettingsStore';
 import { SetupCheck } from './setup/SetupCheck';
@@ -34,7 +36,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     onUnavailable: () => void setupCheck.reportUnavailable(),
   });
   const setupCheck = new SetupCheck({ database, keyService, settingsStore });
-  const cacheCipher = new CacheCipher(adapters);
+  const cacheCipher = new CacheCipher(adapters, 'cacheKey');
   const encryptedCache = new EncryptedCache({ ...adapters, cacheCipher, database });
   const thumbnailCache = new ThumbnailCache({
     ...adapters,
@@ -42,12 +44,23 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     plaintextStore,
     settingsStore,
   });
+  const appLock = new AppLock({
+    ...adapters,
+    keyService,
+    plaintextStore,
+    settingsStore,
+    thumbnailCache,
+  });
+  await appLock.handleStartup();
 
   const dependencies = {
     ...adapters,
+    ...deferExternalScreens(adapters, plaintextStore),
+    appLock,
     cacheCipher,
     captureJobStore: await CaptureJobStore.loadJobs(database),
     database,
+    draftCipher: new CacheCipher(adapters, 'draftKey'),
     encryptedCache,
     imageCache: new ImageCache({ ...adapters, database }),
     keyService,

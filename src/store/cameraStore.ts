@@ -16,6 +16,8 @@ interface CameraState {
   files: FileEntry[];
   /** The photo that the next one replaces. */
   retakeFileId: string | null;
+  /** Why the last burst was rejected, or null. A failed frame is recorded in its job instead. */
+  error: unknown;
 }
 
 /** Each opening of Camera has its own store, so a late commit never appears in the next one. */
@@ -25,5 +27,6 @@ export function createCameraStore() {
     startedFrameCount: 0,
     files: [],
     retakeFileId: null,
+    error: null,
   }));
 }

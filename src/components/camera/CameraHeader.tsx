@@ -16,6 +16,7 @@ interface CameraHeaderProps {
   onClose: PressHandler;
   isTorchEnabled: boolean;
   onToggleTorch: PressHandler;
+  hasRatioButton: boolean;
   isRatioDisabled: boolean;
   /** Shown in the center. */
   children?: ReactNode;
@@ -25,6 +26,7 @@ export function CameraHeader({
   onClose,
   isTorchEnabled,
   onToggleTorch,
+  hasRatioButton,
   isRatioDisabled,
   children,
 }: CameraHeaderProps) {
@@ -37,7 +39,7 @@ export function CameraHeader({
         <IconButton icon={X} label="Close camera" onPress={onClose} />
       </View>
       <View style={styles.center}>{children}</View>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.endSide]}>
         <IconButton
           icon={isTorchEnabled ? Zap : ZapOff}
           tone={isTorchEnabled ? 'warning' : 'default'}
@@ -47,14 +49,16 @@ export function CameraHeader({
           label="Flashlight"
           onPress={onToggleTorch}
         />
-        <Touchable
-          label={`Aspect ratio ${aspectRatio}`}
-          isDisabled={isRatioDisabled}
-          onPress={() => setAspectRatio(nextAspectRatio)}
-          style={styles.ratioButton}
-        >
-          <Text variant="button">{aspectRatio}</Text>
-        </Touchable>
+        {hasRatioButton && (
+          <Touchable
+            label={`Aspect ratio ${aspectRatio}`}
+            isDisabled={isRatioDisabled}
+            onPress={() => setAspectRatio(nextAspectRatio)}
+            style={styles.ratioButton}
+          >
+            <Text variant="button">{aspectRatio}</Text>
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -63,6 +67,7 @@ export function CameraHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
   side: { flexDirection: 'row', minWidth: 2 * SIZES.touchTarget },
+  endSide: { justifyContent: 'flex-end' },
   center: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   ratioButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
 });

@@ -18,6 +18,19 @@ function formatLocations(jobs: CaptureJob[]): string {
   return formatList([...new Set(jobs.map(({ location }) => LOCATION_NAMES[location]))]);
 }
 
+export function FailedJobsNotice({ jobs }: { jobs: CaptureJob[] }) {
+  const { captureJobStore } = useServices();
+  if (jobs.length === 0) return null;
+  return (
+    <Notice
+      tone="error"
+      title={`${formatCount(jobs.length, 'photo was', 'photos were')} not saved`}
+      message={formatCauses(jobs)}
+      onDismiss={() => captureJobStore.removeJobs(jobs)}
+    />
+  );
+}
+
 /** Reports each photo that was not saved, or not saved as requested, until the user dismisses it. */
 export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
   const { captureJobStore, captureQueue } = useServices();
@@ -32,14 +45,7 @@ export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
 
   return (
     <View style={[styles.notices, style]}>
-      {failedJobs.length > 0 && (
-        <Notice
-          tone="error"
-          title={`${formatCount(failedJobs.length, 'photo was', 'photos were')} not saved`}
-          message={formatCauses(failedJobs)}
-          onDismiss={() => captureJobStore.removeJobs(failedJobs)}
-        />
-      )}
+      <FailedJobsNotice jobs={failedJobs} />
       {unsignedJobs.length > 0 && (
         <Notice
           tone="warning"

@@ -15,7 +15,6 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
 import { useSetting } from '@/hooks/useSetting';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
-import { showErrorToast } from '@/store/toastStore';
 
 import { BurstCountButton } from './BurstCountButton';
 import { CameraHeader } from './CameraHeader';
@@ -31,6 +30,8 @@ interface CaptureViewProps {
   /** Null disables the shutter. */
   target: CaptureTarget | null;
   onClose: () => void;
+  /** False omits the aspect ratio and burst controls. */
+  canChangeSettings?: boolean;
   directoryControl?: ReactNode;
   recipientControl?: ReactNode;
   lastPhotoControl?: ReactNode;
@@ -44,9 +45,16 @@ const MIN_TALL_WINDOW_HEIGHT = 840;
  * The preview and the shutter, for the `media` theme. It needs no router, and it shows no directory,
  * recipient or photo except through the controls that it is given.
  */
-export function CaptureView({ capture, target, onClose, ...slots }: CaptureViewProps) {
+export function CaptureView({
+  capture,
+  target,
+  onClose,
+  canChangeSettings = true,
+  ...slots
+}: CaptureViewProps) {
   const { permission, requestPermission } = useCameraPermission();
-  const { session, hasFailed, previewProps, toggleTorch, restartCamera } = useCameraSession();
+  const { session, hasFailed, isSuspended, previewProps, toggleTorch, restartCamera } =
+    useCameraSession();
   const [ownKeyId] = useSetting('ownKeyId');
   const isOwnerKeyUnusable = useUnusableKeys([ownKeyId]).length > 0;
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
@@ -57,7 +65,7 @@ export function CaptureView({ capture, target, onClose, ...slots }: CaptureViewP
   useBackHandler(closeCamera, isCapturing);
 
   function pressShutter() {
-    if (session && target) capture.startBurst(session, target).catch(showErrorToast);
+    if (session && target) capture.startBurst(session, target);
   }
 
   if (hasFailed || (permission && permission !== 'granted')) {
@@ -88,12 +96,13 @@ export function CaptureView({ capture, target, onClose, ...slots }: CaptureViewP
         onClose={closeCamera}
         isTorchEnabled={previewProps.isTorchEnabled}
         onToggleTorch={toggleTorch}
+        hasRatioButton={canChangeSettings}
         isRatioDisabled={isCapturing}
       >
         {slots.directoryControl}
       </CameraHeader>
       <View style={styles.previewArea}>
-        {permission && (
+        {permission && !isSuspended && (
           <Viewfinder {...previewProps} startedFrameCount={capture.startedFrameCount} />
         )}
         <CaptureStatus burst={capture.burst}>
@@ -109,7 +118,9 @@ export function CaptureView({ capture, target, onClose, ...slots }: CaptureViewP
           isDisabled={!session || !target || isOwnerKeyUnusable}
           onPress={pressShutter}
         />
-        <BurstCountButton isDisabled={capture.retakeFileId !== null} />
+        <View style={styles.sideControl}>
+          {canChangeSettings && <BurstCountButton isDisabled={capture.retakeFileId !== null} />}
+        </View>
       </View>
     </Screen>
   );

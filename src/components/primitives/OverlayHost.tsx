@@ -9,8 +9,6 @@ import { ToastStack } from './ToastStack';
 
 interface OverlayHostProps {
   areStatusToastsEnabled?: boolean;
-  /** Hides every sheet and dialog without unmounting it, so typed text survives the app lock. */
-  areOverlaysHidden?: boolean;
   children: ReactNode;
 }
 
@@ -18,13 +16,9 @@ interface OverlayHostProps {
  * Draws sheets, dialogs and toasts above `children`. React Native's `Modal` is a separate window,
  * which neither the app lock nor a toast could cover.
  */
-export function OverlayHost({
-  areStatusToastsEnabled = true,
-  areOverlaysHidden = false,
-  children,
-}: OverlayHostProps) {
+export function OverlayHost({ areStatusToastsEnabled = true, children }: OverlayHostProps) {
   const { requests, layers } = useOverlayStore();
-  const activeLayer = areOverlaysHidden ? undefined : layers.at(-1);
+  const activeLayer = layers.at(-1);
 
   useLayoutEffect(() => {
     useToastStore.setState({ areStatusToastsEnabled });
@@ -39,12 +33,7 @@ export function OverlayHost({
         <Fragment key={id}>{element}</Fragment>
       ))}
       {layers.map((layer) => (
-        <Layer
-          key={layer.id}
-          layer={layer}
-          isActive={layer === activeLayer}
-          isHidden={areOverlaysHidden}
-        />
+        <Layer key={layer.id} layer={layer} isActive={layer === activeLayer} />
       ))}
       <ToastStack />
     </View>
@@ -54,17 +43,12 @@ export function OverlayHost({
 interface LayerProps {
   layer: OverlayLayer;
   isActive: boolean;
-  isHidden: boolean;
 }
 
-function Layer({ layer, isActive, isHidden }: LayerProps) {
+function Layer({ layer, isActive }: LayerProps) {
   useBackHandler(layer.onBack, isActive);
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isActive}
-      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
-    >
+    <View collapsable={false} aria-hidden={!isActive} style={StyleSheet.absoluteFill}>
       {layer.content}
     </View>
   );
@@ -72,5 +56,4 @@ function Layer({ layer, isActive, isHidden }: LayerProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  hidden: { display: 'none' },
 });

@@ -1,11 +1,13 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useIsHidden } from '@/contexts/HiddenContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** Asks the keyboard's dictionary and the autofill service not to store what is typed. */
 export function PrivateTextInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
   const { colors } = useTheme();
+  const isHidden = useIsHidden();
   return (
     <TextInput
       autoCorrect={false}
@@ -15,6 +17,7 @@ export function PrivateTextInput(props: TextInputProps & { ref?: Ref<TextInput> 
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.primaryText}
       {...props}
+      {...(isHidden && { autoFocus: false, readOnly: true })}
     />
   );
 }

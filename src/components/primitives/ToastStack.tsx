@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TOAST_DURATIONS_MS } from '@/constants/motion';
+import { useIsHidden } from '@/contexts/HiddenContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useEnterProgress } from '@/hooks/useEnterProgress';
 import { dismissToast, isStatusToast, useToastStore, type ToastEntry } from '@/store/toastStore';
@@ -38,11 +39,14 @@ function Toast({ toast }: { toast: ToastEntry }) {
     transform: [{ translateY: (progress.get() - 1) * SPACING.lg }],
   }));
   const durationMs = TOAST_DURATIONS_MS[isStatusToast(toast) ? 'status' : 'important'];
+  // An error or Undo must not expire unseen below the lock screen.
+  const isPaused = useIsHidden() && !isStatusToast(toast);
 
   useEffect(() => {
+    if (isPaused) return;
     const timer = setTimeout(() => dismissToast(id), durationMs);
     return () => clearTimeout(timer);
-  }, [id, durationMs]);
+  }, [id, durationMs, isPaused]);
 
   function runAction() {
     dismissToast(id);

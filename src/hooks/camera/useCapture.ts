@@ -6,14 +6,14 @@ import { useServices } from '@/contexts/ServicesContext';
 import { captureBurst } from '@/services/capture/captureBurst';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
 import { createCameraStore } from '@/store/cameraStore';
-import { showToast } from '@/store/toastStore';
+import { showErrorToast, showToast } from '@/store/toastStore';
 import type { CameraSession } from '@/types/imaging';
 import { waitForState } from '@/utils/waitForState';
 
 export type CaptureController = ReturnType<typeof useCapture>;
 
 /** The shutter, and the photos taken while the calling screen is mounted. */
-export function useCapture() {
+export function useCapture({ hasToasts = true } = {}) {
   const services = useServices();
   const [store] = useState(createCameraStore);
   const abortControllerRef = useRef<AbortController>(null);
@@ -28,13 +28,13 @@ export function useCapture() {
     };
   }, []);
 
-  async function startBurst(session: CameraSession, target: CaptureTarget): Promise<void> {
+  async function runBurst(session: CameraSession, target: CaptureTarget): Promise<void> {
     const { burst, retakeFileId } = store.getState();
     if (burst) return;
     const frameCount = retakeFileId ? 1 : services.settingsStore.getSettings().burstCount;
     const abortController = new AbortController();
     abortControllerRef.current = abortController;
-    store.setState({ burst: { frameNumber: 0, frameCount } });
+    store.setState({ burst: { frameNumber: 0, frameCount }, error: null });
 
     function clearBurst() {
       if (abortControllerRef.current === abortController) store.setState({ burst: null });
@@ -58,7 +58,16 @@ export function useCapture() {
           files: [...files.filter(({ id }) => id !== retakeFileId), file],
         })),
     }).finally(clearBurst);
-    if (storedFiles.length > 0) showToast({ message: 'Photo encrypted', tone: 'success' });
+    if (hasToasts && storedFiles.length > 0) {
+      showToast({ message: 'Photo encrypted', tone: 'success' });
+    }
+  }
+
+  function startBurst(session: CameraSession, target: CaptureTarget): void {
+    runBurst(session, target).catch((error: unknown) => {
+      store.setState({ error });
+      if (hasToasts) showErrorToast(error);
+    });
   }
 
   /** Skips the remaining frames and resolves when the camera has delivered the current one. */

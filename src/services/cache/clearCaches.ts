@@ -1,11 +1,12 @@
-import { rotateDeviceKey, type DraftDependencies } from '../notes/drafts';
 import type { Services } from '../Services';
 
 /** The settings that each switch one cache. */
 export type CacheSetting = 'thumbCache' | 'noteCache' | 'imageCache';
 
-type Dependencies = DraftDependencies &
-  Pick<Services, 'encryptedCache' | 'plaintextStore' | 'settingsStore' | 'thumbnailCache'>;
+type Dependencies = Pick<
+  Services,
+  'cacheCipher' | 'encryptedCache' | 'plaintextStore' | 'settingsStore' | 'thumbnailCache'
+>;
 
 async function clearCache(
   { encryptedCache, plaintextStore, thumbnailCache }: Dependencies,
@@ -33,12 +34,12 @@ export async function setCacheEnabled(
 }
 
 /**
- * Deletes every cache entry and plain copy. The device key is replaced too, so entries recovered
+ * Deletes every cache entry and plain copy. The cache key is replaced too, so entries recovered
  * from flash storage cannot be decrypted. Drafts of unsaved notes are kept.
  */
 export async function clearCaches(dependencies: Dependencies): Promise<void> {
   await dependencies.plaintextStore.purgePlaintext();
   await clearCache(dependencies, 'thumbCache');
   await clearCache(dependencies, 'noteCache');
-  await rotateDeviceKey(dependencies);
+  await dependencies.cacheCipher.replaceKey();
 }

@@ -8,11 +8,11 @@ import { withStagingFile } from '../files/staging';
 import type { Services } from '../Services';
 import { noteDraftSchema, type NoteDraft } from './noteSchemas';
 
-// Drafts are files encrypted under the device key, so they need neither the index nor a prompt.
+// Drafts are files encrypted under a device key, so they need neither the index nor a prompt.
 
 export type DraftDependencies = Pick<
   Services,
-  'cacheCipher' | 'cryptoProvider' | 'fileStore' | 'storagePaths'
+  'cryptoProvider' | 'draftCipher' | 'fileStore' | 'storagePaths'
 >;
 
 const TEMPORARY_NAME = 'partial';
@@ -31,10 +31,10 @@ async function readDraftFile(
   dependencies: DraftDependencies,
   draftId: string,
 ): Promise<NoteDraft | null> {
-  const { cacheCipher, fileStore } = dependencies;
+  const { draftCipher, fileStore } = dependencies;
   const path = getDraftPath(dependencies, draftId);
   if (!(await fileStore.getFileStat(path))) return null;
-  const bytes = await cacheCipher.decryptBytes(await fileStore.readBytes(path));
+  const bytes = await draftCipher.decryptBytes(await fileStore.readBytes(path));
   if (!bytes) return null;
   return noteDraftSchema.safeParse(parseJson(Buffer.from(bytes).toString())).data ?? null;
 }
@@ -50,8 +50,8 @@ async function readDraftFiles(dependencies: DraftDependencies): Promise<NoteDraf
 }
 
 async function writeDraftFile(dependencies: DraftDependencies, draft: NoteDraft): Promise<void> {
-  const { cacheCipher, fileStore } = dependencies;
-  const ciphertext = await cacheCipher.encryptBytes(Buffer.from(JSON.stringify(draft)));
+  const { draftCipher, fileStore } = dependencies;
+  const ciphertext = await draftCipher.encryptBytes(Buffer.from(JSON.stringify(draft)));
   const temporaryPath = getDraftPath(dependencies, TEMPORARY_NAME);
   await fileStore.createDirectory(getDraftDirectory(dependencies));
   await fileStore.deletePath(temporaryPath);
@@ -80,18 +80,4 @@ export function writeDraft(dependencies: DraftDependencies, draft: NoteDraft): P
 export function deleteDraft(dependencies: DraftDependencies, draftId: string): Promise<void> {
   const path = getDraftPath(dependencies, draftId);
   return runExclusively(() => dependencies.fileStore.deletePath(path));
-}
-
-/** Replaces the device key and re-encrypts every draft under the new one. */
-export function rotateDeviceKey(dependencies: DraftDependencies): Promise<void> {
-  return runExclusively(async () => {
-    const drafts = await readDraftFiles(dependencies);
-    const rewriteDrafts = async () => {
-      for (const draft of drafts) await writeDraftFile(dependencies, draft);
-    };
-    // The first pass fails on a full disk while the old key still opens the drafts.
-    await rewriteDrafts();
-    await dependencies.cacheCipher.replaceKey();
-    await rewriteDrafts();
-  });
 }
