@@ -140,9 +140,14 @@ export async function loadDraft(dependencies: Dependencies, draftId: string): Pr
   return detachDraft(dependencies, draft);
 }
 
-/** Invalid content is never encrypted or signed again, and a plaintext file needs Encrypt first. */
+/**
+ * Invalid content is never encrypted or signed again, a plaintext file needs Encrypt first, and an
+ * edit in the trash would expire with it.
+ */
 export function isEditable({ stored }: Note): boolean {
-  return !stored || (stored.file.encrypted && stored.file.sigStatus !== 'invalid');
+  if (!stored) return true;
+  const { encrypted, sigStatus, trashedAt } = stored.file;
+  return encrypted && sigStatus !== 'invalid' && trashedAt === null;
 }
 
 /** An attached note is named after its target, also when that target is gone. */
