@@ -1,13 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
 
-import { Button } from '@/components/primitives/Button';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import type { BatchFailure } from '@/services/batch/runBatch';
 import { getUserMessage } from '@/utils/errors';
+
+import { PagedItems } from './PagedItems';
 
 type NamedFailure = BatchFailure<{ name: string }>;
 
@@ -19,25 +19,13 @@ interface FailureReport {
   canRetry: boolean;
 }
 
-const PAGE_SIZE = 30;
-
-function FailureList({ failures }: { failures: NamedFailure[] }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+function renderFailures(failures: NamedFailure[]) {
   return (
-    <>
-      <RowGroup>
-        {failures.slice(0, visibleCount).map(({ item, error }, index) => (
-          <ListRow key={index} title={item.name} subtitle={getUserMessage(error)} />
-        ))}
-      </RowGroup>
-      {failures.length > visibleCount && (
-        <Button
-          label="Show more"
-          variant="text"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+    <RowGroup>
+      {failures.map(({ item, error }, index) => (
+        <ListRow key={index} title={item.name} subtitle={getUserMessage(error)} />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -51,7 +39,7 @@ export async function showFailures({
     ...text,
     icon: TriangleAlert,
     tone: 'warning',
-    children: <FailureList failures={failures} />,
+    children: <PagedItems items={failures} renderItems={renderFailures} />,
   } as const;
   if (canRetry) {
     return showConfirmation({

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { StyleSheet, View } from 'react-native';
 
+import { startRestore } from '@/components/backup/startRestore';
 import { promptNewDirectory } from '@/components/directories/promptNewDirectory';
 import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
@@ -16,7 +17,8 @@ const NO_FILES_MESSAGE = 'No files here yet. Tap the camera to capture.';
 
 export function EmptyDirectory({ directoryId }: { directoryId: string }) {
   const services = useServices();
-  const title = directoryId === DEFAULT_LOCATION ? 'Your vault is ready' : 'This folder is empty';
+  const isDefaultRoot = directoryId === DEFAULT_LOCATION;
+  const title = isDefaultRoot ? 'Your vault is ready' : 'This folder is empty';
   return (
     <EmptyState icon={Camera} title={title} message={NO_FILES_MESSAGE}>
       <View style={styles.buttons}>
@@ -35,6 +37,14 @@ export function EmptyDirectory({ directoryId }: { directoryId: string }) {
           onPress={() => promptNewDirectory(services, directoryId)}
         />
       </View>
+      {isDefaultRoot && (
+        <Button
+          isCompact
+          variant="text"
+          label="Restore a backup"
+          onPress={() => startRestore(services)}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -1,35 +1,62 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { StyleSheet, View } from 'react-native';
 
+import { openBackupScreenAndStart } from '@/components/backup/startBackup';
+import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { IconTile } from '@/components/primitives/IconTile';
+import { ProgressBar } from '@/components/primitives/ProgressBar';
 import { Text } from '@/components/primitives/Text';
+import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBackupTotals } from '@/hooks/backup/useBackupStatus';
+import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
+import type { BackupTotals } from '@/types/backup';
 import type { FileTotals } from '@/types/files';
 import { formatByteSize, formatCount } from '@/utils/format';
 
+function describeTotals(totals: FileTotals, backupTotals: BackupTotals): string {
+  const otherCount = totals.fileCount - totals.encryptedCount;
+  const { fileCount, pendingCount } = backupTotals;
+  const parts = [formatByteSize(totals.sizeBytes)];
+  if (otherCount > 0) parts.push(formatCount(otherCount, 'other file'));
+  if (pendingCount > 0) parts.push(`${pendingCount.toLocaleString()} not backed up yet`);
+  else if (fileCount === totals.fileCount) parts.push('all backed up');
+  else if (fileCount > 0) parts.push('encrypted files backed up');
+  return parts.join(' · ');
+}
+
+/** Summarizes the current location, whose root has `totals`. */
 export function SummaryCard({ totals }: { totals: FileTotals }) {
-  const { fileCount, encryptedCount, sizeBytes } = totals;
-  const otherCount = fileCount - encryptedCount;
+  const services = useServices();
+  const backupTotals = useBackupTotals(useCurrentLocation());
+  const { encryptedCount } = totals;
+  const { fileCount, pendingCount } = backupTotals;
   return (
-    <Card accessible style={styles.card}>
-      <View style={styles.text}>
-        <Text variant="rowTitle" style={styles.countLine}>
-          <Text variant="title">{encryptedCount.toLocaleString()}</Text>
-          {encryptedCount === 1 ? ' encrypted file' : ' encrypted files'}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {formatByteSize(sizeBytes)}
-          {otherCount > 0 && ` · ${formatCount(otherCount, 'other file')}`}
-        </Text>
+    <Card>
+      <View style={styles.row}>
+        <View accessible style={styles.text}>
+          <Text variant="rowTitle" style={styles.countLine}>
+            <Text variant="title">{encryptedCount.toLocaleString()}</Text>
+            {encryptedCount === 1 ? ' encrypted file' : ' encrypted files'}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {describeTotals(totals, backupTotals)}
+          </Text>
+        </View>
+        <Button
+          isCompact
+          variant="tonal"
+          label="Back up"
+          onPress={() => openBackupScreenAndStart(services)}
+        />
       </View>
-      <IconTile icon={LockKeyhole} />
+      <ProgressBar label="Files backed up" value={fileCount - pendingCount} max={fileCount || 1} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
   countLine: { lineHeight: TYPOGRAPHY.title.lineHeight },
 });

@@ -1,0 +1,35 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+
+import { ListRow } from '@/components/primitives/ListRow';
+import { SettingsSection } from '@/components/settings/SettingsSection';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
+
+import { removeOldCopies } from './removeOldCopies';
+import { changeDestination } from './startBackup';
+
+export function DestinationSection({ destinationName }: { destinationName: string }) {
+  const services = useServices();
+  const isRunning = useIsMaintenanceRunning();
+  return (
+    <SettingsSection title="Backup folder">
+      <ListRow
+        hasChevron
+        icon={FolderOpen}
+        title="Change backup folder"
+        subtitle={destinationName}
+        isDisabled={isRunning}
+        onPress={() => changeDestination(services)}
+      />
+      <ListRow
+        hasChevron
+        icon={Eraser}
+        title="Remove old copies"
+        subtitle="Frees space, keeps the latest backup"
+        isDisabled={isRunning}
+        onPress={() => removeOldCopies(services)}
+      />
+    </SettingsSection>
+  );
+}
