@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { openFile } from '@/components/files/openFile';
@@ -16,7 +17,7 @@ import { importPublicKey } from '@/services/keys/importPublicKey';
 import { withFileContent } from '@/services/verification/fileContent';
 import { findSignedFile } from '@/services/viewer/fileDetails';
 import { openInOtherApp } from '@/services/viewer/openInOtherApp';
-import type { ViewerContent } from '@/services/viewer/viewerContent';
+import { REOPEN_OPTIONS, type ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
 
 import { FileDetails } from './FileDetails';
@@ -26,9 +27,6 @@ interface DocumentProps {
   file: FileEntry;
   content: ViewerContent;
 }
-
-// The file has opened once already, possibly with a key other than the owner's.
-const REOPEN_OPTIONS = { tryOtherKeys: true };
 
 function PublicKeySummary({ file }: DocumentProps) {
   const services = useServices();
@@ -96,6 +94,9 @@ function DocumentSummary({ file, content }: DocumentProps) {
 }
 
 function ContentSummary(props: DocumentProps) {
+  if (props.file.trashedAt !== null) {
+    return <EmptyState icon={Trash2} title="In Trash" message="Restore this file to open it." />;
+  }
   const { openPgpType } = props.content;
   if (openPgpType === 'publicKey') return <PublicKeySummary {...props} />;
   if (openPgpType === 'detachedSignature') return <SignatureSummary {...props} />;

@@ -2,10 +2,10 @@ import { Redirect } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/primitives/Screen';
-import { Spinner } from '@/components/primitives/Spinner';
 import { SPACING } from '@/constants/layout';
 import { useContentLoader } from '@/hooks/viewer/useContentLoader';
 
+import { DecryptionSpinner } from './DecryptionSpinner';
 import { DocumentView } from './DocumentView';
 import { OpenFailure } from './OpenFailure';
 import type { PagingProps } from './pagingActions';
@@ -21,7 +21,6 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
   const { loader, resultsByFileId } = useContentLoader(position);
   const result = resultsByFileId.get(file.id);
   const content = result?.status === 'loaded' ? result : null;
-  const hasDecryptedPhoto = file.encrypted && Boolean(content?.plaintextPath);
 
   function renderBody() {
     if (result?.status === 'failed') {
@@ -50,23 +49,19 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
         </>
       );
     }
-    if (file.kind !== 'document') {
+    if (file.kind !== 'document' && file.trashedAt === null) {
       const pathname = file.kind === 'note' ? '/note' : '/archive';
       return <Redirect href={{ pathname, params: { fileId: file.id } }} />;
     }
-    if (content?.file.kind === 'document') return <DocumentView file={file} content={content} />;
-    return (
-      <View style={styles.centered}>
-        <Spinner size="xxl" label="Decrypting" />
-      </View>
-    );
+    if (content?.file.kind === file.kind) return <DocumentView file={file} content={content} />;
+    return <DecryptionSpinner />;
   }
 
   return (
     <Screen
       isPadded={false}
-      header={<ViewerHeader position={position} hasDecryptedPhoto={hasDecryptedPhoto} />}
-      bottomBar={<ViewerActionBar file={file} hasFailed={result?.status === 'failed'} />}
+      header={<ViewerHeader position={position} />}
+      bottomBar={<ViewerActionBar file={file} result={result} />}
     >
       {renderBody()}
     </Screen>
@@ -75,5 +70,4 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
 
 const styles = StyleSheet.create({
   statusCard: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
-  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,13 +22,14 @@ function NoteRow({ file }: { file: FileEntry }) {
     ({ database }) => listNotes(database, file),
   );
   const editedAt = notes?.[0]?.modifiedAt;
+  const openNote = () => noteAction.runAction(services, selectFile(file));
   return (
     <ListRow
       icon={NOTE_BADGE.icon}
       iconTone={NOTE_BADGE.tone}
       title={`${formatCount(notes?.length ?? 1, 'note')} attached`}
       subtitle={editedAt && `Edited ${formatDate(editedAt)}`}
-      onPress={() => noteAction.runAction(services, selectFile(file))}
+      onPress={file.trashedAt === null ? openNote : undefined}
     />
   );
 }
@@ -47,7 +48,7 @@ export function StatusCard({ file, content }: StatusCardProps) {
           icon={LockOpen}
           iconTone="warning"
           title="Not encrypted"
-          subtitle="Choose More, then Encrypt, to protect it"
+          subtitle={file.trashedAt ? undefined : 'Choose More, then Encrypt, to protect it'}
         />
       )}
       {content?.encryption === 'weak' && (

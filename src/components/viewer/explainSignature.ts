@@ -3,6 +3,8 @@ import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDi
 import type { Services } from '@/services/Services';
 import { acceptChangedFile, verifyFile } from '@/services/verification/verifyFile';
 import { showToast } from '@/store/toastStore';
+import type { FileEntry } from '@/types/files';
+import { formatFingerprint } from '@/utils/format';
 
 import { SIGNATURE_DESCRIPTIONS } from './signatureDescription';
 
@@ -14,9 +16,11 @@ async function offerAcceptance(services: Services, fileId: string): Promise<void
   showToast({ message: 'Version accepted', tone: 'success' });
 }
 
-async function offerVerification(services: Services, fileId: string): Promise<void> {
+async function offerVerification(services: Services, fileId: string, keyId: string): Promise<void> {
+  const description = SIGNATURE_DESCRIPTIONS.unknownKey;
+  const message = `${description.message}\n\nKey ID: ${formatFingerprint(keyId)}`;
   const labels = { confirmLabel: 'Check again', cancelLabel: 'Close' };
-  if (!(await showConfirmation({ ...SIGNATURE_DESCRIPTIONS.unknownKey, ...labels }))) return;
+  if (!(await showConfirmation({ ...description, message, ...labels }))) return;
   const { file } = await verifyFile(services, fileId);
   if (file.sigStatus === 'unknownKey') {
     showToast({ message: 'OpenKeychain still does not have this key.', tone: 'warning' });
@@ -26,10 +30,10 @@ async function offerVerification(services: Services, fileId: string): Promise<vo
 /** Explains a signature status in a dialog and offers its next step. */
 export function explainSignature(
   services: Services,
-  fileId: string,
+  { id, signerKeyId, trashedAt }: FileEntry,
   status: keyof typeof SIGNATURE_DESCRIPTIONS,
 ): Promise<void> {
-  if (status === 'changed') return offerAcceptance(services, fileId);
-  if (status === 'unknownKey') return offerVerification(services, fileId);
+  if (status === 'changed' && trashedAt === null) return offerAcceptance(services, id);
+  if (status === 'unknownKey' && signerKeyId) return offerVerification(services, id, signerKeyId);
   return showMessageDialog(SIGNATURE_DESCRIPTIONS[status]);
 }

@@ -4,7 +4,16 @@ import * as z from 'zod/mini';
 import type { FileScope } from '@/types/files';
 import { parseJson } from '@/utils/json';
 
-const scopeSchema = z.object({ type: z.literal('directory'), directoryId: z.string() });
+const scopeSchema = z.union([
+  z.object({ type: z.literal('directory'), directoryId: z.string() }),
+  z.object({ type: z.literal('favorites') }),
+  z.object({ type: z.literal('trash') }),
+  z.object({
+    type: z.literal('search'),
+    query: z.string(),
+    filter: z.enum(['all', 'photo', 'note', 'zip', 'document', 'needsAttention']),
+  }),
+]);
 
 /** A missing or malformed `scope` parameter opens the file without neighbors. */
 export function useViewerParams(): { fileId: string; scope: FileScope | undefined } {

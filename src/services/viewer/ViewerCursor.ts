@@ -104,11 +104,17 @@ export class ViewerCursor {
     }
     const filter = { scope, kind: file.kind };
     const page = { ...filter, after: file, limit: 1 };
-    const [[previousFile = null], [nextFile = null], fileCount] = await Promise.all([
+    const [[previousFile = null], [nextFile = null]] = await Promise.all([
       listFilePage(database, { ...page, sort: reverseSort(sort) }),
       listFilePage(database, { ...page, sort }),
-      countFiles(database, filter),
     ]);
+    if (scope.type === 'favorites' || scope.type === 'search') {
+      // The current file can stop matching these scopes, and it still counts while it is shown.
+      const index = await countFilesBefore(database, filter, sort, file);
+      const laterCount = await countFilesBefore(database, filter, reverseSort(sort), file);
+      return { file, previousFile, nextFile, index, fileCount: index + 1 + laterCount };
+    }
+    const fileCount = await countFiles(database, filter);
     const position = { file, previousFile, nextFile, fileCount };
     const derivedIndex = last && deriveIndex(last, position);
     const index = derivedIndex ?? (await countFilesBefore(database, filter, sort, file));

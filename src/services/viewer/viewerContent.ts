@@ -3,6 +3,11 @@ import type { MessageHeader } from '@/security/packets/messageHeader';
 import type { FileEntry } from '@/types/files';
 import type { ContentType } from '@/utils/contentTypes';
 
+import type { OpenOptions } from '../verification/checkFile';
+
+/** For a file that has opened once already, possibly with a key other than the owner's. */
+export const REOPEN_OPTIONS: OpenOptions = { tryOtherKeys: true };
+
 /** What decrypting and verifying a file showed. */
 export interface ViewerContent {
   file: FileEntry;

@@ -1,4 +1,5 @@
 import { DEFAULT_LOCATION } from '@/constants/locations';
+import { setFavorite } from '@/services/favorites/setFavorite';
 import { deleteFile } from '@/services/files/deleteFile';
 import { moveFile } from '@/services/files/moveFile';
 import { createTestServices } from '@test/support/createTestServices';
@@ -80,4 +81,22 @@ test('leaves a photo that was moved to another directory', async () => {
   await cursor.updatePosition();
 
   expect(cursor.state.getState()).toMatchObject({ position: { file: { name: 'Page 3.jpg.asc' } } });
+});
+
+test('still counts its photo after that leaves the favorites', async () => {
+  const { services } = await createTestServices();
+  const otherFile = await addTestFile(services, 'Page 1.jpg');
+  const file = await addTestFile(services, 'Page 2.jpg');
+  await setFavorite(services, [otherFile, file], true);
+  const cursor = new ViewerCursor(services.database, {
+    fileId: file.id,
+    scope: { type: 'favorites' },
+    sort: { field: 'name', isDescending: false },
+  });
+  await cursor.updatePosition();
+
+  await setFavorite(services, [file], false);
+  await cursor.updatePosition();
+
+  expect(cursor.state.getState()).toMatchObject({ position: { index: 1, fileCount: 2 } });
 });

@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback } from 'react';
+import { useCallback, type ComponentType } from 'react';
 
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Screen } from '@/components/primitives/Screen';
@@ -8,12 +8,18 @@ import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { useViewerCursor } from '@/hooks/viewer/useViewerCursor';
 import { useViewerParams } from '@/hooks/viewer/useViewerParams';
-import type { FileScope } from '@/types/files';
 import { getUserMessage } from '@/utils/errors';
 
-import { FileViewer } from './FileViewer';
+import type { PagingProps } from './pagingActions';
 
-function ScopeViewer({ fileId, scope }: { fileId: string; scope: FileScope | undefined }) {
+interface CursorScreenProps {
+  /** Shown only if the index cannot be read. */
+  title: string;
+  Content: ComponentType<PagingProps>;
+}
+
+function CursorContent({ title, Content }: CursorScreenProps) {
+  const { fileId, scope } = useViewerParams();
   const { cursorState, moveToIndex } = useViewerCursor(fileId, scope);
   const isEmpty = cursorState.status === 'empty';
 
@@ -24,11 +30,11 @@ function ScopeViewer({ fileId, scope }: { fileId: string; scope: FileScope | und
   );
 
   if (cursorState.status === 'ready') {
-    return <FileViewer position={cursorState.position} onMoveToIndex={moveToIndex} />;
+    return <Content position={cursorState.position} onMoveToIndex={moveToIndex} />;
   }
   if (cursorState.status !== 'failed') return <Screen />;
   return (
-    <Screen header={<ScreenHeader title="Viewer" onBack={router.back} />}>
+    <Screen header={<ScreenHeader title={title} onBack={router.back} />}>
       <EmptyState
         icon={TriangleAlert}
         tone="error"
@@ -39,11 +45,12 @@ function ScopeViewer({ fileId, scope }: { fileId: string; scope: FileScope | und
   );
 }
 
-export function ViewerScreen() {
-  const { fileId, scope } = useViewerParams();
+/** Renders `Content` on black for the file that the route names, and closes when no file is left. */
+export function CursorScreen(props: CursorScreenProps) {
+  const { fileId } = useViewerParams();
   return (
     <ThemeProvider preference="media">
-      <ScopeViewer key={fileId} fileId={fileId} scope={scope} />
+      <CursorContent key={fileId} {...props} />
     </ThemeProvider>
   );
 }

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import Eraser from 'lucide-react-native/icons/eraser';
+
+import type { FileAction } from '@/components/files/actions/FileAction';
+import { FILE_ACTIONS } from '@/components/files/actions/fileActions';
+import { showActionSheet } from '@/components/files/actions/showActionSheet';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import type { Services } from '@/services/Services';
+import { deleteRetainedCopies, hasOtherAppCopy } from '@/services/viewer/retainedCopies';
+import { showToast } from '@/store/toastStore';
+import type { FileEntry } from '@/types/files';
+import { selectFile } from '@/utils/selection';
+
+const deletePlainCopyAction: FileAction = {
+  label: 'Delete plain copy',
+  icon: Eraser,
+  isAvailable: () => true,
+  async runAction(services, { files }) {
+    const isConfirmed = await showConfirmation({
+      icon: Eraser,
+      title: 'Delete the plain copy?',
+      message: 'This closes the file and removes its decrypted copy. The encrypted file stays.',
+      confirmLabel: 'Delete copy',
+    });
+    if (!isConfirmed) return false;
+    for (const { id } of files) await deleteRetainedCopies(services, id);
+    // Leaving deletes the copy that is on screen.
+    router.back();
+    showToast({ message: 'Plain copy deleted', tone: 'success' });
+    return true;
+  },
+};
+
+/** Opens the action sheet, with "Delete plain copy" while a plaintext copy of `file` exists. */
+export async function showViewerActions(
+  services: Services,
+  file: FileEntry,
+  { hasDecryptedPhoto }: { hasDecryptedPhoto: boolean },
+): Promise<boolean> {
+  const hasPlainCopy = hasDecryptedPhoto || (await hasOtherAppCopy(services, file.id));
+  const rowActions = [
+    ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => !isDestructive),
+    ...(hasPlainCopy ? [deletePlainCopyAction] : []),
+    ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => isDestructive),
+  ];
+  return showActionSheet(services, selectFile(file), { ...FILE_ACTIONS, rowActions });
+}
