@@ -1,0 +1,101 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { openDirectory } from '@/components/files/openFile';
+import { DEFAULT_LOCATION } from '@/constants/locations';
+import { ensureDirectoryPath } from '@/services/directories/createDirectory';
+import { useIncomingFileStore } from '@/store/incomingFileStore';
+import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import { renderApp, setAppState } from '@test/support/renderApp';
+import { findPlaintextPaths, listFileNames } from '@test/support/testFiles';
+import { createTestImage } from '@test/support/testImages';
+import { encryptBytes } from '@test/support/testKeys';
+import { createUnlockedServices } from '@test/support/testLock';
+import { pressButton } from '@test/support/userActions';
+
+const SHEET_TITLE = /^Copy in \d+ files?$/;
+
+async function shareFile(context: TestContext, name: string, bytes = createTestImage()) {
+  const file = await context.documentStore.addFile(name, bytes);
+  await act(async () => context.incomingFileSource.sendFiles([file]));
+}
+
+function querySheetTitle() {
+  return screen.queryByText(SHEET_TITLE, { includeHiddenElements: true });
+}
+
+function expectFileNames({ services }: TestContext, names: string[], directoryId?: string) {
+  return waitFor(async () => expect(await listFileNames(services, directoryId)).toEqual(names));
+}
+
+beforeEach(() => useIncomingFileStore.setState(useIncomingFileStore.getInitialState()));
+
+test('opens the encrypted PDF that started the app, after a confirmation', async () => {
+  const context = await createTestServices();
+  const { owner, accountant } = context.keys;
+  const ciphertext = await encryptBytes('%PDF-1.7', { recipients: [owner], signer: accountant });
+  await shareFile(context, 'Return.pdf.gpg', ciphertext);
+  await renderApp(context.services);
+
+  await screen.findByRole('button', { name: /^Copy into App folder/ });
+  await pressButton('Copy in');
+
+  expect(await screen.findByText('PDF document')).toBeOnTheScreen();
+  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
+});
+
+test('adds later files to the open sheet and encrypts them into the open directory', async () => {
+  const context = await createTestServices({ settings: { toasts: false } });
+  const directory = await ensureDirectoryPath(context.services, DEFAULT_LOCATION, ['Tax']);
+  await renderApp(context.services);
+  await act(async () => openDirectory(directory.id));
+
+  for (const name of ['a.jpg', 'b.jpg', 'a.jpg', 'c.jpg']) await shareFile(context, name);
+  await screen.findByRole('button', { name: /^Copy into Tax/ });
+  await pressButton('Leave out c.jpg');
+  await pressButton('Copy in');
+
+  expect(await screen.findByText(/originals are still where they were/)).toBeOnTheScreen();
+  await expectFileNames(context, ['a.jpg.asc', 'b.jpg.asc'], directory.id);
+  expect(await findPlaintextPaths(context.services)).toEqual([]);
+});
+
+test('stores nothing after Cancel', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await shareFile(context, 'a.jpg');
+
+  await pressButton('Cancel');
+
+  expect(querySheetTitle()).toBeNull();
+  await expectFileNames(context, []);
+});
+
+test('holds a file while the app is locked', async () => {
+  const context = await createUnlockedServices();
+  await renderApp(context.services);
+  await act(() => context.services.appLock.lockApp());
+
+  await shareFile(context, 'a.jpg');
+  expect(querySheetTitle()).toBeNull();
+  await act(() => context.services.appLock.requestUnlock());
+
+  expect(await screen.findByText('Copy in 1 file')).toBeOnTheScreen();
+});
+
+test('offers a failed file and a later one again after Setup check', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await shareFile(context, 'a.jpg');
+  await screen.findByRole('button', { name: /^Copy into/ });
+  const availability = context.openKeychain.getAvailability();
+  context.openKeychain.setAvailability('notInstalled');
+  await pressButton('Copy in');
+  await pressButton('Close');
+
+  await shareFile(context, 'b.jpg');
+  expect(querySheetTitle()).toBeNull();
+  context.openKeychain.setAvailability(availability);
+  await setAppState('active');
+
+  expect(await screen.findByText('Copy in 2 files')).toBeOnTheScreen();
+});
