@@ -12,7 +12,11 @@ function describeContents(items: SelectionItem[], counts: DeletionCounts): strin
   const directoryCount = items.filter(isDirectoryItem).length;
   if (directoryCount === 0) return [];
   const contents = describeCounts(counts.nestedDirectoryCount, counts.nestedFileCount);
-  if (contents !== '') return [`This includes the ${contents} inside.`];
+  if (contents !== '') {
+    return [
+      `This includes the ${contents} inside the ${directoryCount === 1 ? 'folder' : 'folders'}.`,
+    ];
+  }
   return [`${directoryCount === 1 ? 'The folder is' : 'The folders are'} empty.`];
 }
 

@@ -12,19 +12,25 @@ export interface FileFilter {
 // The indexes are named, because without statistics the planner cannot tell which are small.
 const SCOPE_INDEXES = {
   directory: {
-    date: buildSql`files_by_date`,
-    name: buildSql`files_by_sort_key`,
-    size: buildSql`files_by_size`,
+    date: buildSql`INDEXED BY files_by_date`,
+    name: buildSql`INDEXED BY files_by_sort_key`,
+    size: buildSql`INDEXED BY files_by_size`,
   },
   favorites: {
-    date: buildSql`favorite_files_by_date`,
-    name: buildSql`favorite_files_by_sort_key`,
-    size: buildSql`favorite_files_by_size`,
+    date: buildSql`INDEXED BY favorite_files_by_date`,
+    name: buildSql`INDEXED BY favorite_files_by_sort_key`,
+    size: buildSql`INDEXED BY favorite_files_by_size`,
   },
   trash: {
-    date: buildSql`deleted_files_by_date`,
-    name: buildSql`deleted_files_by_sort_key`,
-    size: buildSql`deleted_files_by_size`,
+    date: buildSql`INDEXED BY deleted_files_by_date`,
+    name: buildSql`INDEXED BY deleted_files_by_sort_key`,
+    size: buildSql`INDEXED BY deleted_files_by_size`,
+  },
+  // In another order every match is read for its sort key, which is fastest in table order.
+  search: {
+    date: buildSql`INDEXED BY files_for_search`,
+    name: buildSql`NOT INDEXED`,
+    size: buildSql`NOT INDEXED`,
   },
 };
 
@@ -49,10 +55,8 @@ export async function prepareScopeSource(
   { scope, kind }: FileFilter,
   sortField: FileSort['field'] = 'date',
 ): Promise<SqlStatement> {
-  const index =
-    scope.type === 'search' ? buildSql`files_for_search` : SCOPE_INDEXES[scope.type][sortField];
   return buildSql`
-    files f INDEXED BY ${index}
+    files f ${SCOPE_INDEXES[scope.type][sortField]}
     WHERE ${await prepareScopeCondition(database, scope)} AND f.is_missing = 0
       AND ${kind ? buildSql`f.kind = ${kind}` : true}`;
 }

@@ -6,6 +6,7 @@ import {
   setScannedModifiedAtMs,
 } from '@/database/directories';
 import { buildFileUpdate } from '@/database/files/fileWrites';
+import type { DirectoryItem } from '@/types/fileStore';
 import { throwIfCanceled } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
@@ -27,6 +28,17 @@ function splitIntoChunks(names: string[]): string[][] {
   );
 }
 
+/** Writers hold the lock, so a temporary file that exists under it was left by a crash. */
+export async function deleteTemporaryFiles(
+  { fileStore, withStorageLock }: StorageDependencies,
+  directoryPath: string,
+  listedItems: DirectoryItem[],
+): Promise<void> {
+  for (const { name } of listedItems.filter((item) => isTemporaryName(item.name))) {
+    await withStorageLock(() => fileStore.deletePath(joinPath(directoryPath, name)));
+  }
+}
+
 /** Makes the rows of one directory agree with its listing. A failed listing changes no row. */
 async function scanEntries(dependencies: StorageDependencies, directoryId: string): Promise<void> {
   const { database, fileStore, withStorageLock } = dependencies;
@@ -34,11 +46,7 @@ async function scanEntries(dependencies: StorageDependencies, directoryId: strin
   const stat = await fileStore.getFileStat(path);
   const items = await fileStore.listDirectory(path);
 
-  // Writers hold the lock, so a temporary file that exists under it was left by a crash.
-  for (const { name } of items.filter((item) => isTemporaryName(item.name))) {
-    await withStorageLock(() => fileStore.deletePath(joinPath(path, name)));
-  }
-
+  await deleteTemporaryFiles(dependencies, path, items);
   await reconcileDirectories(dependencies, directoryId, items);
 
   const files = items.filter(({ name, isDirectory }) => !isDirectory && !isHiddenName(name));

@@ -12,6 +12,7 @@ import { getRelativeSegments, joinPath } from '@/utils/paths';
 
 import { runBatch } from '../batch/runBatch';
 import { getLegacyAccess, isLegacyLocation } from '../locations/locationAccess';
+import { deleteTemporaryFiles } from '../scan/scanDirectory';
 import type { Services, StorageDependencies } from '../Services';
 import { deleteTrashItem } from './deleteForever';
 import { deleteEmptyEntry, reconcileTrashItem } from './reconcileTrashItem';
@@ -41,24 +42,7 @@ export async function listAllTrashItems(dependencies: Dependencies): Promise<Tra
   return itemGroups.flat();
 }
 
-async function compareEntries(
-  dependencies: Dependencies,
-  location: StorageLocation,
-): Promise<{ newEntryNames: string[]; vanishedIds: string[] }> {
-  const { database, fileStore } = dependencies;
-  const trashPath = await getTrashPath(database, location);
-  const items = await listTrashItems(database, location);
-  const idsByEntryName = new Map(
-    items.map(({ id, path }) => [getRelativeSegments(path, trashPath)[0], id]),
-  );
-  const hasTrash = (await fileStore.getFileStat(trashPath))?.isDirectory;
-  const newEntryNames = (hasTrash ? await fileStore.listDirectory(trashPath) : [])
-    .filter(({ name, isDirectory }) => isDirectory && isEntryName(name))
-    .map(({ name }) => name)
-    .filter((name) => !idsByEntryName.delete(name));
-  return { newEntryNames, vanishedIds: [...idsByEntryName.values()] };
-}
-
+/** Gives an entry its pending row. A malformed entry is deleted only if it holds no file. */
 function indexEntry(
   dependencies: Dependencies,
   location: StorageLocation,
@@ -77,10 +61,23 @@ function indexEntry(
 }
 
 async function scanLocation(dependencies: Dependencies, location: StorageLocation): Promise<void> {
-  const { newEntryNames, vanishedIds } = await compareEntries(dependencies, location);
+  const { database, fileStore } = dependencies;
+  const trashPath = await getTrashPath(database, location);
+  const items = await listTrashItems(database, location);
+  const hasTrash = (await fileStore.getFileStat(trashPath))?.isDirectory;
+  const listedItems = hasTrash ? await fileStore.listDirectory(trashPath) : [];
+  await deleteTemporaryFiles(dependencies, trashPath, listedItems);
+
+  const unlistedIds = new Map(
+    items.map(({ id, path }) => [getRelativeSegments(path, trashPath)[0], id]),
+  );
+  const newEntryNames = listedItems
+    .filter(({ name, isDirectory }) => isDirectory && isEntryName(name))
+    .map(({ name }) => name)
+    .filter((name) => !unlistedIds.delete(name));
   await runSteps([
     ...newEntryNames.map((name) => () => indexEntry(dependencies, location, name)),
-    ...vanishedIds.map((id) => () => reconcileTrashItem(dependencies, id)),
+    ...[...unlistedIds.values()].map((id) => () => reconcileTrashItem(dependencies, id)),
   ]);
 }
 

@@ -2,6 +2,7 @@ import { copyOutAction } from './copyOutAction';
 import { decryptAction } from './decryptAction';
 import { deleteAction } from './deleteAction';
 import { deleteForeverAction } from './deleteForeverAction';
+import { editAction } from './editAction';
 import { encryptAction } from './encryptAction';
 import { FAVORITE_TOGGLE_ACTIONS } from './favoriteAction';
 import type { FileActionSet } from './FileActionSet';
@@ -25,6 +26,7 @@ export const FILE_ACTIONS: FileActionSet = {
   quickActions: [sendAction, noteAction, verifyAction, ...FAVORITE_TOGGLE_ACTIONS],
   rowActions: [
     unzipAction,
+    editAction,
     renameAction,
     moveAction,
     copyOutAction,

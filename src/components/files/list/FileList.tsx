@@ -16,6 +16,8 @@ import { buildListItems, CELL_MARGIN, type ListItem } from './listItems';
 // Six columns hold two directories or three files. A wide window has twice as many.
 const COLUMN_COUNT = 6;
 const COLUMN_SPANS = { directory: 3, file: 2 };
+// Outside its parent, a directory has a longer caption.
+const RESULT_COLUMN_SPANS = { ...COLUMN_SPANS, directory: COLUMN_COUNT };
 const WIDE_WINDOW_WIDTH = 680;
 
 type ListSlot =
@@ -47,6 +49,7 @@ export function FileList({
   const { tabBarClearance } = useBottomSpacing();
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   const columnCount = isWide ? 2 * COLUMN_COUNT : COLUMN_COUNT;
+  const columnSpans = scope.type === 'directory' ? COLUMN_SPANS : RESULT_COLUMN_SPANS;
 
   const items = useMemo(
     () =>
@@ -78,7 +81,7 @@ export function FileList({
       )}
       numColumns={layout === 'grid' ? columnCount : 1}
       overrideItemLayout={(itemLayout, { type }) => {
-        itemLayout.span = type === 'section' ? columnCount : COLUMN_SPANS[type];
+        itemLayout.span = type === 'section' ? columnCount : columnSpans[type];
       }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

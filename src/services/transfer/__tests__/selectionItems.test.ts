@@ -52,3 +52,12 @@ test('counts an attached note only when it is not selected', async () => {
   expect(photoCounts.unselectedNoteIds).toEqual([note.id]);
   expect(groupCounts.unselectedNoteIds).toEqual([]);
 });
+
+test('leaves out a file whose directory is selected too', async () => {
+  const { services, directory, photo } = await createFixture();
+  const nestedFile = await addTestFile(services, 'b.jpg', { directoryId: directory.id });
+
+  const items = listSelectionItems({ files: [photo, nestedFile], directories: [directory] });
+
+  expect(items).toEqual([directory, photo]);
+});
