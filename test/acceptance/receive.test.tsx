@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openDirectory } from '@/components/files/openFile';
+import { openNewNote } from '@/components/notes/openNewNote';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { useIncomingFileStore } from '@/store/incomingFileStore';
@@ -10,7 +11,7 @@ import { findPlaintextPaths, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
 import { createUnlockedServices } from '@test/support/testLock';
-import { pressButton } from '@test/support/userActions';
+import { pressButton, pressSystemBack } from '@test/support/userActions';
 
 const SHEET_TITLE = /^Copy in \d+ files?$/;
 
@@ -98,4 +99,19 @@ test('offers a failed file and a later one again after Setup check', async () =>
   await setAppState('active');
 
   expect(await screen.findByText('Copy in 2 files')).toBeOnTheScreen();
+});
+
+test('returns from a received photo to the unsaved note below it', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await act(async () => openNewNote(DEFAULT_LOCATION));
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Policy');
+  await shareFile(context, 'a.jpg');
+  await screen.findByRole('button', { name: /^Copy into/ });
+  await pressButton('Copy in');
+  await screen.findByRole('img', { name: 'a', busy: false });
+
+  await pressSystemBack();
+
+  expect(await screen.findByDisplayValue('Policy')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
@@ -41,7 +41,8 @@ export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
     await editor.discardDraft();
     router.back();
   });
-  useBackHandler(requestClose);
+  // A received file can open above this screen.
+  useBackHandler(requestClose, useIsFocused());
 
   return (
     <Screen
