@@ -43,15 +43,16 @@ export function GroupRow({ totals, canResumeRotation }: GroupRowProps) {
         />
       </View>
       {isRepairableGroup(group) && repairableCount > 0 && (
-        <Button
-          isCompact
-          variant="tonal"
-          label="Repair"
-          accessibilityLabel={`Repair ${group} files`}
-          isDisabled={isMaintenanceRunning}
-          onPress={() => startRepair(services, group)}
-          style={styles.button}
-        />
+        <View style={styles.button}>
+          <Button
+            isCompact
+            variant="tonal"
+            label="Repair"
+            accessibilityLabel={`Repair ${group} files`}
+            isDisabled={isMaintenanceRunning}
+            onPress={() => startRepair(services, group)}
+          />
+        </View>
       )}
     </View>
   );

@@ -64,7 +64,7 @@ export const GROUP_DESCRIPTIONS: Record<HealthGroup, GroupDescription> = {
     tone: 'error',
     title: 'Missing',
     countSuffixes: ['file is missing', 'files are missing'],
-    subtitles: ['It was not backed up', 'They were not backed up'],
+    subtitles: ['No copy is backed up', 'No copies are backed up'],
     explanation:
       'Something outside Sealfolio removed these files. Repair puts them back from your backup.',
     emptyTitle: 'No missing files',

@@ -25,13 +25,15 @@ const FROM_RETAINED_FILES = buildSql`
   FROM file_checks c JOIN files f ON f.id = c.file_id JOIN directories d ON d.id = f.directory_id
   WHERE f.is_missing = 0 AND d.trashed_at IS NULL`;
 
-/** A file that was never hashed is recognized by its size and time, which a move keeps. */
-const DELETE_MOVED_FILES = buildSql`
-  DELETE FROM files WHERE is_missing = 1 AND iif(
-    sha256 IS NULL,
-    (size_bytes, modified_at) IN (SELECT f.size_bytes, f.modified_at ${FROM_RETAINED_FILES}),
-    sha256 IN (SELECT c.actual_sha256 ${FROM_RETAINED_FILES})
-  )`;
+const DELETE_MOVED_FILES = [
+  buildSql`
+    DELETE FROM files WHERE is_missing = 1
+      AND sha256 IN (SELECT c.actual_sha256 ${FROM_RETAINED_FILES})`,
+  // A file that was never hashed is recognized by its size and time, which a move keeps.
+  buildSql`
+    DELETE FROM files WHERE is_missing = 1 AND sha256 IS NULL
+      AND modified_at || size_bytes IN (SELECT f.modified_at || f.size_bytes ${FROM_RETAINED_FILES})`,
+];
 
 /** Starts a check, unless one can be resumed. */
 export function beginCheck(database: Database): Promise<void> {
@@ -46,7 +48,7 @@ export function finishCheck(
   { finishedAt, unreadableDirectoryCount }: FinishedCheck,
 ): Promise<void> {
   return database.runStatements(
-    DELETE_MOVED_FILES,
+    ...DELETE_MOVED_FILES,
     buildSql`INSERT OR IGNORE INTO file_checks (file_id) SELECT id FROM files WHERE is_missing = 1`,
     buildSql`
       UPDATE integrity_checks

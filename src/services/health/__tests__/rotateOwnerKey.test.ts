@@ -2,6 +2,7 @@ import { getFile } from '@/database/files/fileLookups';
 import { getHealthSummary } from '@/services/health/healthSummary';
 import { rotateOwnerKey } from '@/services/health/rotateOwnerKey';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
+import { resolveKeyRef } from '@/services/keys/keyLookup';
 import { trashFile } from '@/services/trash/moveToTrash';
 import { OperationCanceled } from '@/utils/errors';
 import { generateKeyPair, type KeyPair } from '@dev/fakes/openKeychain/generateKeys';
@@ -34,6 +35,7 @@ beforeAll(async () => {
 test('keeps the content, recipients and date, and signs with the new key', async () => {
   const context = await createTestServices();
   const { services, keys } = context;
+  await resolveKeyRef(services, keys.accountant.keyId);
   const file = await addTestFile(services, 'A.jpg', {
     content: PHOTO_BYTES,
     recipientKeyIds: [keys.accountant.keyId],
