@@ -70,7 +70,7 @@ export async function sendFiles(
   request: SendRequest,
   control: TaskControl = {},
 ): Promise<void> {
-  const { keyService, plaintextStore, settingsStore } = dependencies;
+  const { keyService, settingsStore } = dependencies;
   const { recipientKeyIds, sign } = request;
   assertSendable(request);
   assertValidOutputStem(request.stem);
@@ -92,8 +92,7 @@ export async function sendFiles(
         innerFileName,
       });
     });
-    // Waits for the unlock, so that no share sheet or picker opens over the lock screen.
-    await plaintextStore.runRepeatable(async () => throwIfCanceled(control.signal));
+    throwIfCanceled(control.signal);
     await deliverCiphertext(dependencies, request, outputPath, encryptOptions);
   });
 }

@@ -21,7 +21,7 @@ const DOWNSCALED_ENCODINGS: Encoding[] = [
   { maxEdgePixels: 1400, quality: 50 },
 ];
 /** Even a square image of pure noise fits with this. */
-const SMALLEST_ENCODING: Encoding = { maxEdgePixels: 1000, quality: 40 };
+const SMALLEST_ENCODING: Encoding = { maxEdgePixels: 900, quality: 40 };
 
 /** Returns the source without its metadata, or null if it has to be encoded again. */
 async function readEmbeddableJpeg(

@@ -12,8 +12,8 @@ export async function writePdf(
   outputPath: string,
   { signal, onProgress }: TaskControl,
 ): Promise<void> {
-  // Imported here so that pdf-lib is not evaluated at startup.
-  const { PdfFileWriter } = await import('./PdfFileWriter');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluates pdf-lib on first use, not at startup. Jest has no `import()`.
+  const { PdfFileWriter }: typeof import('./PdfFileWriter') = require('./PdfFileWriter');
   const writer = await PdfFileWriter.createFile(dependencies.fileStore, outputPath);
 
   for (const [index, file] of content.files.entries()) {

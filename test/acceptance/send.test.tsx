@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveKeyRef } from '@/database/keyRefs';
+import { saveRecipientSelection } from '@/services/keys/recipients';
+import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import { renderApp } from '@test/support/renderApp';
+import { addTestFile, modifyByte } from '@test/support/testFiles';
+import { toKeyRef } from '@test/support/testKeys';
+import {
+  addTestPages,
+  decryptSharedFile,
+  readPdfPages,
+  readZipEntries,
+} from '@test/support/testSend';
+import { pressButton } from '@test/support/userActions';
+
+let context: TestContext;
+let pagePaths: string[];
+
+beforeEach(async () => {
+  context = await createTestServices();
+  const { keys, services } = context;
+  await saveKeyRef(services.database, toKeyRef(keys.accountant));
+  await saveRecipientSelection(services, { keyIds: [keys.accountant.keyId], isDefault: false });
+  pagePaths = (await addTestPages(context, [100, 200, 300])).map(({ path }) => path);
+  await addTestFile(services, 'Page 1.jpg.asc.note.txt', { content: 'Paid in cash' });
+  await renderApp(services);
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('4 selected');
+  await pressButton('Send');
+});
+
+async function toggleControl(role: 'checkbox' | 'switch', name: string) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function sendToAccountant(): Promise<Buffer> {
+  await toggleControl('checkbox', 'Accountant');
+  await pressButton('Encrypt and send');
+  await waitFor(() => expect(context.shareSheet.sharedFiles).toHaveLength(1));
+  await screen.findByRole('button', { name: 'Select' });
+  return decryptSharedFile(context);
+}
+
+test('preselects nobody and says that only the owner could open the result', async () => {
+  expect(await screen.findByRole('checkbox', { name: 'Accountant' })).not.toBeChecked();
+  expect(screen.getByText(/^Only you can open it/)).toBeOnTheScreen();
+});
+
+test('sends a selection to a key that was used before in three taps', async () => {
+  const pages = await readPdfPages(await sendToAccountant());
+
+  expect(pages.map(({ imageWidth }) => imageWidth)).toEqual([100, 200, 300]);
+});
+
+test('sends the pages in the order that the user chose', async () => {
+  await pressButton('Reorder');
+  await pressButton('Page 3, Page 3');
+  await pressButton('Page 1, Page 1');
+  await pressButton('Move Page 1 down');
+  await pressButton('Done');
+
+  const pages = await readPdfPages(await sendToAccountant());
+
+  expect(pages.map(({ imageWidth }) => imageWidth)).toEqual([300, 200, 100]);
+});
+
+test('sends a ZIP with the note once notes are included', async () => {
+  await toggleControl('switch', 'Include notes');
+
+  const entries = await readZipEntries(await sendToAccountant());
+
+  expect(String(entries['Page 1.jpg.asc.note.txt'])).toBe('Paid in cash');
+});
+
+test('names the file that failed and keeps the choices', async () => {
+  await modifyByte(context.fileStore, pagePaths[1] ?? '');
+  await toggleControl('checkbox', 'Accountant');
+
+  await pressButton('Encrypt and send');
+
+  expect(await screen.findByText('Page 2.jpg.asc')).toBeOnTheScreen();
+  expect(screen.getByText(/^This file is damaged/)).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await screen.findByRole('checkbox', { name: 'Accountant' })).toBeChecked();
+});
