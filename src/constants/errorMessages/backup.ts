@@ -7,7 +7,7 @@ export const BACKUP_MESSAGES = {
   backupDriveMissing: 'The backup drive or folder was not found. Connect it and try again.',
   backupAccessRevoked: 'Sealfolio may no longer use the backup folder. Choose it again.',
   backupDriveFull:
-    'The backup drive is full. Free some space or remove old copies, and the backup continues where it stopped.',
+    'The backup drive is full. Free some space or remove old copies, then try again.',
   backupIncomplete: 'Some files could not be backed up. Try again to see which ones.',
   backupCopyMismatch: 'The drive did not store this file correctly. It may be failing.',
   backupSourceDamaged: 'This file is damaged or was changed, and the backup has no good copy.',
