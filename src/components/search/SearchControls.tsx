@@ -81,5 +81,6 @@ export function SearchControls({
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
-  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+  // The vertical padding holds the touch targets of the chips, which the scroll view would clip.
+  filters: { gap: 10, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
 });

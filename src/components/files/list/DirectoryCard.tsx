@@ -49,8 +49,9 @@ export function DirectoryCard({ directory, scope, isSelecting, onOpen }: Directo
           ) : (
             <IconTile icon={Folder} />
           )}
-          <EntryText name={directory.name} scope={scope} caption={caption} />
-          <BadgeRow badges={badges} size="xs" />
+          <EntryText name={directory.name} scope={scope} caption={caption}>
+            <BadgeRow badges={badges} size="xs" />
+          </EntryText>
         </Card>
       )}
     </SelectableEntry>

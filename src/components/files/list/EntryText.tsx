@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/primitives/Text';
@@ -10,25 +11,34 @@ interface EntryTextProps {
   scope: FileScope;
   caption: string;
   isError?: boolean;
+  /** Ends the caption line, which leaves the full width to the name. */
+  children?: ReactNode;
 }
 
 export function joinCaption(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function EntryText({ name, scope, caption, isError }: EntryTextProps) {
+export function EntryText({ name, scope, caption, isError, children }: EntryTextProps) {
   return (
     <View style={styles.column}>
-      <Text variant="rowTitle" numberOfLines={1}>
-        <HighlightedText text={name} scope={scope} />
-      </Text>
-      <Text variant="caption" tone={isError ? 'error' : 'muted'} numberOfLines={isError ? 2 : 1}>
-        {caption}
-      </Text>
+      <HighlightedText variant="rowTitle" numberOfLines={1} text={name} scope={scope} />
+      <View style={styles.captionLine}>
+        <Text
+          style={styles.column}
+          variant="caption"
+          tone={isError ? 'error' : 'muted'}
+          numberOfLines={isError ? 2 : 1}
+        >
+          {caption}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
+  captionLine: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -38,9 +38,12 @@ export function FileTile({ file, scope, ...props }: FileTileProps) {
             {props.isSelecting && <SelectionMark isSelected={isSelected} isOverImage />}
           </View>
           <View style={styles.text}>
-            <Text variant="label" numberOfLines={2}>
-              <HighlightedText text={getDisplayName(file.name)} scope={scope} />
-            </Text>
+            <HighlightedText
+              variant="label"
+              numberOfLines={2}
+              text={getDisplayName(file.name)}
+              scope={scope}
+            />
             {context !== null && (
               <Text variant="caption" tone="muted" numberOfLines={1}>
                 {context}

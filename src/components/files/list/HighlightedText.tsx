@@ -1,20 +1,27 @@
-import { Text } from 'react-native';
-
-import { useTheme } from '@/contexts/ThemeContext';
+import { Text } from '@/components/primitives/Text';
+import type { TextVariant } from '@/constants/typography';
 import type { FileScope } from '@/types/files';
 import { splitAtMatch } from '@/utils/searchText';
 
-/** Colors the part of `text` that a search matched. It inherits the font of the text around it. */
-export function HighlightedText({ text, scope }: { text: string; scope: FileScope }) {
-  const { colors } = useTheme();
+interface HighlightedTextProps {
+  text: string;
+  scope: FileScope;
+  variant: TextVariant;
+  numberOfLines: number;
+}
+
+/** Colors the part of `text` that a search matched. */
+export function HighlightedText({ text, scope, ...textProps }: HighlightedTextProps) {
   const parts = scope.type === 'search' ? splitAtMatch(text, scope.query) : null;
-  if (!parts) return text;
+  if (!parts) return <Text {...textProps}>{text}</Text>;
   const [before, match, after] = parts;
   return (
-    <>
+    <Text {...textProps}>
       {before}
-      <Text style={{ color: colors.primaryText }}>{match}</Text>
+      <Text variant={textProps.variant} tone="primary">
+        {match}
+      </Text>
       {after}
-    </>
+    </Text>
   );
 }
