@@ -17,7 +17,7 @@ export function decodeNoteText(bytes: Uint8Array): { body: string; textFormat: T
   const text = Buffer.from(bytes).toString('utf8');
   const hasByteOrderMark = text.startsWith(BYTE_ORDER_MARK);
   return {
-    body: text.slice(hasByteOrderMark ? 1 : 0).replace(/\r\n/g, '\n'),
+    body: text.slice(hasByteOrderMark ? 1 : 0).replace(/\r\n?/g, '\n'),
     textFormat: { hasByteOrderMark, lineEnding: text.includes('\r\n') ? '\r\n' : '\n' },
   };
 }
