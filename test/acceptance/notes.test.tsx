@@ -148,6 +148,16 @@ describe('changing the owner key in Settings', () => {
     expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('Old');
   });
 
+  test('offers the rotation and reports what still needs the previous key', async () => {
+    await startKeyChange();
+
+    await pressButton('Choose key');
+    await pressButton('Move now');
+
+    expect(await screen.findByText('1 file moved to your current key')).toBeOnTheScreen();
+    expect(screen.getByText('Earlier backups')).toBeOnTheScreen();
+  });
+
   test('refuses a key that cannot encrypt', async () => {
     const { services, openKeychain, keys } = await startKeyChange();
     openKeychain.failNextRequest('ENCRYPT');

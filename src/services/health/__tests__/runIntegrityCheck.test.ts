@@ -192,6 +192,16 @@ test('reports a directory that cannot be listed and checks its known files', asy
   });
 });
 
+test('a file behind a revoked storage permission is not called missing', async () => {
+  const { services, device } = await createTestServices({ isOlderDevice: true });
+  await addTestFile(services, 'A.jpg', { directoryId: 'download' });
+  device.storagePermission.status = 'denied';
+
+  await runIntegrityCheck(services);
+
+  expect(await getGroupNames(services)).toEqual({ uncheckable: ['A.jpg.asc'] });
+});
+
 test('makes the missing thumbnail of a photo and leaves no plaintext', async () => {
   const { services } = await createTestServices();
   await addTestFile(services, 'A.jpg');
