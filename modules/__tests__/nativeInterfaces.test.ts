@@ -29,16 +29,21 @@ function parseKotlinSignatures(source: string): Signatures {
   );
 }
 
-/** Reads the classes that are registered for autolinking, keyed by module name. */
-function readKotlinModules(packageName: string): Record<string, Signatures> {
+/** Returns the source of each class that is registered for autolinking. */
+function readKotlinSources(packageName: string): string[] {
   const configText = readPackageFile(packageName, 'expo-module.config.json');
   const classNames = moduleConfigSchema.parse(JSON.parse(configText)).android.modules;
+  return classNames.map((className) =>
+    readPackageFile(packageName, `android/src/main/java/${className.replaceAll('.', '/')}.kt`),
+  );
+}
+
+function readKotlinModules(packageName: string): Record<string, Signatures> {
   return Object.fromEntries(
-    classNames.map((className) => {
-      const sourcePath = `android/src/main/java/${className.replaceAll('.', '/')}.kt`;
-      const source = readPackageFile(packageName, sourcePath);
-      return [/\bName\("(\w+)"\)/.exec(source)?.[1], parseKotlinSignatures(source)];
-    }),
+    readKotlinSources(packageName).map((source) => [
+      /\bName\("(\w+)"\)/.exec(source)?.[1],
+      parseKotlinSignatures(source),
+    ]),
   );
 }
 
@@ -71,3 +76,12 @@ test.each(PACKAGE_NAMES)(
     expect(readTypeScriptModules(packageName)).toEqual(kotlinModules);
   },
 );
+
+// Kotlin rejects such a lambda as an overload ambiguity, and CI cannot compile these classes.
+test.each(PACKAGE_NAMES)('%s has no Coroutine lambda without an arrow', (packageName) => {
+  const ambiguousDeclarations = readKotlinSources(packageName)
+    .flatMap((source) => source.match(KOTLIN_FUNCTION_PATTERN) ?? [])
+    .filter((declaration) => declaration.endsWith('Coroutine {'));
+
+  expect(ambiguousDeclarations).toEqual([]);
+});
