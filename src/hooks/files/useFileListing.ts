@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -30,6 +30,7 @@ export function sumSizes(entries: { sizeBytes: number }[]): number {
 function useFilePages(scope: FileScope, sort: FileSort) {
   const { database } = useServices();
   const isFocused = useIsFocused();
+  const isViewerOpen = usePathname() === '/viewer';
   return useInfiniteQuery({
     queryKey: [INDEX_QUERY_KEY, 'filePages', scope, sort],
     queryFn: ({ pageParam }) =>
@@ -38,7 +39,8 @@ function useFilePages(scope: FileScope, sort: FileSort) {
     getNextPageParam: (page) => (page.length === PAGE_SIZE ? { after: page.at(-1) } : null),
     placeholderData: keepPreviousData,
     // A covered list does not read its pages again after each commit, but once when it returns.
-    enabled: isFocused,
+    // Under Viewer a single page stays current, so that a file deleted there does not reappear.
+    enabled: ({ state }) => isFocused || (isViewerOpen && state.data?.pages.length === 1),
   });
 }
 

@@ -1,18 +1,20 @@
 import {
+  buildDirectoryMove,
   deleteDirectoryRow,
   getDirectory,
   listChildDirectories,
   listSubtree,
-  updateDirectoryPath,
 } from '@/database/directories';
-import { getFile } from '@/database/files/fileLookups';
+import { findFile } from '@/database/files/fileLookups';
 import { listDirectoryFiles } from '@/database/files/filePages';
 import type { DirectoryEntry } from '@/types/files';
 import { AppError, throwIfCanceled } from '@/utils/errors';
 import { assertValidName } from '@/utils/nameRules';
 import { getRelativeSegments, isPathWithin, joinPath } from '@/utils/paths';
 
-import { relocateFile } from '../files/moveFile';
+import { listAttachments, sortTargetsFirst } from '../files/attachments';
+import { relocateFiles } from '../files/moveFile';
+import { renameDirectoryPath } from '../files/moveJournal';
 import { findUnusedDirectoryName } from '../files/unusedNames';
 import { scanSubtree } from '../scan/scanDirectory';
 import type { StorageDependencies } from '../Services';
@@ -25,19 +27,19 @@ async function renameWithinLocation(
   parentId: string,
   requestedName: string,
 ): Promise<DirectoryEntry> {
-  const { database, fileStore } = dependencies;
+  const { database } = dependencies;
   const parent = await getDirectory(database, parentId);
   const ownNames = parentId === directory.parentId ? [directory.name] : [];
   const name = await findUnusedDirectoryName(dependencies, parent, requestedName, ownNames);
   const path = joinPath(parent.path, name);
   if (path !== directory.path) {
-    await fileStore.renamePath(directory.path, path);
-    await updateDirectoryPath(database, directory, { parentId, name, path });
+    const statements = buildDirectoryMove(directory, { parentId, name, path });
+    await renameDirectoryPath(dependencies, directory.path, path, statements);
   }
   return getDirectory(database, directory.id);
 }
 
-/** Moves file by file, so that a failure or a cancel leaves each file whole on one side. */
+/** After a failure or a cancel, each file is on one side with its notes and signatures. */
 async function moveToOtherLocation(
   dependencies: StorageDependencies,
   source: DirectoryEntry,
@@ -48,11 +50,14 @@ async function moveToOtherLocation(
   const target = await withStorageLock(() =>
     createChildDirectory(dependencies, parent, source.name),
   );
-  for (const { id } of await listDirectoryFiles(database, source.id)) {
+  for (const { id } of sortTargetsFirst(await listDirectoryFiles(database, source.id))) {
     throwIfCanceled(signal);
     await withStorageLock(async () => {
-      const file = await getFile(database, id);
-      await relocateFile(dependencies, file, target, file.name);
+      const file = await findFile(database, id);
+      // It has followed its target, or another operation has moved or deleted it.
+      if (file?.directoryId !== source.id) return;
+      const group = [file, ...(await listAttachments(database, file))];
+      await relocateFiles(dependencies, group, await getDirectory(database, target.id));
     });
   }
   for (const child of await listChildDirectories(database, source.id)) {

@@ -12,7 +12,7 @@ import { withStagingFile } from './staging';
 
 export interface NewEncryptedFile extends Pick<
   NewFile,
-  'directoryId' | 'id' | 'capturedAt' | 'modifiedAt' | 'attachmentNames'
+  'directoryId' | 'id' | 'capturedAt' | 'modifiedAt' | 'attachmentNames' | 'attachmentTarget'
 > {
   input: DataInput;
   /** The name without `.asc` or `.gpg`. */

@@ -2,6 +2,7 @@ import { getDirectory } from '@/database/directories';
 import { getFile } from '@/database/files/fileLookups';
 import { buildFileInsert, buildRestoredFileDelete } from '@/database/files/fileWrites';
 import type { FileEntry, FileKind, SignatureState } from '@/types/files';
+import { AppError } from '@/utils/errors';
 import { parseCaptureTime } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
 import { joinPath } from '@/utils/paths';
@@ -26,8 +27,17 @@ export interface NewFile {
   modifiedAt?: string;
   /** Names of existing notes and signatures that the new file may adopt. */
   attachmentNames?: string[];
+  /** For a note or a signature, the entry that `name` was derived from. */
+  attachmentTarget?: FileEntry;
   /** True only after the user confirmed a dialog that says plaintext will be in shared storage. */
   isPlaintextConfirmed?: boolean;
+}
+
+/** A note or a signature attaches by name, so at the old path of its target it would be orphaned. */
+async function assertNotMoved({ database }: StorageDependencies, { id, path }: FileEntry) {
+  if ((await getFile(database, id)).path !== path) {
+    throw new AppError('fileChanged', `attachmentTarget has moved (path=${path})`);
+  }
 }
 
 /** Copies `sourcePath` into a directory and indexes it. It never overwrites. */
@@ -42,6 +52,7 @@ export async function addFile(
   const sha256 = await fileStore.computeSha256(sourcePath);
 
   return withStorageLock(async () => {
+    if (newFile.attachmentTarget) await assertNotMoved(dependencies, newFile.attachmentTarget);
     const directory = await getDirectory(database, directoryId);
     const name = await findUnusedFileName(dependencies, directory, requestedName, attachmentNames);
 

@@ -1,5 +1,6 @@
 import { findFile } from '@/database/files/fileLookups';
 import { buildFileDelete } from '@/database/files/fileWrites';
+import { findMissingFile } from '@/database/health/healthGroups';
 
 import type { StorageDependencies } from '../Services';
 import { listNotes, listUnsharedSignatures } from './attachments';
@@ -15,12 +16,16 @@ export function deleteFile(
 ): Promise<void> {
   return withStorageLock(async () => {
     const file = await findFile(database, fileId);
-    if (!file) return;
-    const notes = includeNotes ? await listNotes(database, file) : [];
-    for (const member of [file, ...notes, ...(await listUnsharedSignatures(database, file))]) {
-      await fileStore.deletePath(member.path);
-      await database.runStatements(buildFileDelete(member.id));
+    if (!file) {
+      // Otherwise an integrity check would offer to bring the file back.
+      if (await findMissingFile(database, fileId)) await database.runStatements(buildFileDelete(fileId));
+      return;
     }
+    const notes = includeNotes ? await listNotes(database, file) : [];
+    const members = [file, ...notes, ...(await listUnsharedSignatures(database, file))];
+    // The disk goes first, so that this frees space even when the index cannot be written.
+    for (const { path } of members) await fileStore.deletePath(path);
+    await database.runStatements(...members.map(({ id }) => buildFileDelete(id)));
     await encryptedCache.deleteOrphans();
   });
 }

@@ -1,64 +1,97 @@
 import { getDirectory } from '@/database/directories';
 import { getFile } from '@/database/files/fileLookups';
 import { buildFileUpdate } from '@/database/files/fileWrites';
+import type { PendingMove } from '@/database/pendingMoves';
+import type { SqlStatement } from '@/database/sql';
 import type { DirectoryEntry, FileEntry } from '@/types/files';
 import { replaceStem } from '@/utils/fileNames';
 import { assertValidName } from '@/utils/nameRules';
-import { joinPath } from '@/utils/paths';
+import { getBaseName, joinPath } from '@/utils/paths';
 
 import type { StorageDependencies } from '../Services';
 import { AttachmentNameMap, listAttachments } from './attachments';
+import { runMoves } from './moveJournal';
 import { findUnusedFileName } from './unusedNames';
 import { writeToLocation } from './writeToLocation';
 
-/** Moves one file to the unused `name` in `directory`. The caller holds the storage lock. */
-export async function relocateFile(
+type TargetDirectory = Pick<DirectoryEntry, 'id' | 'location' | 'path'>;
+
+function planMove(file: FileEntry, directory: TargetDirectory, name: string): PendingMove {
+  return {
+    method: file.location === directory.location ? 'rename' : 'copy',
+    indexedPath: file.path,
+    otherPath: joinPath(directory.path, name),
+  };
+}
+
+/** Returns the statement that indexes `file` at its new path. */
+async function writeTarget(
   dependencies: StorageDependencies,
   file: FileEntry,
-  directory: Pick<DirectoryEntry, 'id' | 'location' | 'path'>,
-  name: string,
-): Promise<void> {
-  const { database, fileStore } = dependencies;
-  const targetPath = joinPath(directory.path, name);
-  const changes = { directoryId: directory.id, name, deletedAt: null };
-  if (targetPath === file.path) return;
-
-  if (file.location === directory.location) {
-    await fileStore.renamePath(file.path, targetPath);
-    await database.runStatements(buildFileUpdate(file.id, changes));
-    return;
+  { id: directoryId, location }: TargetDirectory,
+  { method, otherPath: targetPath }: PendingMove,
+): Promise<SqlStatement> {
+  const changes = { directoryId, name: getBaseName(targetPath), deletedAt: null };
+  if (method === 'rename') {
+    await dependencies.fileStore.renamePath(file.path, targetPath);
+    return buildFileUpdate(file.id, changes);
   }
-
-  // The source is deleted last, so a crash leaves two copies and never none.
   const { modifiedAt } = await writeToLocation(dependencies, {
     sourcePath: file.path,
     targetPath,
-    location: directory.location,
+    location,
     overwrite: false,
     modifiedAt: file.modifiedAt,
   });
-  await database.runStatements(buildFileUpdate(file.id, { ...changes, modifiedAt }));
-  await fileStore.deletePath(file.path);
+  return buildFileUpdate(file.id, { ...changes, modifiedAt });
 }
 
-/** Moves `file` to the unused `name`, and then `attachments` to the names that match it. */
-export async function relocateMembers(
+/** Moves all of `files` to unused names in `directory`, or none. The caller holds the storage lock. */
+export async function relocateFiles(
+  dependencies: StorageDependencies,
+  files: FileEntry[],
+  directory: TargetDirectory,
+  getTargetName = ({ name }: FileEntry) => name,
+): Promise<void> {
+  const moves = files
+    .map((file) => ({ file, ...planMove(file, directory, getTargetName(file)) }))
+    .filter(({ indexedPath, otherPath }) => indexedPath !== otherPath);
+  if (moves.length === 0) return;
+  await runMoves(dependencies, moves, async () => {
+    const statements: SqlStatement[] = [];
+    for (const move of moves) {
+      statements.push(await writeTarget(dependencies, move.file, directory, move));
+    }
+    return statements;
+  });
+}
+
+export function relocateFile(
+  dependencies: StorageDependencies,
+  file: FileEntry,
+  directory: TargetDirectory,
+  name: string,
+): Promise<void> {
+  return relocateFiles(dependencies, [file], directory, () => name);
+}
+
+/** Moves `file` to the unused `name`, and `attachments` to the names that match it. */
+export function relocateMembers(
   dependencies: StorageDependencies,
   file: FileEntry,
   attachments: FileEntry[],
   directory: DirectoryEntry,
   name: string,
 ): Promise<void> {
-  await relocateFile(dependencies, file, directory, name);
   const nameMap = new AttachmentNameMap();
   nameMap.recordStoredName(file.name, name);
-  for (const attachment of attachments) {
-    await relocateFile(dependencies, attachment, directory, nameMap.resolveName(attachment.name));
-  }
+  return relocateFiles(dependencies, [file, ...attachments], directory, (member) =>
+    member === file ? name : nameMap.resolveName(member.name),
+  );
 }
 
 /** Moves `file` with its notes and signatures. The caller holds the storage lock. */
-export async function relocateGroup(
+async function relocateGroup(
   dependencies: StorageDependencies,
   file: FileEntry,
   directoryId: string,

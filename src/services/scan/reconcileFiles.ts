@@ -14,7 +14,8 @@ import type { StorageDependencies } from '../Services';
 
 interface IndexedRows {
   visibleFile?: FileEntry;
-  missingFile?: FileEntry;
+  /** Several files may have vanished under one name. */
+  missingFiles: FileEntry[];
 }
 
 /** Returns the statements that make the index agree with the disk about `name`. */
@@ -22,7 +23,7 @@ async function buildReconciliation(
   { cryptoProvider, fileStore }: StorageDependencies,
   directory: DirectoryEntry,
   name: string,
-  { visibleFile, missingFile }: IndexedRows,
+  { visibleFile, missingFiles }: IndexedRows,
 ): Promise<SqlStatement[]> {
   const path = joinPath(directory.path, name);
   const stat = await fileStore.getFileStat(path);
@@ -32,7 +33,7 @@ async function buildReconciliation(
   if (visibleFile && matchesStat(visibleFile, stat)) return [];
 
   const fields = { ...(await inspectFile(fileStore, path, name)), ...getStatFields(stat) };
-  const file = visibleFile ?? missingFile;
+  const file = visibleFile ?? missingFiles.find((row) => matchesStat(row, stat)) ?? missingFiles[0];
   if (file) {
     // `sha256` stays as recorded, so that the next verification notices a change.
     const update = buildFileUpdate(file.id, {
@@ -73,7 +74,7 @@ export function reconcileFiles(
       names.map((name) =>
         buildReconciliation(dependencies, directory, name, {
           visibleFile: visibleFiles.find((file) => file.name === name),
-          missingFile: missingFiles.find((file) => file.name === name),
+          missingFiles: missingFiles.filter((file) => file.name === name),
         }),
       ),
     );

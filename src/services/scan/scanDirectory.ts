@@ -1,9 +1,7 @@
 import {
   getDirectory,
-  getScannedModifiedAtMs,
   listChildDirectories,
   listUnscannedDirectories,
-  setScannedModifiedAtMs,
 } from '@/database/directories';
 import { buildFileUpdate } from '@/database/files/fileWrites';
 import type { DirectoryItem } from '@/types/fileStore';
@@ -12,12 +10,13 @@ import { joinPath } from '@/utils/paths';
 
 import { runBatch } from '../batch/runBatch';
 import { isHiddenName } from '../files/hiddenNames';
+import { recoverMoves } from '../files/moveJournal';
 import { isTemporaryName } from '../files/writeToLocation';
 import type { StorageDependencies } from '../Services';
 import { compareListing } from './compareListing';
 import { reconcileDirectories } from './reconcileDirectories';
 import { reconcileFiles } from './reconcileFiles';
-import { canSkipScan } from './scanState';
+import { canSkipScan, recordScan } from './scanState';
 
 // The storage lock is released after each chunk, so a capture never waits for a whole scan.
 const CHUNK_SIZE = 100;
@@ -42,6 +41,8 @@ export async function deleteTemporaryFiles(
 /** Makes the rows of one directory agree with its listing. A failed listing changes no row. */
 async function scanEntries(dependencies: StorageDependencies, directoryId: string): Promise<void> {
   const { database, fileStore, withStorageLock } = dependencies;
+  // A move that a full disk interrupted must not be indexed as an outside change.
+  await withStorageLock(() => recoverMoves(dependencies));
   const { path } = await getDirectory(database, directoryId, { includeTrashed: true });
   const stat = await fileStore.getFileStat(path);
   const items = await fileStore.listDirectory(path);
@@ -63,9 +64,7 @@ async function scanEntries(dependencies: StorageDependencies, directoryId: strin
   );
   if (failures[0]) throw failures[0].error;
 
-  if (stat && stat.modifiedAtMs !== (await getScannedModifiedAtMs(database, directoryId))) {
-    await setScannedModifiedAtMs(database, directoryId, stat.modifiedAtMs);
-  }
+  if (stat) await recordScan(dependencies, directoryId, stat.modifiedAtMs);
 }
 
 /**

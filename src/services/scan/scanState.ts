@@ -1,6 +1,7 @@
 import { getScannedModifiedAtMs, setScannedModifiedAtMs } from '@/database/directories';
 import { countDirectoryFiles } from '@/database/directoryTotals';
 import type { DirectoryEntry } from '@/types/files';
+import { hasErrorCode } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -22,6 +23,20 @@ export async function canSkipScan(
   return stat?.modifiedAtMs === (await getScannedModifiedAtMs(database, directory.id));
 }
 
+/** The time only saves later scans, so a full disk must not keep a directory from being deleted. */
+export async function recordScan(
+  { database }: Dependencies,
+  directoryId: string,
+  modifiedAtMs: number,
+): Promise<void> {
+  if (modifiedAtMs === (await getScannedModifiedAtMs(database, directoryId))) return;
+  try {
+    await setScannedModifiedAtMs(database, directoryId, modifiedAtMs);
+  } catch (error) {
+    if (!hasErrorCode(error, 'diskFull')) throw error;
+  }
+}
+
 /** Runs `operation`, which changes the directory and its rows alike, without causing a rescan. */
 export async function keepScanCurrent(
   dependencies: Dependencies,
@@ -31,5 +46,5 @@ export async function keepScanCurrent(
   const wasCurrent = await canSkipScan(dependencies, directory);
   await operation();
   const stat = wasCurrent ? await dependencies.fileStore.getFileStat(directory.path) : null;
-  if (stat) await setScannedModifiedAtMs(dependencies.database, directory.id, stat.modifiedAtMs);
+  if (stat) await recordScan(dependencies, directory.id, stat.modifiedAtMs);
 }

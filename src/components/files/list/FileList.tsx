@@ -1,10 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { FileActionSet } from '@/components/files/actions/FileActionSet';
 import type { PressHandler } from '@/components/primitives/types';
 import { SPACING } from '@/constants/layout';
+import { useIsHidden } from '@/contexts/HiddenContext';
 import type { FileListing } from '@/hooks/files/useFileListing';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 import { startSelection } from '@/store/selectionStore';
@@ -47,6 +49,9 @@ export function FileList({
   const { scope, sort, layout, directories, files, isLoading, loadNextPage } = listing;
   const filesTitle = getFilesTitle(listing);
   const { tabBarClearance } = useBottomSpacing();
+  // A hidden list can measure its rows as empty, and would then load every page.
+  const isHidden = useIsHidden();
+  const isFocused = useIsFocused();
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   const columnCount = isWide ? 2 * COLUMN_COUNT : COLUMN_COUNT;
   const columnSpans = scope.type === 'directory' ? COLUMN_SPANS : RESULT_COLUMN_SPANS;
@@ -85,7 +90,7 @@ export function FileList({
       }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={loadNextPage}
+      onEndReached={isFocused && !isHidden ? loadNextPage : undefined}
       onEndReachedThreshold={2}
       // Otherwise a new directory or file would be inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
