@@ -1,4 +1,4 @@
-import type { Device } from '@/types/adapters';
+import type { Device, WindowTheme } from '@/types/adapters';
 import type { PermissionStatus } from '@/types/imaging';
 
 import { FakePermission } from './FakePermission';
@@ -9,6 +9,7 @@ export class FakeDevice implements Device {
   vibrationCount = 0;
   appSettingsOpenCount = 0;
   isScreenCaptureBlocked = true;
+  windowTheme: WindowTheme | null = null;
 
   async vibrateOnce(): Promise<void> {
     this.vibrationCount += 1;
@@ -28,5 +29,9 @@ export class FakeDevice implements Device {
 
   async setScreenCaptureBlocked(isBlocked: boolean): Promise<void> {
     this.isScreenCaptureBlocked = isBlocked;
+  }
+
+  async setWindowTheme(theme: WindowTheme): Promise<void> {
+    this.windowTheme = theme;
   }
 }

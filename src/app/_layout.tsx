@@ -4,6 +4,7 @@ import { LockGate } from '@/components/lock/LockGate';
 import { OverlayHost } from '@/components/primitives/OverlayHost';
 import { StartupScreen } from '@/components/shell/StartupScreen';
 import { ThemedStack } from '@/components/shell/ThemedStack';
+import { ThemedWindow } from '@/components/shell/ThemedWindow';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useIndexInvalidation } from '@/hooks/useIndexInvalidation';
@@ -21,6 +22,7 @@ export default function RootLayout() {
 
   return (
     <ThemeProvider preference={theme}>
+      <ThemedWindow />
       <LockGate>
         <OverlayHost areStatusToastsEnabled={toasts}>
           {connectionStatus === 'checking' ? (

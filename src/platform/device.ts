@@ -5,8 +5,8 @@ import { Linking } from 'react-native';
 
 import type { Device } from '@/types/adapters';
 
+import { setScreenCaptureBlocked, setWindowTheme } from './activityWindow';
 import { convertPermissionResponse } from './permissions';
-import { setScreenCaptureBlocked } from './screenCapture';
 
 /** Limits expo-media-library to WRITE_EXTERNAL_STORAGE, which is declared up to API 29. */
 const WRITE_ONLY = true;
@@ -20,4 +20,5 @@ export const device: Device = {
   requestStoragePermission: () =>
     requestPermissionsAsync(WRITE_ONLY).then(convertPermissionResponse),
   setScreenCaptureBlocked,
+  setWindowTheme,
 };

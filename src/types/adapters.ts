@@ -37,6 +37,13 @@ export interface PurgeScheduler {
   cancelPurge(): Promise<void>;
 }
 
+export interface WindowTheme {
+  /** Shows behind screen transitions and the keyboard. */
+  backgroundColor: string;
+  /** Selects the style of the navigation bar. */
+  isDark: boolean;
+}
+
 export interface Device {
   appVersion: string;
   vibrateOnce(): Promise<void>;
@@ -46,6 +53,7 @@ export interface Device {
   requestStoragePermission(): Promise<PermissionStatus>;
   /** Sets or clears FLAG_SECURE. Every launch starts with it set. */
   setScreenCaptureBlocked(isBlocked: boolean): Promise<void>;
+  setWindowTheme(theme: WindowTheme): Promise<void>;
 }
 
 export type AuthenticationResult = 'success' | 'canceled' | 'lockedOut' | 'failed';

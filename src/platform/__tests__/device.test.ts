@@ -5,7 +5,7 @@ import { device } from '../device';
 const mockGetPermissions = jest.fn();
 const mockRequestPermissions = jest.fn();
 
-jest.mock('../screenCapture', () => ({ setScreenCaptureBlocked: jest.fn() }));
+jest.mock('../activityWindow', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
