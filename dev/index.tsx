@@ -1,5 +1,6 @@
 // First, because expo-router reads the page's address when it is imported.
 import './scenarios/launchUrl';
+import './fakes/idleCallbackGlobal';
 import './styles.css';
 
 import { registerRootComponent } from 'expo';

@@ -1,3 +1,5 @@
+import '@dev/fakes/idleCallbackGlobal';
+
 import initSqlJs from 'sql.js';
 
 import type { Adapters } from '@/types/adapters';
