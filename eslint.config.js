@@ -46,6 +46,10 @@ const NATIVE_IO_LIBRARIES = [
 const restrictedImports = [
   ...NATIVE_IO_LIBRARIES.map((name) => ({ name, message: 'Only src/platform does native I/O.' })),
   { name: 'lucide-react-native', allowTypeImports: true, message: 'Import each icon by its path.' },
+  ...['zod', 'zod/mini'].map((name) => ({
+    name,
+    message: 'Import zod/v3. Metro would bundle every locale of version 4.',
+  })),
 ];
 
 const expoImageImport = {

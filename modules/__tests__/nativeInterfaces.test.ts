@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import ts from 'typescript';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Parameter counts by function name. */
 type Signatures = Record<string, number>;

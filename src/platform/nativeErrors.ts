@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ERROR_MESSAGES, type ErrorCode } from '@/constants/errorMessages';
 import { AppError, OperationCanceled } from '@/utils/errors';

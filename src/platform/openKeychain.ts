@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { Linking } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type {
   OpenKeychainLauncher,

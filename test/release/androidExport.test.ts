@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createTemporaryDirectory, PROJECT_ROOT, runExpoTool } from './support/expoProject';
 

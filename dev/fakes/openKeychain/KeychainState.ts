@@ -1,5 +1,5 @@
 import * as openpgp from 'openpgp';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getKeyId } from './keyProperties';
 

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MaintenanceCard } from '@/components/backup/MaintenanceCard';
 import { Button, type ButtonProps } from '@/components/primitives/Button';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { findFile } from '@/database/files/fileLookups';
@@ -14,7 +14,7 @@ import type { OpenOptions } from '@/services/verification/checkFile';
 import type { FileEntry } from '@/types/files';
 
 // A draft ID becomes a file name, and a deep link can supply any route parameter.
-const draftIdSchema = z.string().check(z.regex(/^[\w-]+$/));
+const draftIdSchema = z.string().regex(/^[\w-]+$/);
 
 async function findNoteFile({ database }: Services, address: NoteAddress | undefined) {
   if (!address || address.type === 'standalone') return null;

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { FileScope } from '@/types/files';
 import { parseJson } from '@/utils/json';

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MANIFEST_VERSION, MAX_MANIFEST_BYTES } from '@/constants/backup';
 import type { BackupObject } from '@/types/backup';
@@ -26,14 +26,14 @@ function isSafePath(path: string): boolean {
   );
 }
 
-const pathSchema = z.string().check(z.maxLength(MAX_PATH_LENGTH), z.refine(isSafePath));
-const timeSchema = z.string().check(z.refine((time) => new Date(time).toJSON() === time));
+const pathSchema = z.string().max(MAX_PATH_LENGTH).refine(isSafePath);
+const timeSchema = z.string().refine((time) => new Date(time).toJSON() === time);
 const contentFields = {
-  sha256: z.string().check(z.regex(/^[\da-f]{64}$/)),
-  sizeBytes: z.int().check(z.gte(0)),
+  sha256: z.string().regex(/^[\da-f]{64}$/),
+  sizeBytes: z.number().int().nonnegative().safe(),
 };
 
-const versionSchema = z.object({ version: z.int() });
+const versionSchema = z.object({ version: z.number().int() });
 
 const manifestSchema = z.object({
   version: z.literal(MANIFEST_VERSION),

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { findCacheEntryId } from '@/database/cacheEntries';
 import type { FileEntry } from '@/types/files';

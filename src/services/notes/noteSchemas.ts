@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /**
  * `id` is the ID of the note's own file for `note`, of its target for `file` and `directory`, and

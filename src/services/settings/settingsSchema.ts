@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { SORT_FIELDS, STORAGE_LOCATIONS } from '@/types/files';
@@ -8,41 +8,41 @@ export const JPEG_QUALITY_RANGE = { min: 50, max: 100 };
 export const BURST_COUNT_RANGE = { min: 1, max: 10 };
 export const PREVIEW_SCALE_RANGE = { min: 0.5, max: 1 };
 
-const keyIdSchema = z.string().check(z.regex(/^[\dA-F]{16}$/));
+const keyIdSchema = z.string().regex(/^[\dA-F]{16}$/);
 
-function getRangeChecks({ min, max }: { min: number; max: number }) {
-  return [z.gte(min), z.lte(max)];
+function createRangeSchema({ min, max }: { min: number; max: number }) {
+  return z.number().min(min).max(max);
 }
 
 /** Each field falls back to its own default, so one invalid value resets nothing else. */
 export const settingsSchema = z.object({
   /** Empty until the user has chosen a key. */
-  ownKeyId: z.catch(keyIdSchema, ''),
-  formerOwnKeyIds: z.catch(z.array(keyIdSchema), []),
-  defaultRecipientKeyIds: z.catch(z.array(keyIdSchema), []),
-  hasFinishedSetup: z.catch(z.boolean(), false),
+  ownKeyId: keyIdSchema.catch(''),
+  formerOwnKeyIds: z.array(keyIdSchema).catch([]),
+  defaultRecipientKeyIds: z.array(keyIdSchema).catch([]),
+  hasFinishedSetup: z.boolean().catch(false),
 
-  armor: z.catch(z.boolean(), true),
-  signByDefault: z.catch(z.boolean(), true),
+  armor: z.boolean().catch(true),
+  signByDefault: z.boolean().catch(true),
 
-  imageFormat: z.catch(z.enum(['jpeg', 'png']), 'jpeg'),
-  jpegQuality: z.catch(z.int().check(...getRangeChecks(JPEG_QUALITY_RANGE)), 90),
-  burstCount: z.catch(z.int().check(...getRangeChecks(BURST_COUNT_RANGE)), 1),
-  previewScale: z.catch(z.number().check(...getRangeChecks(PREVIEW_SCALE_RANGE)), 1),
-  aspectRatio: z.catch(z.enum(ASPECT_RATIOS), '4:3'),
+  imageFormat: z.enum(['jpeg', 'png']).catch('jpeg'),
+  jpegQuality: createRangeSchema(JPEG_QUALITY_RANGE).int().catch(90),
+  burstCount: createRangeSchema(BURST_COUNT_RANGE).int().catch(1),
+  previewScale: createRangeSchema(PREVIEW_SCALE_RANGE).catch(1),
+  aspectRatio: z.enum(ASPECT_RATIOS).catch('4:3'),
 
-  thumbCache: z.catch(z.boolean(), true),
-  noteCache: z.catch(z.boolean(), false),
-  imageCache: z.catch(z.boolean(), false),
-  appLock: z.catch(z.boolean(), true),
-  blockScreenshots: z.catch(z.boolean(), true),
+  thumbCache: z.boolean().catch(true),
+  noteCache: z.boolean().catch(false),
+  imageCache: z.boolean().catch(false),
+  appLock: z.boolean().catch(true),
+  blockScreenshots: z.boolean().catch(true),
 
-  toasts: z.catch(z.boolean(), true),
-  vibrate: z.catch(z.boolean(), true),
-  theme: z.catch(z.enum(['system', 'light', 'dark', 'black']), 'system'),
-  location: z.catch(z.enum(STORAGE_LOCATIONS), DEFAULT_LOCATION),
-  layout: z.catch(z.enum(['grid', 'list']), 'grid'),
-  sort: z.catch(z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }), {
+  toasts: z.boolean().catch(true),
+  vibrate: z.boolean().catch(true),
+  theme: z.enum(['system', 'light', 'dark', 'black']).catch('system'),
+  location: z.enum(STORAGE_LOCATIONS).catch(DEFAULT_LOCATION),
+  layout: z.enum(['grid', 'list']).catch('grid'),
+  sort: z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }).catch({
     field: 'date',
     isDescending: true,
   }),

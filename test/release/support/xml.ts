@@ -1,5 +1,5 @@
 import { XML } from 'expo/config-plugins';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // An element with no attributes and no children is parsed as its text.
 const elementSchema = z.union([
