@@ -3,13 +3,16 @@ export interface Scenario {
   name: string;
   description: string;
   /** The default is `samples`. */
-  files?: 'none' | 'samples' | 'large';
+  files?: 'none' | 'samples';
+  /** Copies of the sample photos are added until there are this many files. */
+  fileCount?: number;
   needsSetup?: boolean;
   isKeyManagerMissing?: boolean;
   isPassphraseRequired?: boolean;
   isCameraDenied?: boolean;
   isOlderDevice?: boolean;
   isAppLocked?: boolean;
+  hasProblemFiles?: boolean;
   freeBytes?: number;
 }
 
@@ -37,8 +40,15 @@ export const SCENARIOS: Scenario[] = [
   { name: 'camera-denied', description: 'No camera permission', isCameraDenied: true },
   { name: 'low-storage', description: '20 MB of free space', freeBytes: 20_000_000 },
   { name: 'older-device', description: 'Android 10, with more locations', isOlderDevice: true },
-  { name: 'large', description: '10,000 files', files: 'large' },
+  { name: 'medium', description: '1,000 files', fileCount: 1000 },
+  { name: 'large', description: '10,000 files', fileCount: 10_000 },
   { name: 'locked', description: 'App lock, first attempt canceled', isAppLocked: true },
+  {
+    name: 'problem-files',
+    description: 'Damaged files, doubtful signatures, long names',
+    files: 'none',
+    hasProblemFiles: true,
+  },
 ];
 
 export function getScenario(name = DEFAULT_SCENARIO.name): Scenario {

@@ -30,7 +30,7 @@ export async function seedScenario(adapters: BrowserAdapters, scenario: Scenario
     const usedKeyIds = [accountant.keyId, lawOffice.keyId, clinic.keyId];
     await markKeysUsed(database, usedKeyIds, new Date().toISOString());
     await writeSampleFiles(adapters);
-    if (scenario.files === 'large') await duplicateSampleFiles(adapters);
+    if (scenario.fileCount) await duplicateSampleFiles(adapters, scenario.fileCount);
     await indexSampleFiles(services);
   }
 

@@ -8,7 +8,6 @@ import { SAMPLE_FILES, type SampleFile } from './sampleFiles';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const LARGE_FILE_COUNT = 10_000;
 
 type SeedAdapters = Pick<Adapters, 'clock' | 'fileStore' | 'storagePaths'>;
 
@@ -62,11 +61,14 @@ export async function writeSampleFiles(adapters: SeedAdapters): Promise<void> {
 }
 
 /** Fills the root directory with copies of its sample photos. The copies share their memory. */
-export async function duplicateSampleFiles(adapters: SeedAdapters): Promise<void> {
+export async function duplicateSampleFiles(
+  adapters: SeedAdapters,
+  fileCount: number,
+): Promise<void> {
   const rootPhotos = SAMPLE_FILES.filter(
     ({ path, content }) => 'image' in content && !path.includes('/'),
   );
-  const copyCount = LARGE_FILE_COUNT - SAMPLE_FILES.length;
+  const copyCount = fileCount - SAMPLE_FILES.length;
   for (const [photoIndex, { path }] of rootPhotos.entries()) {
     for (let index = photoIndex; index < copyCount; index += rootPhotos.length) {
       await copyBackdatedFile(adapters, {
