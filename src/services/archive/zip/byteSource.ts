@@ -40,6 +40,7 @@ export async function openFileSource(fileStore: FileStore, path: string): Promis
  * Android and React Native's `setImmediate` is a microtask, so neither returns to the event loop.
  */
 export async function yieldToEventLoop(signal: AbortSignal | undefined): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  // A timer would not fire while the app is in the background.
+  await new Promise((resolve) => requestIdleCallback(resolve));
   throwIfCanceled(signal);
 }
