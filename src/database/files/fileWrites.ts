@@ -50,11 +50,12 @@ function listAssignments(changes: FileChanges): { column: SqlStatement; value: S
   );
 }
 
-export function buildFileInsert(record: FileRecord): SqlStatement {
-  const assignments = listAssignments(record);
-  return buildSql`
-    INSERT INTO files (${joinSql(assignments.map(({ column }) => column))})
-    VALUES (${joinSql(assignments.map(({ value }) => value))})`;
+/** Inserts all `records` with one statement, because preparing one costs more than inserting a row. */
+export function buildFileInsert(...records: FileRecord[]): SqlStatement {
+  const rows = records.map(listAssignments);
+  const columns = rows[0]?.map(({ column }) => column) ?? [];
+  const tuples = rows.map((row) => buildSql`(${joinSql(row.map(({ value }) => value))})`);
+  return buildSql`INSERT INTO files (${joinSql(columns)}) VALUES ${joinSql(tuples)}`;
 }
 
 export function buildFileUpdate(id: string, changes: FileChanges): SqlStatement {
