@@ -8,6 +8,8 @@ const BYTE_ORDER_MARK = 0xefbbbf;
 // Text that quotes an armored block is plaintext, so nothing may precede or follow the block.
 const BEGIN_LINE = /^[ \t\r\n]{0,1024}-----BEGIN PGP ([A-Z ]{1,32})-----/;
 const TEXT_AFTER_END_LINE = /-----END PGP [A-Z ]{1,32}-----\s*\S/;
+// The end line of a message, or what a truncated or zero-filled one ends with.
+const MESSAGE_ENDING = /-----END PGP MESSAGE-----\s*$|^[A-Za-z0-9+/=\r\n]*(-[-A-Z ]{0,23})?\0*$/;
 const HEADER_LINE = /^[\w-]+:/;
 const BASE64_LINE = /^[A-Za-z0-9+/]*={0,2}$/;
 
@@ -24,6 +26,11 @@ export function hasByteOrderMark(bytes: Uint8Array): boolean {
 
 export function skipByteOrderMark(bytes: Uint8Array): Uint8Array {
   return hasByteOrderMark(bytes) ? bytes.slice(BYTE_ORDER_MARK_BYTES) : bytes;
+}
+
+/** False if `trailingBytes`, the last bytes of an armored message, show other content after it. */
+export function isArmoredMessageEnding(trailingBytes: Uint8Array): boolean {
+  return MESSAGE_ENDING.test(Buffer.from(trailingBytes).toString('latin1'));
 }
 
 /** Decodes the ASCII armor that `bytes` starts with (RFC 9580, section 6.2), or returns null. */

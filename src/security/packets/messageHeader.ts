@@ -34,7 +34,7 @@ export interface MessageHeader extends EncryptionHeader {
   armor: boolean;
 }
 
-function createHeader(type: MessageHeader['type'], armor: boolean): MessageHeader {
+export function createHeader(type: MessageHeader['type'], armor: boolean): MessageHeader {
   return {
     type,
     armor,

@@ -12,6 +12,7 @@ import { expandSelection, type SelectedFile } from '../files/expandSelection';
 import type { CryptoDependencies } from '../Services';
 import { assertImportFits } from '../transfer/importCapacity';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
+import { assertIntact } from '../verification/assertIntact';
 import { createEntryPathResolver } from './createEntryPathResolver';
 import { openFileSource } from './zip/byteSource';
 import { writeZip, type ZipInput } from './zip/writeZip';
@@ -32,17 +33,21 @@ function getArchiveStem(selection: FileSelection, parent: DirectoryEntry): strin
 }
 
 function listFileInputs(
-  { fileStore }: CryptoDependencies,
+  dependencies: CryptoDependencies,
   files: SelectedFile[],
   { signal }: TaskControl,
 ) {
   const resolveEntryPath = createEntryPathResolver();
-  const createInput = async (file: SelectedFile): Promise<ZipInput> => ({
-    path: resolveEntryPath(file),
-    modifiedAt: file.modifiedAt,
-    sizeBytes: (await openFileSource(fileStore, file.path)).sizeBytes,
-    withSource: (copySource) => copySource(file.path),
-  });
+  async function createInput(file: SelectedFile): Promise<ZipInput> {
+    // Unzipping records a new hash, so an archive would hide that `file` was changed.
+    await assertIntact(dependencies, file.id);
+    return {
+      path: resolveEntryPath(file),
+      modifiedAt: file.modifiedAt,
+      sizeBytes: (await openFileSource(dependencies.fileStore, file.path)).sizeBytes,
+      withSource: (copySource) => copySource(file.path),
+    };
+  }
   return runBatch(sortTargetsFirst(files), createInput, { signal });
 }
 

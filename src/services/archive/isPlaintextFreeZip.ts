@@ -29,9 +29,10 @@ async function isPlaintextFreeEntry(
     const leadingBytes = await readLeadingContent(data, entry, METADATA_READ_BYTES);
     if (MACOS_METADATA_CONTENT.test(leadingBytes.toString('latin1'))) return true;
   }
-  if ((await inspectOpenPgpContent(readLeadingBytes)).isPlaintextFree) return true;
-  // Only a stored entry allows the range reads that a nested archive needs.
+  // Only a stored entry allows the range reads that its end and a nested archive need.
   const isStored = entry.compressionMethod === CompressionMethod.stored;
+  const openSource = isStored ? async () => data : null;
+  if ((await inspectOpenPgpContent(readLeadingBytes, openSource)).isPlaintextFree) return true;
   return isStored && depth < MAX_NESTING_DEPTH && isPlaintextFreeArchive(data, depth + 1);
 }
 

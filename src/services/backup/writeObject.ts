@@ -9,6 +9,8 @@ import type { BackupObject } from '@/types/backup';
 import type { FileEntry } from '@/types/files';
 import { AppError, hasErrorCode } from '@/utils/errors';
 
+import { inspectFile } from '../files/inspectFile';
+import { recoverReplacements } from '../files/replaceFile';
 import { recordVerification } from '../verification/recordVerification';
 import type { BackupContext } from './backupContext';
 import { withOwnerCiphertext } from './backupCryptography';
@@ -62,8 +64,9 @@ export async function assertSourceIntact(
   const actualSha256 = await context.fileStore.computeSha256(file.path);
   if (actualSha256 === file.sha256) return;
 
-  // The lock waits for a replacement by the app that has renamed the file and not recorded it yet.
-  const current = await context.withStorageLock(() => getFile(context.database, file.id));
+  // A replacement by the app may have renamed the file and not recorded it yet.
+  await recoverReplacements(context);
+  const current = await getFile(context.database, file.id);
   const message = `actualSha256=${actualSha256} differs from sha256=${file.sha256} (path=${file.path})`;
   if (current.sha256 !== file.sha256) throw new AppError('fileChanged', message);
   await recordVerification(context, file, { sigStatus: 'invalid' });
@@ -82,7 +85,9 @@ function writeWrappedObject(context: BackupContext, file: HashedFile): Promise<B
 
 /** Copies `file` to the destination, and encrypts it on the way unless it is encrypted. */
 export async function writeObject(context: BackupContext, file: HashedFile): Promise<BackupObject> {
-  if (!file.encrypted) return writeWrappedObject(context, file);
+  // The row is not trusted: an outside change can keep the size and the modification time.
+  const { encrypted } = await inspectFile(context.fileStore, file.path, file.name);
+  if (!encrypted) return writeWrappedObject(context, file);
   try {
     // A copy that reads back with the recorded hash also proves that the source is intact.
     await context.repository.writeFile(getObjectPath(file.sha256), file.path, file.sha256);

@@ -4,6 +4,7 @@ import { readMessageHeader } from '@/security/packets/messageHeader';
 import { deleteFile } from '../files/deleteFile';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
+import { assertUnchanged } from './assertUnchanged';
 import { verifyDetachedSignatures } from './detachedSignatures';
 import { isOwnerSignature, listSignatureLosses, type Loss } from './losses';
 import { resolveRecipients } from './resolveRecipients';
@@ -27,7 +28,7 @@ export interface ReencryptionPlan {
  */
 export async function planReencryption(
   dependencies: CryptoDependencies,
-  { file, decryption }: Pick<FileCheck, 'file' | 'decryption'>,
+  { file, actualSha256, decryption }: FileCheck,
   replacedContent: DataInput | null = null,
 ): Promise<ReencryptionPlan> {
   const staleSignatures = await verifyDetachedSignatures(dependencies, file, replacedContent);
@@ -36,6 +37,8 @@ export async function planReencryption(
   const losses = await listSignatureLosses(dependencies, signatures);
 
   const header = await readMessageHeader(dependencies.fileStore, file.path);
+  // A prompt may have been open since the check, and a changed header would add a recipient.
+  await assertUnchanged(dependencies.fileStore, { path: file.path, sha256: actualSha256 });
   const resolved = await resolveRecipients(dependencies, header.recipientKeyIds);
   for (const keyId of resolved.unknownKeyIds) losses.push({ type: 'unknownRecipient', keyId });
   if (header.hasHiddenRecipient) losses.push({ type: 'hiddenRecipient' });

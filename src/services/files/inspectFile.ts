@@ -8,6 +8,7 @@ import {
 } from '@/utils/contentTypes';
 
 import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
+import { openFileSource } from '../archive/zip/byteSource';
 import { inspectOpenPgpContent } from './inspectOpenPgpContent';
 
 export async function readContentType(
@@ -19,14 +20,22 @@ export async function readContentType(
   return detectContentType(await fileStore.readBytes(plaintextPath, range), fileName);
 }
 
+export function inspectOpenPgpFile(fileStore: FileStore, path: string) {
+  return inspectOpenPgpContent(
+    (length) => fileStore.readBytes(path, { offset: 0, length }),
+    () => openFileSource(fileStore, path),
+  );
+}
+
 /** Classifies the file at `path`, to be listed as `fileName`, with range reads only. */
 export async function inspectFile(
   fileStore: FileStore,
   path: string,
   fileName: string,
 ): Promise<FileProperties> {
-  const { type, armor, recipientKeyIds, isPlaintextFree } = await inspectOpenPgpContent((length) =>
-    fileStore.readBytes(path, { offset: 0, length }),
+  const { type, armor, recipientKeyIds, isPlaintextFree } = await inspectOpenPgpFile(
+    fileStore,
+    path,
   );
   const encrypted = type === 'encrypted';
   const properties = { armor, recipientKeyIds, encrypted, containsPlaintext: !isPlaintextFree };

@@ -1,11 +1,18 @@
 import { Buffer } from 'buffer';
 
 import { KIB, MAX_HEADER_BYTES } from '@/constants/limits';
-import { skipByteOrderMark } from '@/security/packets/armor';
-import { parseMessageHeader, type MessageHeader } from '@/security/packets/messageHeader';
+import { isArmoredMessageEnding, skipByteOrderMark } from '@/security/packets/armor';
+import {
+  createHeader,
+  parseMessageHeader,
+  type MessageHeader,
+} from '@/security/packets/messageHeader';
 import { PacketTag, readPackets } from '@/security/packets/packet';
 
+import type { ByteSource } from '../archive/zip/byteSource';
+
 const FIRST_READ_BYTES = 4 * KIB;
+const LAST_READ_BYTES = 256;
 const MAX_PUBLIC_DATA_BYTES = 256 * KIB;
 const PUBLIC_BEGIN_LINE = /^BEGIN PGP (PUBLIC KEY BLOCK|SIGNATURE)$/;
 const TRUST_TAG = 12;
@@ -38,16 +45,28 @@ function hasOnlyPublicPackets(bytes: Uint8Array): boolean {
   return [...readPackets(bytes)].every(({ tag, isComplete }) => isComplete && PUBLIC_TAGS.has(tag));
 }
 
+/** A saved mail can have a reply or a footer after an armored message of any length. */
+async function hasContentAfterArmor(source: ByteSource): Promise<boolean> {
+  const offset = Math.max(0, source.sizeBytes - LAST_READ_BYTES);
+  return !isArmoredMessageEnding(await source.readRange(offset, LAST_READ_BYTES));
+}
+
 /**
  * Reads the OpenPGP header of some content. `isPlaintextFree` is true for ciphertext, signatures,
  * public keys and empty content. A `damaged` header proves nothing about the bytes after it.
+ * `openSource` is null for content whose end cannot be read directly.
  */
 export async function inspectOpenPgpContent(
   readLeadingBytes: ReadLeadingBytes,
+  openSource: (() => Promise<ByteSource>) | null,
 ): Promise<MessageHeader & { isPlaintextFree: boolean }> {
   let header = parseMessageHeader(await readLeadingBytes(FIRST_READ_BYTES));
   if (header.type === 'damaged')
     header = parseMessageHeader(await readLeadingBytes(MAX_HEADER_BYTES));
+  const isArmoredMessage = header.type === 'encrypted' && header.armor;
+  if (isArmoredMessage && openSource && (await hasContentAfterArmor(await openSource()))) {
+    header = createHeader('notOpenPgp', false);
+  }
   if (header.type !== 'publicKey' && header.type !== 'detachedSignature') {
     return { ...header, isPlaintextFree: header.type === 'encrypted' || header.type === 'empty' };
   }

@@ -1,10 +1,9 @@
 import type { FileStat } from '@/types/fileStore';
 import type { FileProperties, FileRecord, StorageLocation } from '@/types/files';
-import { AppError } from '@/utils/errors';
 import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
-import { inspectFile } from './inspectFile';
+import { guardPlaintext } from './guardPlaintext';
 
 interface LocationWrite {
   sourcePath: string;
@@ -41,13 +40,11 @@ export async function writeToLocation(
   { cryptoProvider, fileStore }: Pick<Services, 'cryptoProvider' | 'fileStore'>,
   { sourcePath, targetPath, location, overwrite, modifiedAt, isPlaintextConfirmed }: LocationWrite,
 ): Promise<FileProperties & StatFields> {
-  const properties = await inspectFile(fileStore, sourcePath, getBaseName(targetPath));
-  if (properties.containsPlaintext && location !== 'private' && !isPlaintextConfirmed) {
-    throw new AppError(
-      'plaintextNotAllowed',
-      `sourcePath holds plaintext and location is shared (location=${location}, targetPath=${targetPath})`,
-    );
-  }
+  const properties = await guardPlaintext(
+    fileStore,
+    { path: sourcePath, name: getBaseName(targetPath) },
+    { isPlaintextAllowed: location === 'private' || isPlaintextConfirmed === true },
+  );
 
   const directoryPath = getParentPath(targetPath);
   await fileStore.createDirectory(directoryPath);

@@ -1,6 +1,7 @@
 import type { FileEntry } from '@/types/files';
 import { hasErrorCode, OperationCanceled } from '@/utils/errors';
 
+import { assertUnchanged } from '../fileCryptography/assertUnchanged';
 import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
 import { withoutMetadata } from './metadata/withoutMetadata';
 import type { SendContent, SendDependencies } from './SendRequest';
@@ -15,14 +16,17 @@ export async function withSourceContent<Result>(
 ): Promise<Result> {
   let isVerified = false;
   try {
-    return await withFileContent(dependencies, file.id, (content) => {
+    return await withFileContent(dependencies, file.id, async (content) => {
       assertNotInvalid(content);
       isVerified = true;
-      return operation(content);
+      const result = await operation(content);
+      // The key manager reads the stored file after a prompt, and so long after its hash was checked.
+      await assertUnchanged(dependencies.fileStore, content.file);
+      return result;
     });
   } catch (error) {
     if (error instanceof OperationCanceled) throw error;
-    const isDueToFile = !isVerified || hasErrorCode(error, 'imageUnreadable');
+    const isDueToFile = !isVerified || hasErrorCode(error, 'fileChanged', 'imageUnreadable');
     throw isDueToFile ? new SourceFileError([file], error) : error;
   }
 }

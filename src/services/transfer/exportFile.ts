@@ -1,28 +1,30 @@
+import { guardPlaintext } from '@/services/files/guardPlaintext';
 import type { Services } from '@/services/Services';
-import type { DocumentStore } from '@/types/documents';
 import type { FileEntry } from '@/types/files';
 import { OperationCanceled } from '@/utils/errors';
 
+type Dependencies = Pick<Services, 'documentStore' | 'fileStore'>;
+
+/** The caller has the user confirm the export of each source with `containsPlaintext`. */
 export interface ExportSource extends Pick<FileEntry, 'path' | 'name' | 'containsPlaintext'> {
   /** The directories between the picked directory and the file. */
   directoryNames?: string[];
 }
 
 /** A local `path` with the name and the external directory that its copy gets. */
-export interface ExportItem {
-  path: string;
-  name: string;
+export interface ExportItem extends ExportSource {
   directoryUri: string;
 }
 
 /** A provider's write is not atomic, so a failure deletes the partial document. */
 async function writeDocument(
-  documentStore: DocumentStore,
-  path: string,
+  { documentStore, fileStore }: Dependencies,
+  source: ExportSource,
   uri: string,
 ): Promise<void> {
   try {
-    await documentStore.copyFromPath(path, uri);
+    await guardPlaintext(fileStore, source, { isPlaintextAllowed: source.containsPlaintext });
+    await documentStore.copyFromPath(source.path, uri);
   } catch (error) {
     // A removed drive fails the deletion too, and the first error names the cause.
     await Promise.allSettled([documentStore.deleteDocument(uri)]);
@@ -32,17 +34,18 @@ async function writeDocument(
 
 /** Copies the stored bytes to a document that the user creates in the system picker. */
 export async function exportToSaveTarget(
-  { documentStore, systemPicker }: Pick<Services, 'documentStore' | 'systemPicker'>,
-  { path, name }: ExportSource,
+  dependencies: Dependencies & Pick<Services, 'systemPicker'>,
+  source: ExportSource,
 ): Promise<void> {
-  const uri = await systemPicker.pickSaveTarget(name);
+  const uri = await dependencies.systemPicker.pickSaveTarget(source.name);
   if (uri === null) throw new OperationCanceled();
-  await writeDocument(documentStore, path, uri);
+  await writeDocument(dependencies, source, uri);
 }
 
 export async function exportToDirectory(
-  { documentStore }: Pick<Services, 'documentStore'>,
-  { path, name, directoryUri }: ExportItem,
+  dependencies: Dependencies,
+  item: ExportItem,
 ): Promise<void> {
-  await writeDocument(documentStore, path, await documentStore.createFile(directoryUri, name));
+  const uri = await dependencies.documentStore.createFile(item.directoryUri, item.name);
+  await writeDocument(dependencies, item, uri);
 }

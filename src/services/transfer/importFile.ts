@@ -1,6 +1,6 @@
-import { readMessageHeader, type MessageHeader } from '@/security/packets/messageHeader';
+import type { MessageHeader } from '@/security/packets/messageHeader';
 import { AttachmentNameMap } from '@/services/files/attachments';
-import { readContentType } from '@/services/files/inspectFile';
+import { inspectOpenPgpFile, readContentType } from '@/services/files/inspectFile';
 import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
 import type { CryptoDependencies, Services } from '@/services/Services';
 import type { ExternalFile } from '@/types/documents';
@@ -75,7 +75,7 @@ function storeUnencryptedMessage(
       throw new AppError('importSignatureInvalid', `signature is invalid (name=${name})`);
     }
     const content = { sourcePath: outputPath, directoryId, name: getInnerFileName(name) };
-    const { type } = await readMessageHeader(fileStore, outputPath);
+    const { type } = await inspectOpenPgpFile(fileStore, outputPath);
     await assertImportable(fileStore, content, type);
     const stored = await storeContent(dependencies, content);
     return { ...stored, type: 'file', isSignatureDropped: signature.status !== 'none' };
@@ -103,7 +103,7 @@ export async function importFile(
 
   return plaintextStore.withWorkingFile(async (sourcePath) => {
     await documentStore.copyToPath(externalFile.uri, sourcePath);
-    const { type } = await readMessageHeader(fileStore, sourcePath);
+    const { type } = await inspectOpenPgpFile(fileStore, sourcePath);
     const validName = sanitizeFileName(externalFile.name);
     const name = type === 'detachedSignature' ? normalizeSignatureName(validName) : validName;
     if (type === 'publicKey') {

@@ -90,7 +90,7 @@ export async function prepareExport(
   for (const file of sortTargetsFirst(files)) {
     const directoryUri = await ensureDirectory(file.directoryNames ?? []);
     const name = directoryUri === rootUri ? rootNames.allocateFileName(file) : file.name;
-    items.push({ path: file.path, name, directoryUri });
+    items.push({ ...file, name, directoryUri });
   }
   return items;
 }

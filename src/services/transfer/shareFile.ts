@@ -1,12 +1,13 @@
+import { guardPlaintext } from '@/services/files/guardPlaintext';
 import { readContentType } from '@/services/files/inspectFile';
 import { getStagingDirectory } from '@/services/files/staging';
-import type { Services } from '@/services/Services';
-import { assertNotInvalid } from '@/services/verification/fileContent';
+import type { Services, StorageDependencies } from '@/services/Services';
+import { assertIntact } from '@/services/verification/assertIntact';
 import type { FileEntry } from '@/types/files';
 import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
 import { joinPath } from '@/utils/paths';
 
-type Dependencies = Pick<Services, 'cryptoProvider' | 'fileStore' | 'shareSheet' | 'storagePaths'>;
+type Dependencies = StorageDependencies & Pick<Services, 'shareSheet'>;
 
 /** Returns an empty directory that stays until the next launch. */
 async function createShareDirectory(dependencies: Dependencies): Promise<string> {
@@ -33,7 +34,8 @@ async function createStagedCopy(dependencies: Dependencies, file: FileEntry): Pr
  */
 export async function shareFile(dependencies: Dependencies, file: FileEntry): Promise<void> {
   const { fileStore, shareSheet } = dependencies;
-  assertNotInvalid({ file });
+  await guardPlaintext(fileStore, file, { isPlaintextAllowed: file.containsPlaintext });
+  await assertIntact(dependencies, file.id);
   const path = file.containsPlaintext ? file.path : await createStagedCopy(dependencies, file);
   const mimeType = file.encrypted
     ? GENERIC_MIME_TYPE
