@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 // An element with no attributes and no children is parsed as its text.
 const elementSchema = z.union([
-  z.looseObject({ $: z.record(z.string(), z.string()).default({}) }),
+  z.object({ $: z.record(z.string()).default({}) }).passthrough(),
   z.string().transform((): XmlElement => ({ $: {} })),
 ]);
 

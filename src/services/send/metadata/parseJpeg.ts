@@ -1,5 +1,7 @@
 import { Buffer } from 'buffer';
 
+import type { ImageSize } from '@/types/imaging';
+
 import { isExifUpright } from './exifOrientation';
 import type { ParsedImage } from './ParsedImage';
 
@@ -29,9 +31,13 @@ interface Segment {
   bytes: Uint8Array;
 }
 
+interface JpegFrame extends ImageSize {
+  isGrayscale: boolean;
+}
+
 interface ParsedJpeg extends ParsedImage {
-  /** True for 8-bit gray or color with Huffman coding, which every PDF reader decodes. */
-  isPdfCompatible: boolean;
+  /** Set for 8-bit gray or color with Huffman coding, which every PDF reader decodes. */
+  pdfCompatibleFrame: JpegFrame | null;
 }
 
 function hasIdentifier({ payload }: Segment, identifier: string): boolean {
@@ -97,10 +103,20 @@ function isPdfCompatibleFrame({ marker, payload }: Segment): boolean {
   );
 }
 
+function readFrame({ payload }: Segment): JpegFrame {
+  const fields = Buffer.from(payload);
+  return {
+    height: fields.readUInt16BE(1),
+    width: fields.readUInt16BE(3),
+    isGrayscale: fields[5] === 1,
+  };
+}
+
 /** Returns null unless `bytes` start with a complete JPEG. Data after its end counts as metadata. */
 export function parseJpeg(bytes: Uint8Array): ParsedJpeg | null {
   const segments = readSegments(bytes);
   if (!segments) return null;
+  const frameSegment = segments.find(isPdfCompatibleFrame);
   return {
     imageParts: [
       Uint8Array.of(MARKER_PREFIX, MARKERS.startOfImage),
@@ -112,6 +128,6 @@ export function parseJpeg(bytes: Uint8Array): ParsedJpeg | null {
         (segment) => segment.marker === MARKERS.exif && hasIdentifier(segment, EXIF_IDENTIFIER),
       )
       .every(({ payload }) => isExifUpright(payload.subarray(EXIF_IDENTIFIER.length))),
-    isPdfCompatible: segments.some(isPdfCompatibleFrame),
+    pdfCompatibleFrame: frameSegment ? readFrame(frameSegment) : null,
   };
 }

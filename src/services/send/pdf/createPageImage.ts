@@ -31,7 +31,7 @@ async function readEmbeddableJpeg(
 ): Promise<Uint8Array | null> {
   if ((await openFileSource(fileStore, sourcePath)).sizeBytes > maxBytes) return null;
   const jpeg = parseJpeg(await fileStore.readBytes(sourcePath));
-  return jpeg?.isUpright && jpeg.isPdfCompatible ? Buffer.concat(jpeg.imageParts) : null;
+  return jpeg?.isUpright && jpeg.pdfCompatibleFrame ? Buffer.concat(jpeg.imageParts) : null;
 }
 
 function encodeJpeg(

@@ -4,6 +4,7 @@ import type { TaskControl } from '@/services/batch/runBatch';
 import type { SendContent, SendDependencies } from '../SendRequest';
 import { withSourceContent } from '../sourceContent';
 import { createPageImage } from './createPageImage';
+import { PdfFileWriter } from './PdfFileWriter';
 
 /** Writes one page for each of `content.files` to the working file `outputPath`. */
 export async function writePdf(
@@ -12,8 +13,6 @@ export async function writePdf(
   outputPath: string,
   { signal, onProgress }: TaskControl,
 ): Promise<void> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluates pdf-lib on first use, not at startup. Jest has no `import()`.
-  const { PdfFileWriter }: typeof import('./PdfFileWriter') = require('./PdfFileWriter');
   const writer = await PdfFileWriter.createFile(dependencies.fileStore, outputPath);
 
   for (const [index, file] of content.files.entries()) {
