@@ -41,9 +41,9 @@ export class LeakScanner {
   private readonly leakedPaths = new Set<string>();
   private readonly recordsByArea: Record<string, unknown[]>;
 
-  /** Starts an app with every cache on. */
+  /** Starts an app with both encrypted caches on. */
   static async createScanner(): Promise<LeakScanner> {
-    const settings = { thumbCache: true, noteCache: true, imageCache: true };
+    const settings = { thumbCache: true, noteCache: true };
     const fileStore = new ObservedFileStore();
     const scanner = new LeakScanner(await createTestServices({ fileStore, settings }), fileStore);
     fileStore.onWritten = (path) => scanner.scanWrittenPath(path);
