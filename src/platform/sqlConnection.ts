@@ -11,6 +11,28 @@ const CORRUPTION_PATTERN =
   /file is not a database|database disk image is malformed|malformed database schema/;
 
 /**
+ * Expo reads a returned string with this prefix as a native reference and crashes if there is none.
+ * A file name or user ID can have it, so it is stored with a control character in place of `#`.
+ * The length is kept, because statements compute offsets in paths.
+ */
+const REFERENCE_PREFIX = '__expo_dynamic_extension__#';
+const ESCAPED_PREFIX = '__expo_dynamic_extension__\u0001';
+
+function escapeParameters(parameters: SqlValue[]): SqlValue[] {
+  return parameters.map((value) =>
+    typeof value === 'string' ? value.replaceAll(REFERENCE_PREFIX, ESCAPED_PREFIX) : value,
+  );
+}
+
+/** Changes `row` in place. */
+function unescapeRow(row: Record<string, SqlValue>): void {
+  for (const column in row) {
+    const value = row[column];
+    if (typeof value === 'string') row[column] = value.replaceAll(ESCAPED_PREFIX, REFERENCE_PREFIX);
+  }
+}
+
+/**
  * Replaces a database whose schema is corrupt with an empty one, which a scan rebuilds. Otherwise
  * every launch would fail until the user cleared the app's storage, and the files with it.
  */
@@ -35,10 +57,14 @@ export async function openSqlConnection(): Promise<SqlConnection> {
       return mapStorageErrors(() => database.execAsync(sql));
     },
     async runStatement(sql, parameters) {
-      await mapStorageErrors(() => database.runAsync(sql, parameters));
+      await mapStorageErrors(() => database.runAsync(sql, escapeParameters(parameters)));
     },
-    queryRows<Row>(sql: string, parameters: SqlValue[]) {
-      return mapStorageErrors(() => database.getAllAsync<Row>(sql, parameters));
+    async queryRows<Row>(sql: string, parameters: SqlValue[]) {
+      const rows = await mapStorageErrors(() =>
+        database.getAllAsync<Row & Record<string, SqlValue>>(sql, escapeParameters(parameters)),
+      );
+      rows.forEach(unescapeRow);
+      return rows;
     },
   };
 }

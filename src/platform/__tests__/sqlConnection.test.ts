@@ -29,6 +29,20 @@ test.each(['executeScript', 'runStatement', 'queryRows'] as const)(
   },
 );
 
+test("stores a name with Expo's reference prefix in another form and reads it back", async () => {
+  const name = '__expo_dynamic_extension__#1.jpg.asc';
+  const connection = await openSqlConnection();
+
+  await connection.runStatement('INSERT INTO files VALUES (?)', [name]);
+  const [, [storedName]] = mockExecute.mock.lastCall;
+  mockExecute.mockResolvedValueOnce([{ name: storedName }]);
+  const rows = await connection.queryRows('SELECT name FROM files WHERE name = ?', [name]);
+
+  expect(storedName).not.toContain('__expo_dynamic_extension__#');
+  expect(mockExecute).toHaveBeenLastCalledWith(expect.any(String), [storedName]);
+  expect(rows).toEqual([{ name }]);
+});
+
 test('keeps a readable database', async () => {
   await openSqlConnection();
 
