@@ -87,6 +87,16 @@ test('returns to the event loop, where Cancel arrives', async () => {
   await expect(writing).rejects.toThrow(OperationCanceled);
 });
 
+test('finishes in the background, where timers do not fire', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'requestIdleCallback', 'setImmediate'] });
+
+  await writeZip(fileStore, [createLazyInput('a', 'first')], outputPath).finally(() =>
+    jest.useRealTimers(),
+  );
+
+  expect(await readOutput()).toEqual({ a: 'first' });
+});
+
 test('rejects with the error of a source', async () => {
   const error = new Error('decryption failed');
   const input = { ...createLazyInput('a', ''), withSource: () => Promise.reject(error) };
