@@ -8,7 +8,7 @@ export const MAX_CACHED_IMAGE_COUNT = 20;
 type Dependencies = Pick<Services, 'database' | 'fileStore'>;
 type CachedImage = ViewerContent & { plaintextPath: string };
 
-/** Tracks the photos in the `imageCache` area and deletes each one when its file changes. */
+/** Tracks the `imageCache` area, and deletes a photo when its file changes or is deleted. */
 export class ImageCache {
   /** In order of use, the most recent last. */
   private readonly imagesByFileId = new Map<string, CachedImage>();
@@ -63,7 +63,8 @@ export class ImageCache {
 
   private async deleteImageIfStale(image: CachedImage): Promise<void> {
     const { id } = image.file;
-    const isStale = !isSameVersion(image.file, await findFile(this.dependencies.database, id));
+    const file = await findFile(this.dependencies.database, id);
+    const isStale = !isSameVersion(image.file, file) || file?.trashedAt !== image.file.trashedAt;
     if (isStale && this.imagesByFileId.get(id) === image) await this.deleteImage(id);
   }
 }
