@@ -62,7 +62,7 @@ test('Encrypt offers to delete the original', async () => {
 
   await runActionOn('Lease', 'Encrypt');
   await screen.findByText('Who can open it');
-  await confirmRecipients('Encrypt');
+  await confirmRecipients('Encrypt and sign');
   await screen.findByText('Delete the original?');
   await pressButton('Delete');
 
@@ -93,6 +93,19 @@ test.each([
   await pressButton(answer);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('Sign names the recipients that it takes from a header', async () => {
+  const { services, keys } = await createTestServices();
+  const keyIds = [keys.accountant.keyId];
+  await services.settingsStore.updateSettings({ defaultRecipientKeyIds: keyIds });
+  await addTestFile(services, 'Lease.jpg', { recipientKeyIds: keyIds, sign: false });
+  await renderApp(services);
+
+  await runActionOn('Lease', 'Sign');
+
+  expect(await screen.findByText(/addressed to Accountant/)).toBeOnTheScreen();
+  await pressButton('Cancel');
 });
 
 test('"Change who can open it" adds a recipient', async () => {

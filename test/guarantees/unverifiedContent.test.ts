@@ -8,6 +8,7 @@ import { saveEditedCopy } from '@/services/editing/saveEditedCopy';
 import { decryptToPlainCopy } from '@/services/fileCryptography/decryptFile';
 import { reencryptFile } from '@/services/fileCryptography/reencryptFile';
 import { signFile } from '@/services/fileCryptography/signFile';
+import { listOldKeyRecipientKeyIds } from '@/services/health/healthSummary';
 import { rotateOwnerKey } from '@/services/health/rotateOwnerKey';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
 import { importFile } from '@/services/transfer/importFile';
@@ -95,6 +96,14 @@ describe('a file whose header gained a recipient outside the app', () => {
 
   test('is left out by key rotation', async () => {
     expect(await rotateKey()).toMatchObject({ rotatedCount: 0, remainingCount: 1 });
+  });
+
+  test('has that recipient listed for the confirmation of key rotation', async () => {
+    const { keys, services } = context;
+    await verifyFile(services, file.id);
+    await switchOwnerKey(context, keys.lawOffice);
+
+    expect(await listOldKeyRecipientKeyIds(services)).toContain(keys.accountant.subkeyIds.at(-1));
   });
 
   test('enters no cache', async () => {

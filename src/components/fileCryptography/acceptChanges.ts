@@ -9,17 +9,21 @@ import {
 } from '@/services/fileCryptography/verificationResults';
 import type { Services } from '@/services/Services';
 
+import { describeListedRecipients } from './describeListedRecipients';
+
 /** Asks first. Resolves to the new results of the files that were accepted. */
 export async function acceptChanges(
   services: Services,
   changedResults: VerificationResult[],
 ): Promise<VerificationResult[]> {
-  const subject = describeItems(changedResults.map(({ file }) => file));
+  const files = changedResults.map(({ file }) => file);
+  const names = await describeListedRecipients(services, files);
+  const recipientNotice = names ? ` The new version is also addressed to ${names}.` : '';
   const isConfirmed = await showConfirmation({
     icon: TriangleAlert,
     tone: 'warning',
-    title: `Accept the change to ${subject}?`,
-    message: 'Sealfolio will stop warning about it. Accept only a change that you expected.',
+    title: `Accept the change to ${describeItems(files)}?`,
+    message: `Sealfolio will stop warning about it.${recipientNotice} Accept only a change that you expected.`,
     confirmLabel: 'Accept change',
   });
   if (!isConfirmed) return [];

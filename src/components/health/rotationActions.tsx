@@ -1,10 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 
+import { runWithProgress } from '@/components/batch/runWithProgress';
 import { createBatchConfirmation } from '@/components/fileCryptography/confirmLosses';
+import { describeListedRecipients } from '@/components/fileCryptography/describeListedRecipients';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
-import { countOldKeyFiles } from '@/services/health/healthSummary';
+import { countOldKeyFiles, listOldKeyRecipientKeyIds } from '@/services/health/healthSummary';
 import { rotateOwnerKey, type RotationReport } from '@/services/health/rotateOwnerKey';
+import { scanAllFiles } from '@/services/health/scanAllFiles';
 import type { Services } from '@/services/Services';
 import { showErrorToast } from '@/store/toastStore';
 import { formatCount } from '@/utils/format';
@@ -27,8 +30,23 @@ async function showRotationReport(report: RotationReport): Promise<void> {
   }
 }
 
+async function confirmRecipients(services: Services): Promise<boolean> {
+  // The rotation includes files that are not indexed yet, so their recipients must be named too.
+  await runWithProgress('Looking for files', ({ signal }) => scanAllFiles(services, signal));
+  const recipientKeyIds = await listOldKeyRecipientKeyIds(services);
+  const names = await describeListedRecipients(services, [{ recipientKeyIds }]);
+  if (names === null) return true;
+  return showConfirmation({
+    icon: KeyRound,
+    title: 'Some files are for other people too',
+    message: `Anything addressed to ${names} is encrypted for them again.`,
+    confirmLabel: 'Continue',
+  });
+}
+
 /** Starts or resumes the rotation, and then reports what still needs the old key. */
 export async function startRotation(services: Services): Promise<void> {
+  if (!(await confirmRecipients(services))) return;
   const confirmLosses = createBatchConfirmation(await countOldKeyFiles(services));
   await showRotationReport(await rotateOwnerKey(services, confirmLosses));
 }

@@ -73,6 +73,17 @@ export async function countGroupFiles(database: Database, filter: GroupFilter): 
   return row?.fileCount ?? 0;
 }
 
+/** Lists the key IDs that the headers of the matching files name. */
+export async function listGroupRecipientKeyIds(
+  database: Database,
+  filter: GroupFilter,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ keyIds: string }>(
+    buildSql`SELECT DISTINCT f.recipient_key_ids AS keyIds ${buildGroupSource(filter)}`,
+  );
+  return rows.flatMap(({ keyIds }) => keyIds.split(' ').filter(Boolean));
+}
+
 /** Lists the groups that have files, in no particular order. */
 export function listGroupTotals(
   database: Database,

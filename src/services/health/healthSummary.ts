@@ -1,4 +1,8 @@
-import { countGroupFiles, listGroupTotals } from '@/database/health/healthGroups';
+import {
+  countGroupFiles,
+  listGroupRecipientKeyIds,
+  listGroupTotals,
+} from '@/database/health/healthGroups';
 import { findLastFinishedCheck, hasUnfinishedCheck } from '@/database/health/integrityChecks';
 import { hasPendingRotation } from '@/database/health/keyRotations';
 import { HEALTH_GROUPS } from '@/types/health';
@@ -18,6 +22,11 @@ export async function listFormerSubkeyIds(dependencies: KeyDependencies): Promis
 export async function countOldKeyFiles(dependencies: KeyDependencies): Promise<number> {
   const formerSubkeyIds = await listFormerSubkeyIds(dependencies);
   return countGroupFiles(dependencies.database, { group: 'oldKey', formerSubkeyIds });
+}
+
+export async function listOldKeyRecipientKeyIds(dependencies: KeyDependencies): Promise<string[]> {
+  const formerSubkeyIds = await listFormerSubkeyIds(dependencies);
+  return listGroupRecipientKeyIds(dependencies.database, { group: 'oldKey', formerSubkeyIds });
 }
 
 /** `groups` has the groups that contain files, in the order of `HEALTH_GROUPS`. */

@@ -48,8 +48,10 @@ export const encryptAction = createRecursiveAction({
   isEligible: isEncryptable,
   emptyMessage: 'There are no unencrypted files here.',
   async runOnFiles(services, files) {
-    const keyIds = services.settingsStore.getSettings().defaultRecipientKeyIds;
-    const recipientKeyIds = await pickRecipients({ keyIds, confirmLabel: 'Encrypt' });
+    const { defaultRecipientKeyIds: keyIds, signByDefault } = services.settingsStore.getSettings();
+    // Any app can put a file into a shared location, so the user must see that it gets signed.
+    const confirmLabel = signByDefault ? 'Encrypt and sign' : 'Encrypt';
+    const recipientKeyIds = await pickRecipients({ keyIds, confirmLabel });
     if (!recipientKeyIds) return false;
     const { results } = await runBatchAction({
       progressTitle: 'Encrypting',
