@@ -1,4 +1,4 @@
-import { findObjectRecords } from '@/database/backup/objects';
+import { findObjectRecords, type ObjectRecord } from '@/database/backup/objects';
 import { AppError } from '@/utils/errors';
 
 import { withStagingFile } from '../files/staging';
@@ -13,15 +13,19 @@ export async function fetchBackupObject(
   dependencies: RepositoryDependencies,
   sha256: string,
   targetPath: string,
-): Promise<void> {
+): Promise<ObjectRecord> {
   const context = await openBackupContext(dependencies);
   const { database, repository } = context;
   const [object] = await findObjectRecords(database, repository.destination.id, [sha256]);
   if (!object) throw new AppError('backupObjectMissing', `no object has sha256=${sha256}`);
-  if (!isWrapped(object)) return copyObjectToPath(context, object, targetPath);
 
-  return withStagingFile(context, async (objectPath) => {
-    await copyObjectToPath(context, object, objectPath);
-    await unwrapObject(context, object, objectPath, targetPath);
-  });
+  if (isWrapped(object)) {
+    await withStagingFile(context, async (objectPath) => {
+      await copyObjectToPath(context, object, objectPath);
+      await unwrapObject(context, object, objectPath, targetPath);
+    });
+  } else {
+    await copyObjectToPath(context, object, targetPath);
+  }
+  return object;
 }

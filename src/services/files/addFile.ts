@@ -20,6 +20,8 @@ export interface NewFile {
   /** Sanitized, and numbered if it is taken. */
   name: string;
   id?: string;
+  /** The hash of `sourcePath`, where the caller has just computed it. */
+  sha256?: string;
   /** The kind of encrypted content, where the caller has seen it. */
   kind?: FileKind;
   signature?: SignatureState;
@@ -49,14 +51,14 @@ export async function addFile(
   const { sourcePath, directoryId, modifiedAt, isPlaintextConfirmed, attachmentNames } = newFile;
   const id = newFile.id ?? cryptoProvider.createUuid();
   const requestedName = sanitizeFileName(newFile.name);
-  const sha256 = await fileStore.computeSha256(sourcePath);
+  const sha256 = newFile.sha256 ?? (await fileStore.computeSha256(sourcePath));
 
   return withStorageLock(async () => {
     if (newFile.attachmentTarget) await assertNotMoved(dependencies, newFile.attachmentTarget);
     const directory = await getDirectory(database, directoryId);
     const name = await findUnusedFileName(dependencies, directory, requestedName, attachmentNames);
 
-    await keepScanCurrent(dependencies, directory, async () => {
+    await keepScanCurrent(dependencies, [directoryId], async () => {
       const written = await writeToLocation(dependencies, {
         sourcePath,
         targetPath: joinPath(directory.path, name),

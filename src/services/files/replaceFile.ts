@@ -7,6 +7,7 @@ import type { FileEntry, SignatureState } from '@/types/files';
 import { AppError } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 
+import { keepScanCurrent } from '../scan/scanState';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
 import { inspectFile } from './inspectFile';
 import { getInitialSignatureState, getWrittenSignatureState } from './signatureStates';
@@ -58,23 +59,25 @@ export async function replaceFile(
     if (staleSignatureIds.length > 0) {
       await insertStaleSignatures(database, staleSignatureIds, sha256);
     }
-    const written = await writeToLocation(dependencies, {
-      sourcePath,
-      targetPath: current.path,
-      location: current.location,
-      overwrite: true,
-      modifiedAt: modifiedAt ?? (hasSameContent ? current.modifiedAt : undefined),
+    await keepScanCurrent(dependencies, [current.directoryId], async () => {
+      const written = await writeToLocation(dependencies, {
+        sourcePath,
+        targetPath: current.path,
+        location: current.location,
+        overwrite: true,
+        modifiedAt: modifiedAt ?? (hasSameContent ? current.modifiedAt : undefined),
+      });
+      await database.runStatements(
+        buildFileUpdate(file.id, {
+          ...written,
+          ...(signature ?? getInitialSignatureState(written)),
+          kind: hasSameContent ? current.kind : written.kind,
+          sha256,
+          pendingSha256: null,
+        }),
+        ...(hasSameContent ? [] : [buildCacheInvalidation(file.id)]),
+      );
     });
-    await database.runStatements(
-      buildFileUpdate(file.id, {
-        ...written,
-        ...(signature ?? getInitialSignatureState(written)),
-        kind: hasSameContent ? current.kind : written.kind,
-        sha256,
-        pendingSha256: null,
-      }),
-      ...(hasSameContent ? [] : [buildCacheInvalidation(file.id)]),
-    );
     await encryptedCache.deleteOrphans();
     return getFile(database, file.id);
   });

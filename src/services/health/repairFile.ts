@@ -14,6 +14,7 @@ import { setFavorite } from '../favorites/setFavorite';
 import { isSignatureName } from '../fileCryptography/detachedSignatures';
 import { addFile } from '../files/addFile';
 import { AttachmentNameMap } from '../files/attachments';
+import { inspectFile } from '../files/inspectFile';
 import { replaceFile } from '../files/replaceFile';
 import { refreshFile } from '../scan/reconcileFiles';
 import type { Services } from '../Services';
@@ -24,19 +25,19 @@ export type RepairDependencies = HealthDependencies & Pick<Services, 'documentSt
 
 interface Repair {
   file: FileEntry;
-  /** True if the replaced version still opened, so that it was kept under a numbered name. */
+  /** True if the replaced version may be intact, so that it was kept under a numbered name. */
   hasKeptCopy: boolean;
 }
 
 function withBackupCopy<Result>(
   dependencies: RepairDependencies,
   { id, sha256 }: FileEntry,
-  operation: (path: string) => Promise<Result>,
+  operation: (path: string, modifiedAt?: string) => Promise<Result>,
 ): Promise<Result> {
   if (sha256 === null) throw new AppError('backupObjectMissing', `sha256 is null (id=${id})`);
   return dependencies.plaintextStore.withWorkingFile(async (path) => {
-    await fetchBackupObject(dependencies, sha256, path);
-    return operation(path);
+    const { verifiedModifiedAt } = await fetchBackupObject(dependencies, sha256, path);
+    return operation(path, verifiedModifiedAt ?? undefined);
   });
 }
 
@@ -92,6 +93,16 @@ async function restoreMissingFile(
   return file;
 }
 
+/** True if `file` is encrypted to other keys than its backup copy, or only to a passphrase. */
+async function hasOtherRecipients(
+  { fileStore }: RepairDependencies,
+  file: FileEntry,
+  backupCopyPath: string,
+): Promise<boolean> {
+  const { recipientKeyIds } = await inspectFile(fileStore, backupCopyPath, file.name);
+  return file.encrypted && file.recipientKeyIds.join() !== recipientKeyIds.join();
+}
+
 async function replaceDamagedFile(
   dependencies: RepairDependencies,
   fileId: string,
@@ -107,15 +118,21 @@ async function replaceDamagedFile(
     throw new AppError(errorCode, `file could not be checked (path=${path})`);
   }
 
-  // A version that still opens may be a deliberate edit, of which this is the only copy.
-  const hasKeptCopy = errorCode === 'hashMismatch' && !isSignatureName(name);
-  const replacement = await withBackupCopy(dependencies, file, async (sourcePath) => {
+  return withBackupCopy(dependencies, file, async (sourcePath, modifiedAt) => {
+    // A version that someone can open may be a deliberate edit, of which this is the only copy.
+    const hasKeptCopy =
+      (errorCode === 'hashMismatch' && !isSignatureName(name)) ||
+      (await hasOtherRecipients(dependencies, file, sourcePath));
     if (hasKeptCopy) await addFile(dependencies, { sourcePath: path, directoryId, name });
-    return replaceFile(dependencies, file, { sourcePath, hasSameContent: true });
+    const replacement = await replaceFile(dependencies, file, {
+      sourcePath,
+      hasSameContent: true,
+      modifiedAt,
+    });
+    // A destroyed header had made the file a `document`.
+    const kind = replacement.encrypted && !file.encrypted ? getKindFromName(name) : file.kind;
+    return { file: await recordVerification(dependencies, replacement, { kind }), hasKeptCopy };
   });
-  // A destroyed header had made the file a `document`.
-  const kind = replacement.encrypted && !file.encrypted ? getKindFromName(name) : file.kind;
-  return { file: await recordVerification(dependencies, replacement, { kind }), hasKeptCopy };
 }
 
 /** Brings back the version of a damaged or missing file that has its recorded hash. */

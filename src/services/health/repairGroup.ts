@@ -18,7 +18,7 @@ import { assertAccessible, scanAllFiles } from './scanAllFiles';
 
 export interface RepairReport {
   repairedCount: number;
-  /** Changed versions that still opened and were kept under a numbered name. */
+  /** Changed versions that may be intact and were kept under a numbered name. */
   keptCopyCount: number;
   failures: BatchFailure<{ name: string }>[];
 }

@@ -1,4 +1,8 @@
-import { getScannedModifiedAtMs, setScannedModifiedAtMs } from '@/database/directories';
+import {
+  findDirectory,
+  getScannedModifiedAtMs,
+  setScannedModifiedAtMs,
+} from '@/database/directories';
 import { countDirectoryFiles } from '@/database/directoryTotals';
 import type { DirectoryEntry } from '@/types/files';
 import { hasErrorCode } from '@/utils/errors';
@@ -37,14 +41,22 @@ export async function recordScan(
   }
 }
 
-/** Runs `operation`, which changes the directory and its rows alike, without causing a rescan. */
+/** Runs `operation`, which changes directories and their rows alike, without causing a rescan. */
 export async function keepScanCurrent(
   dependencies: Dependencies,
-  directory: DirectoryEntry,
+  directoryIds: string[],
   operation: () => Promise<void>,
 ): Promise<void> {
-  const wasCurrent = await canSkipScan(dependencies, directory);
+  const currentDirectories: DirectoryEntry[] = [];
+  for (const id of new Set(directoryIds)) {
+    const directory = await findDirectory(dependencies.database, id);
+    if (directory && (await canSkipScan(dependencies, directory))) {
+      currentDirectories.push(directory);
+    }
+  }
   await operation();
-  const stat = wasCurrent ? await dependencies.fileStore.getFileStat(directory.path) : null;
-  if (stat) await recordScan(dependencies, directory.id, stat.modifiedAtMs);
+  for (const { id, path } of currentDirectories) {
+    const stat = await dependencies.fileStore.getFileStat(path);
+    if (stat) await recordScan(dependencies, id, stat.modifiedAtMs);
+  }
 }

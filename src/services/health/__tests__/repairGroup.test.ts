@@ -23,7 +23,7 @@ describe('a damaged file', () => {
   test.each([
     ['header', 0],
     ['content', undefined],
-  ])('gets its recorded bytes back after a change in the %s', async (_part, offset) => {
+  ])('gets its recorded bytes and date back after a change in the %s', async (_part, offset) => {
     const { services, fileStore, file } = await createBackedUpPhoto();
     await modifyByte(fileStore, file.path, offset);
     await runIntegrityCheck(services);
@@ -31,12 +31,14 @@ describe('a damaged file', () => {
     await repairGroup(services, 'damaged');
 
     expect(await fileStore.computeSha256(file.path)).toBe(file.sha256);
-    expect(await listGroup(services, 'intact')).toMatchObject([{ id: file.id, kind: 'photo' }]);
+    expect(await listGroup(services, 'intact')).toMatchObject([
+      { id: file.id, kind: 'photo', modifiedAt: file.modifiedAt },
+    ]);
   });
 
-  test('that still opens is kept beside the repaired one', async () => {
+  test.each(['owner', 'accountant'] as const)('that the %s can open is kept too', async (role) => {
     const { services, fileStore, file, keys } = await createBackedUpPhoto();
-    await fileStore.writeBytes(file.path, await encryptBytes('Edit', { recipients: [keys.owner] }));
+    await fileStore.writeBytes(file.path, await encryptBytes('Edit', { recipients: [keys[role]] }));
     const editedSha256 = await fileStore.computeSha256(file.path);
     await runIntegrityCheck(services);
 
