@@ -5,9 +5,9 @@ import { AppError } from '@/utils/errors';
 import { getParentPath } from '@/utils/paths';
 
 import { getLocationPath } from '../directories/locationRoots';
-import { deleteFile } from '../files/deleteFile';
 import type { CaptureDependencies, Services } from '../Services';
 import type { Settings } from '../settings/settingsSchema';
+import { trashFile } from '../trash/moveToTrash';
 import { createCaptureJob, type CaptureTarget } from './createCaptureJob';
 import { getFrameCrop } from './frameGeometry';
 import { captureFrameWithTimeout, waitForFrameInterval } from './frameTiming';
@@ -17,7 +17,7 @@ type Dependencies = CaptureDependencies & Pick<Services, 'captureQueue' | 'devic
 export interface BurstRequest extends CaptureTarget {
   session: CameraSession;
   frameCount: number;
-  /** For a retake: the photo to delete once a new one is committed. */
+  /** For a retake: the photo to move to the trash once a new one is committed. */
   replacedFileId?: string | null;
   /** Aborting skips the frames that have not started. */
   signal?: AbortSignal;
@@ -100,9 +100,9 @@ async function capturePhotos(
   return (await Promise.all(results)).filter((file) => file !== null);
 }
 
-async function deleteReplacedPhoto(dependencies: Dependencies, fileId: string): Promise<void> {
+async function trashReplacedPhoto(dependencies: Dependencies, fileId: string): Promise<void> {
   const { captureJobStore } = dependencies;
-  await deleteFile(dependencies, fileId, { includeNotes: false });
+  await trashFile(dependencies, fileId, { noteIds: new Set(), plaintextPaths: new Set() });
   await captureJobStore.removeJobs(
     captureJobStore.getJobs().filter((job) => job.fileId === fileId),
   );
@@ -125,7 +125,7 @@ export async function captureBurst(
     if (files.length === 0) return files;
     // A device without a vibrator must not turn stored photos into an error.
     if (settingsStore.getSettings().vibrate) await Promise.allSettled([device.vibrateOnce()]);
-    if (request.replacedFileId) await deleteReplacedPhoto(dependencies, request.replacedFileId);
+    if (request.replacedFileId) await trashReplacedPhoto(dependencies, request.replacedFileId);
     return files;
   } finally {
     resumePrompts();

@@ -6,6 +6,7 @@ import { runTestBurst } from '@test/support/testCapture';
 import { findPlaintextPaths, listFiles } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { decryptBytes } from '@test/support/testKeys';
+import { listTrashNames } from '@test/support/testTrash';
 
 import { MAX_BITMAP_COUNT } from '../CaptureQueue';
 
@@ -148,7 +149,7 @@ test.each(['internal', 'shared'] as const)(
   },
 );
 
-test('deletes a retaken photo only after its replacement is committed', async () => {
+test('moves a retaken photo to the trash only after its replacement is committed', async () => {
   const context = await createTestServices();
   const [oldFile] = await runTestBurst(context);
   const hold = context.openKeychain.holdNextRequest('SIGN_AND_ENCRYPT');
@@ -160,6 +161,7 @@ test('deletes a retaken photo only after its replacement is committed', async ()
 
   const newFiles = await retake;
   expect(await listFiles(context.services)).toEqual(newFiles);
+  expect(await listTrashNames(context.services)).toEqual([oldFile?.name]);
 });
 
 test('keeps a retaken photo when its replacement fails', async () => {
