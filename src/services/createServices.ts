@@ -14,6 +14,7 @@ import { CaptureJobStore } from './capture/CaptureJobStore';
 import { CaptureQueue } from './capture/CaptureQueue';
 import { recoverCaptureJobs } from './capture/recoverCaptureJobs';
 import { prepareLocationRoots } from './directories/locationRoots';
+import { recoverMoves } from './files/moveJournal';
 import { recoverReplacements } from './files/replaceFile';
 import { getStagingDirectory } from './files/staging';
 import { AppLock } from './lock/AppLock';
@@ -22,6 +23,7 @@ import type { Services } from './Services';
 import { SettingsStore } from './settings/SettingsStore';
 import { SetupCheck } from './setup/SetupCheck';
 import { ImageCache } from './viewer/ImageCache';
+import { watchRetainedCopies } from './viewer/retainedCopies';
 
 /** Builds the services and cleans up after the previous process. It does no work per file. */
 export async function createServices(adapters: Adapters): Promise<Services> {
@@ -73,7 +75,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   };
   const services: Services = { ...dependencies, captureQueue: new CaptureQueue(dependencies) };
   await prepareLocationRoots(services);
-  await recoverReplacements(services);
+  await services.withStorageLock(() => recoverMoves(services));
+  // Opening a file repeats this, so a full disk does not have to keep the app from starting.
+  await Promise.allSettled([recoverReplacements(services)]);
   await recoverCaptureJobs(services);
+  watchRetainedCopies(services);
   return services;
 }

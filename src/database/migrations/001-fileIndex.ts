@@ -44,9 +44,10 @@ CREATE UNIQUE INDEX files_by_name ON files (directory_id, name) WHERE is_missing
 CREATE INDEX files_by_folded_name ON files (directory_id, folded_name);
 CREATE INDEX files_by_note_target ON files (directory_id, note_target_name)
   WHERE note_target_name IS NOT NULL;
-CREATE INDEX files_by_date ON files (directory_id, sort_date, id) WHERE is_missing = 0;
-CREATE INDEX files_by_sort_key ON files (directory_id, sort_key, id) WHERE is_missing = 0;
-CREATE INDEX files_by_size ON files (directory_id, size_bytes, id) WHERE is_missing = 0;
+-- With kind, the photos before the one in Viewer are counted from the index alone.
+CREATE INDEX files_by_date ON files (directory_id, sort_date, id, kind) WHERE is_missing = 0;
+CREATE INDEX files_by_sort_key ON files (directory_id, sort_key, id, kind) WHERE is_missing = 0;
+CREATE INDEX files_by_size ON files (directory_id, size_bytes, id, kind) WHERE is_missing = 0;
 CREATE INDEX files_by_pending_sha256 ON files (pending_sha256) WHERE pending_sha256 IS NOT NULL;
 
 -- Maintained by triggers, so that a count costs the same at any number of files.
@@ -78,6 +79,14 @@ AFTER UPDATE OF directory_id, kind, encrypted, size_bytes, is_missing ON files B
   SELECT new.directory_id, new.kind, new.encrypted, 1, new.size_bytes WHERE new.is_missing = 0
   ON CONFLICT DO UPDATE SET file_count = file_count + 1, size_bytes = size_bytes + new.size_bytes;
 END;
+
+-- The paths of a rename or a move that the app has begun and not yet finished.
+CREATE TABLE pending_moves (
+  indexed_path TEXT NOT NULL,
+  other_path TEXT NOT NULL,
+  method TEXT NOT NULL,
+  PRIMARY KEY (indexed_path, other_path)
+) WITHOUT ROWID;
 
 -- A row whose file_id is null marks a cache file that is yet to be deleted.
 CREATE TABLE cache_entries (

@@ -10,7 +10,7 @@ import { addEncryptedFile } from '../files/addEncryptedFile';
 import { addFile } from '../files/addFile';
 import { AttachmentNameMap, listNotes, listSignatures } from '../files/attachments';
 import { deleteFile } from '../files/deleteFile';
-import { relocateFile } from '../files/moveFile';
+import { relocateFiles } from '../files/moveFile';
 import { getOwnerKeyIds } from '../keys/keyLookup';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
@@ -50,9 +50,8 @@ function moveNotes(dependencies: StorageDependencies, source: FileEntry, target:
   nameMap.recordStoredName(source.name, target.name);
   return withStorageLock(async () => {
     const directory = await getDirectory(database, target.directoryId);
-    for (const note of await listNotes(database, source)) {
-      await relocateFile(dependencies, note, directory, nameMap.resolveName(note.name));
-    }
+    const notes = await listNotes(database, source);
+    await relocateFiles(dependencies, notes, directory, ({ name }) => nameMap.resolveName(name));
   });
 }
 

@@ -1,6 +1,5 @@
 import { MAX_NOTE_BYTES } from '@/constants/limits';
 import { getFile } from '@/database/files/fileLookups';
-import { insertStaleSignatures } from '@/database/staleSignatures';
 import type { DataInput, EncryptOptions } from '@/security/KeyService';
 import type { SignatureResult } from '@/types/keys';
 import { AppError, hasErrorCode } from '@/utils/errors';
@@ -56,17 +55,18 @@ function replaceWithVerifiedCiphertext(
   { staleSignatureIds }: ReencryptionPlan,
   encryptOptions: EncryptOptions,
 ): Promise<void> {
-  const { database, fileStore, keyService } = dependencies;
+  const { keyService } = dependencies;
   const request = { input, innerFileName: getInnerFileName(file.name) };
   return withStagingFile(dependencies, async (path) => {
     await keyService.encryptData({ ...encryptOptions, ...request, outputPath: path });
     await keyService.decryptData({ input: { path }, ownerKeys: await listOwnerKeys(dependencies) });
-    if (staleSignatureIds.length > 0) {
-      // Recorded first, so that after a crash they do not make the new bytes `invalid`.
-      await insertStaleSignatures(database, staleSignatureIds, await fileStore.computeSha256(path));
-    }
     const signature = getWrittenSignatureState(encryptOptions);
-    await replaceFile(dependencies, file, { sourcePath: path, signature, hasSameContent: true });
+    await replaceFile(dependencies, file, {
+      sourcePath: path,
+      signature,
+      hasSameContent: true,
+      staleSignatureIds,
+    });
   });
 }
 

@@ -18,11 +18,17 @@ import { isValidSignatureBy, reencryptFile, type ChangeOutcome } from './reencry
 /** A signature attaches by its exact name, so one that was sanitized or numbered is removed. */
 async function addSignatureFile(
   dependencies: CryptoDependencies,
-  { directoryId, name: targetName }: FileEntry,
+  attachmentTarget: FileEntry,
   sourcePath: string,
 ): Promise<void> {
-  const name = targetName + SIGNATURE_SUFFIX;
-  const signatureFile = await addFile(dependencies, { sourcePath, directoryId, name });
+  const { directoryId } = attachmentTarget;
+  const name = attachmentTarget.name + SIGNATURE_SUFFIX;
+  const signatureFile = await addFile(dependencies, {
+    sourcePath,
+    directoryId,
+    name,
+    attachmentTarget,
+  });
   if (signatureFile.name === name) return;
   await deleteFile(dependencies, signatureFile.id, { includeNotes: false });
   throw new AppError('signatureNameUnusable', `signature name is invalid or taken (name=${name})`);

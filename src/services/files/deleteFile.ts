@@ -2,6 +2,7 @@ import { findFile } from '@/database/files/fileLookups';
 import { buildFileDelete } from '@/database/files/fileWrites';
 import { findMissingFile } from '@/database/health/healthGroups';
 
+import { keepScanCurrent } from '../scan/scanState';
 import type { StorageDependencies } from '../Services';
 import { listNotes, listUnsharedSignatures } from './attachments';
 
@@ -10,22 +11,26 @@ import { listNotes, listUnsharedSignatures } from './attachments';
  * such as a note that was deleted with its photo, is not an error.
  */
 export function deleteFile(
-  { database, encryptedCache, fileStore, withStorageLock }: StorageDependencies,
+  dependencies: StorageDependencies,
   fileId: string,
   { includeNotes }: { includeNotes: boolean },
 ): Promise<void> {
+  const { database, encryptedCache, fileStore, withStorageLock } = dependencies;
   return withStorageLock(async () => {
     const file = await findFile(database, fileId);
     if (!file) {
       // Otherwise an integrity check would offer to bring the file back.
-      if (await findMissingFile(database, fileId)) await database.runStatements(buildFileDelete(fileId));
+      if (await findMissingFile(database, fileId))
+        await database.runStatements(buildFileDelete(fileId));
       return;
     }
     const notes = includeNotes ? await listNotes(database, file) : [];
     const members = [file, ...notes, ...(await listUnsharedSignatures(database, file))];
-    // The disk goes first, so that this frees space even when the index cannot be written.
-    for (const { path } of members) await fileStore.deletePath(path);
-    await database.runStatements(...members.map(({ id }) => buildFileDelete(id)));
+    await keepScanCurrent(dependencies, [file.directoryId], async () => {
+      // The disk goes first, so that this frees space even when the index cannot be written.
+      for (const { path } of members) await fileStore.deletePath(path);
+      await database.runStatements(...members.map(({ id }) => buildFileDelete(id)));
+    });
     await encryptedCache.deleteOrphans();
   });
 }

@@ -8,6 +8,7 @@ import { replaceStem } from '@/utils/fileNames';
 import { assertValidName } from '@/utils/nameRules';
 import { getBaseName, joinPath } from '@/utils/paths';
 
+import { keepScanCurrent } from '../scan/scanState';
 import type { StorageDependencies } from '../Services';
 import { AttachmentNameMap, listAttachments } from './attachments';
 import { runMoves } from './moveJournal';
@@ -57,22 +58,16 @@ export async function relocateFiles(
     .map((file) => ({ file, ...planMove(file, directory, getTargetName(file)) }))
     .filter(({ indexedPath, otherPath }) => indexedPath !== otherPath);
   if (moves.length === 0) return;
-  await runMoves(dependencies, moves, async () => {
-    const statements: SqlStatement[] = [];
-    for (const move of moves) {
-      statements.push(await writeTarget(dependencies, move.file, directory, move));
-    }
-    return statements;
-  });
-}
-
-export function relocateFile(
-  dependencies: StorageDependencies,
-  file: FileEntry,
-  directory: TargetDirectory,
-  name: string,
-): Promise<void> {
-  return relocateFiles(dependencies, [file], directory, () => name);
+  const directoryIds = [directory.id, ...files.map(({ directoryId }) => directoryId)];
+  await keepScanCurrent(dependencies, directoryIds, () =>
+    runMoves(dependencies, moves, async () => {
+      const statements: SqlStatement[] = [];
+      for (const move of moves) {
+        statements.push(await writeTarget(dependencies, move.file, directory, move));
+      }
+      return statements;
+    }),
+  );
 }
 
 /** Moves `file` to the unused `name`, and `attachments` to the names that match it. */

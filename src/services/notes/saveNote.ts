@@ -42,7 +42,8 @@ async function resolveDestination({ database }: CryptoDependencies, { note, fiel
     throw new AppError('fileChanged', `target already has a note (path=${target.entry.path})`);
   }
   const { directoryId, targetName } = getAttachmentPoint(target);
-  return { directoryId, innerFileName: targetName + NOTE_SUFFIX };
+  const attachmentTarget = target.type === 'file' ? target.entry : undefined;
+  return { directoryId, innerFileName: targetName + NOTE_SUFFIX, attachmentTarget };
 }
 
 async function createNoteFile(dependencies: CryptoDependencies, update: NoteUpdate) {
@@ -78,6 +79,7 @@ async function updateNoteFile(
       input: { bytes },
       encryptOptions: { ...getEncryptOptions(dependencies, fields), armor: file.armor },
       hasSameContent: false,
+      staleSignatureIds: plan.staleSignatureIds,
     },
   );
   await deleteStaleSignatures(dependencies, plan);

@@ -3,7 +3,7 @@ import { getDirectory } from '@/database/directories';
 import { findFilesByName, getFile } from '@/database/files/fileLookups';
 import { buildFileInsert, buildFileUpdate } from '@/database/files/fileWrites';
 import type { SqlStatement } from '@/database/sql';
-import type { DirectoryEntry, FileEntry } from '@/types/files';
+import type { DirectoryEntry, FileEntry, FileRecord } from '@/types/files';
 import { parseCaptureTime } from '@/utils/fileNames';
 import { joinPath } from '@/utils/paths';
 
@@ -18,19 +18,24 @@ interface IndexedRows {
   missingFiles: FileEntry[];
 }
 
-/** Returns the statements that make the index agree with the disk about `name`. */
+interface Reconciliation {
+  updates?: SqlStatement[];
+  newRecord?: FileRecord;
+}
+
+/** Returns the changes that make the index agree with the disk about `name`. */
 async function buildReconciliation(
   { cryptoProvider, fileStore }: StorageDependencies,
   directory: DirectoryEntry,
   name: string,
   { visibleFile, missingFiles }: IndexedRows,
-): Promise<SqlStatement[]> {
+): Promise<Reconciliation> {
   const path = joinPath(directory.path, name);
   const stat = await fileStore.getFileStat(path);
   if (!stat || stat.isDirectory) {
-    return visibleFile ? [buildFileUpdate(visibleFile.id, { isMissing: true })] : [];
+    return visibleFile ? { updates: [buildFileUpdate(visibleFile.id, { isMissing: true })] } : {};
   }
-  if (visibleFile && matchesStat(visibleFile, stat)) return [];
+  if (visibleFile && matchesStat(visibleFile, stat)) return {};
 
   const fields = { ...(await inspectFile(fileStore, path, name)), ...getStatFields(stat) };
   const file = visibleFile ?? missingFiles.find((row) => matchesStat(row, stat)) ?? missingFiles[0];
@@ -41,10 +46,12 @@ async function buildReconciliation(
       sigStatus: 'unchecked',
       isMissing: false,
     });
-    return matchesStat(file, stat) ? [update] : [update, buildCacheInvalidation(file.id)];
+    return {
+      updates: matchesStat(file, stat) ? [update] : [update, buildCacheInvalidation(file.id)],
+    };
   }
-  return [
-    buildFileInsert({
+  return {
+    newRecord: {
       ...fields,
       ...getInitialSignatureState(fields),
       id: cryptoProvider.createUuid(),
@@ -52,8 +59,8 @@ async function buildReconciliation(
       name,
       sha256: null,
       capturedAt: parseCaptureTime(name),
-    }),
-  ];
+    },
+  };
 }
 
 /**
@@ -79,9 +86,12 @@ export function reconcileFiles(
       ),
     );
 
-    const statements = results.flatMap((result) =>
+    const changes = results.flatMap((result) =>
       result.status === 'fulfilled' ? result.value : [],
     );
+    const statements = changes.flatMap(({ updates }) => updates ?? []);
+    const newRecords = changes.flatMap(({ newRecord }) => newRecord ?? []);
+    if (newRecords.length > 0) statements.push(buildFileInsert(...newRecords));
     if (statements.length > 0) await database.runStatements(...statements);
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;

@@ -14,7 +14,8 @@ import { getParentPath, joinPath } from '@/utils/paths';
 import { getSubdirectory } from '../directories/getSubdirectory';
 import { listNotes, listUnsharedSignatures } from '../files/attachments';
 import { inspectFile } from '../files/inspectFile';
-import { relocateFile } from '../files/moveFile';
+import { relocateFiles } from '../files/moveFile';
+import { renameDirectoryPath } from '../files/moveJournal';
 import { withStagingFile } from '../files/staging';
 import { matchesStat, writeToLocation } from '../files/writeToLocation';
 import { scanSubtree } from '../scan/scanDirectory';
@@ -119,9 +120,7 @@ export function trashFile(
     if (!firstMember) return null;
     const directory = await getDirectory(database, file.directoryId);
     const item = await beginTrashItem(dependencies, 'file', directory);
-    for (const member of members.trashable) {
-      await relocateFile(dependencies, member, item, member.name);
-    }
+    await relocateFiles(dependencies, members.trashable, item);
     // Without their file, notes and signatures are listed themselves.
     const listedFiles = firstMember.id === file.id ? [file] : members.trashable;
     await database.runStatements(
@@ -138,7 +137,7 @@ export async function trashDirectory(
   directoryId: string,
   options: TrashOptions,
 ): Promise<TrashItem> {
-  const { database, fileStore, withStorageLock } = dependencies;
+  const { database, withStorageLock } = dependencies;
   await scanSubtree(dependencies, directoryId);
   return withStorageLock(async () => {
     const directory = await getSubdirectory(database, directoryId);
@@ -147,8 +146,8 @@ export async function trashDirectory(
     await deletePermanently(dependencies, plaintextFiles);
 
     const item = await beginTrashItem(dependencies, 'directory', directory);
-    await fileStore.renamePath(directory.path, item.path);
-    await database.runStatements(...buildDirectoryTrash(directory, item));
+    const statements = buildDirectoryTrash(directory, item);
+    await renameDirectoryPath(dependencies, directory.path, item.path, statements);
     return { ...item, id: directory.id };
   });
 }

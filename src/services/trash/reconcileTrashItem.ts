@@ -1,21 +1,11 @@
-import {
-  deleteDirectoryRow,
-  findDirectoryByPath,
-  getScannedModifiedAtMs,
-} from '@/database/directories';
-import { findFilesByName } from '@/database/files/fileLookups';
+import { deleteDirectoryRow } from '@/database/directories';
 import { listDirectoryFiles } from '@/database/files/filePages';
 import { buildFileUpdate } from '@/database/files/fileWrites';
-import {
-  buildDirectoryTrash,
-  buildPendingUpdate,
-  findTrashItem,
-  type TrashItem,
-} from '@/database/trashItems';
+import { buildPendingUpdate, findTrashItem, type TrashItem } from '@/database/trashItems';
 
 import { listAttachments } from '../files/attachments';
 import { listFilePaths } from '../files/listFilePaths';
-import { matchesStat } from '../files/writeToLocation';
+import { recoverMoves } from '../files/moveJournal';
 import { scanSubtree } from '../scan/scanDirectory';
 import type { StorageDependencies } from '../Services';
 import { getItemOrigin } from './trashLayout';
@@ -46,48 +36,6 @@ async function removeEmptyItem(
   return true;
 }
 
-async function adoptFileRows(
-  { database, fileStore }: StorageDependencies,
-  item: TrashItem,
-  originalId: string,
-): Promise<void> {
-  for (const stat of await fileStore.listDirectory(item.path)) {
-    if ((await findFilesByName(database, item.id, [stat.name])).length > 0) continue;
-    const file = [
-      ...(await findFilesByName(database, originalId, [stat.name])),
-      ...(await findFilesByName(database, originalId, [stat.name], { isMissing: true })),
-    ].find((candidate) => matchesStat(candidate, stat));
-    if (file && !(await fileStore.getFileStat(file.path))) {
-      await database.runStatements(buildFileUpdate(file.id, { directoryId: item.id }));
-    }
-  }
-}
-
-/**
- * Moves the rows that a crash after the rename left at the original path, so that their recorded
- * hashes and favorites survive. Returns the item, whose ID may have changed.
- */
-async function adoptOriginalRows(
-  dependencies: StorageDependencies,
-  item: TrashItem,
-): Promise<TrashItem> {
-  const { database, fileStore } = dependencies;
-  const { originalPath } = await getItemOrigin(database, item);
-  const original = await findDirectoryByPath(database, originalPath);
-  if (!original) return item;
-  if (item.type === 'file') {
-    await adoptFileRows(dependencies, item, original.id);
-    return item;
-  }
-  const hasOwnRows = (await getScannedModifiedAtMs(database, item.id)) !== null;
-  if (hasOwnRows || (await fileStore.getFileStat(originalPath))) return item;
-  await database.runStatements(
-    ...buildDirectoryTrash(original, item),
-    buildPendingUpdate(original.id, true),
-  );
-  return { ...item, id: original.id };
-}
-
 /** Makes Trash list each file of `item` that is not attached to another one. */
 async function completeItem({ database }: StorageDependencies, item: TrashItem): Promise<void> {
   const files = item.type === 'file' ? await listDirectoryFiles(database, item.id) : [];
@@ -110,9 +58,9 @@ export async function reconcileTrashItem(
 ): Promise<void> {
   const { database, withStorageLock } = dependencies;
   const item = await withStorageLock(async () => {
+    await recoverMoves(dependencies);
     const indexedItem = await findTrashItem(database, itemId);
-    if (!indexedItem || (await removeEmptyItem(dependencies, indexedItem))) return null;
-    return adoptOriginalRows(dependencies, indexedItem);
+    return indexedItem && !(await removeEmptyItem(dependencies, indexedItem)) ? indexedItem : null;
   });
   if (!item) return;
   await scanSubtree(dependencies, item.id);

@@ -16,6 +16,7 @@ import { getParentPath, joinPath } from '@/utils/paths';
 import { ensureDirectoryPath } from '../directories/createDirectory';
 import { listAttachments, sortTargetsFirst } from '../files/attachments';
 import { relocateMembers } from '../files/moveFile';
+import { renameDirectoryPath } from '../files/moveJournal';
 import { findUnusedDirectoryName, findUnusedFileName, isAnyNameUsed } from '../files/unusedNames';
 import { reconcileDirectories } from '../scan/reconcileDirectories';
 import type { StorageDependencies } from '../Services';
@@ -49,7 +50,7 @@ async function restoreDirectory(
   dependencies: StorageDependencies,
   directoryId: string,
 ): Promise<DirectoryEntry> {
-  const { database, fileStore, withStorageLock } = dependencies;
+  const { database, withStorageLock } = dependencies;
   const item = await findTrashItem(database, directoryId);
   if (!item) return getDirectory(database, directoryId);
   const { id: parentId } = await ensureOriginalParent(dependencies, item);
@@ -62,9 +63,8 @@ async function restoreDirectory(
       sanitizeDirectoryName(item.name),
     );
     const path = joinPath(parent.path, name);
-    await database.runStatements(buildPendingUpdate(item.id, true));
-    await fileStore.renamePath(item.path, path);
-    await database.runStatements(...buildDirectoryRestore(item, { parentId, name, path }));
+    const statements = buildDirectoryRestore(item, { parentId, name, path });
+    await renameDirectoryPath(dependencies, item.path, path, statements);
     await deleteEmptyEntry(dependencies, (await getItemOrigin(database, item)).entryPath);
     return getDirectory(database, item.id);
   });

@@ -72,27 +72,17 @@ function isUnrelatedToContent(error: unknown): boolean {
   );
 }
 
-/**
- * Decrypts a stored file to `output`, checks its hash and its signatures, and records the result.
- * A changed hash or a bad signature gives `invalid`. Content that fails to decrypt rejects.
- */
-export async function checkFile(
+/** Checks the bytes at the path of `file`, and records nothing. */
+async function checkStoredBytes(
   dependencies: CryptoDependencies,
-  fileId: string,
+  file: FileEntry,
   output: Output,
-  options: OpenOptions = {},
-): Promise<FileCheck> {
+  options: OpenOptions,
+) {
   const { database, fileStore, keyService } = dependencies;
-  const file = await refreshFile(dependencies, fileId);
   const actualSha256 = await fileStore.computeSha256(file.path);
   const sha256 = file.sha256 ?? actualSha256;
   const isChanged = sha256 !== actualSha256;
-  if (isChanged) {
-    // The change may be the app's own replacement, finished or interrupted just now.
-    await recoverReplacements(dependencies);
-    const wasReplaced = (await getFile(database, fileId)).sha256 !== sha256;
-    if (wasReplaced) return checkFile(dependencies, fileId, output, options);
-  }
 
   let decryption: DecryptResult | null = null;
   try {
@@ -107,7 +97,6 @@ export async function checkFile(
   } catch (error) {
     const isDamaged = isChanged ? !isUnrelatedToContent(error) : hasErrorCode(error, 'fileDamaged');
     if (!isDamaged) throw error;
-    await recordVerification(dependencies, file, { sigStatus: 'invalid' });
     throw new AppError('fileDamaged', `file does not decrypt (path=${file.path})`, {
       cause: error,
     });
@@ -122,11 +111,45 @@ export async function checkFile(
     decryption?.signature ?? NO_SIGNATURE,
     getDecryptedContent(decryption, output),
   );
-  const checkedFile = await recordVerification(dependencies, file, {
-    sha256,
-    signed: status !== 'none',
-    sigStatus: isChanged ? 'invalid' : status,
-    signerKeyId,
-  });
-  return { file: checkedFile, actualSha256, decryption };
+  const sigStatus = isChanged ? 'invalid' : status;
+  const verification = { sha256, signed: status !== 'none', sigStatus, signerKeyId };
+  return { verification, actualSha256, decryption };
+}
+
+/** True if the app has moved or replaced `file`, so that a check may have read other files. */
+async function isOutdated({ database }: CryptoDependencies, file: FileEntry): Promise<boolean> {
+  const { path, sha256 } = await getFile(database, file.id);
+  return path !== file.path || sha256 !== file.sha256;
+}
+
+/**
+ * Decrypts a stored file to `output`, checks its hash and its signatures, and records the result.
+ * A changed hash or a bad signature gives `invalid`. Content that fails to decrypt rejects. A check
+ * that overlaps the app's own change to the file is repeated.
+ */
+export async function checkFile(
+  dependencies: CryptoDependencies,
+  fileId: string,
+  output: Output,
+  options: OpenOptions = {},
+): Promise<FileCheck> {
+  const file = await refreshFile(dependencies, fileId);
+  try {
+    const { verification, ...check } = await checkStoredBytes(dependencies, file, output, options);
+    // The cause may be a replacement by the app that is in progress or was interrupted.
+    if (verification.sigStatus === 'invalid') await recoverReplacements(dependencies);
+    if (!(await isOutdated(dependencies, file))) {
+      return { ...check, file: await recordVerification(dependencies, file, verification) };
+    }
+  } catch (error) {
+    if (!hasErrorCode(error, 'fileDamaged', 'fileNotFound')) throw error;
+    await recoverReplacements(dependencies);
+    if (!(await isOutdated(dependencies, file))) {
+      if (hasErrorCode(error, 'fileDamaged')) {
+        await recordVerification(dependencies, file, { sigStatus: 'invalid' });
+      }
+      throw error;
+    }
+  }
+  return checkFile(dependencies, fileId, output, options);
 }
