@@ -1,6 +1,7 @@
 import { AppError } from '@/utils/errors';
 
 import type { TestAdapters } from './createTestAdapters';
+import { FakeCamera } from './FakeCamera';
 
 export const FAULT_TYPES = ['crash', 'diskFull'] as const;
 export type FaultType = (typeof FAULT_TYPES)[number];
@@ -58,6 +59,7 @@ export class FaultInjector {
     const { imageProcessor, openKeychain, preferenceStore, sqlConnection } = this.device;
     return {
       ...this.device,
+      camera: this.createCamera(),
       documentStore: this.createDocumentStore(),
       fileStore: this.createFileStore(),
       imageProcessor: this.wrapAdapter(imageProcessor, {
@@ -81,6 +83,15 @@ export class FaultInjector {
         },
       }),
     };
+  }
+
+  /** The real `saveImage` renames a finished file, so it leaves no partial frame. */
+  private createCamera(): TestAdapters['camera'] {
+    return new FakeCamera(
+      this.wrapAdapter(this.device.fileStore, {
+        writeBytes: (path) => this.beginWrite(`saveImage ${path}`),
+      }),
+    );
   }
 
   private createFileStore(): TestAdapters['fileStore'] {

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { getAttachmentNames } from '../attachmentNames';
+import { appendCopyNumber } from '../fileNames';
 import { getNameError, sanitizeDirectoryName, sanitizeFileName } from '../nameRules';
 
 test.each([
@@ -36,19 +38,29 @@ test('a truncated note name still matches its truncated target', () => {
   expect(sanitizeFileName(`${name}.note.txt.asc`)).toBe(`${sanitizeFileName(name)}.note.txt.asc`);
 });
 
-describe.each([sanitizeFileName, sanitizeDirectoryName])('%p', (sanitizeName) => {
-  const fragments = fc.oneof(
-    fc.string({ unit: 'binary', maxLength: 100, size: 'max' }),
-    fc.constantFrom('.', ' ', '/', '.jpg', '.asc', '.note.txt.asc'),
-  );
-  const names = fc.array(fragments).map((parts) => parts.join(''));
+const fragments = fc.oneof(
+  fc.string({ unit: 'binary', maxLength: 100, size: 'max' }),
+  fc.constantFrom('.', ' ', '/', '.jpg', '.asc', '.note.txt.asc'),
+);
+const names = fc.array(fragments).map((parts) => parts.join(''));
 
+function expectValidSegment(name: string): void {
+  expect(name).not.toMatch(/^$|^\.|[. ]$|[/\\:*?"<>|\0]/);
+  expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
+}
+
+test('a typed name is refused, or is valid with a copy number and every attachment suffix', () => {
+  const property = fc.property(fc.oneof(names, fragments), (name) => {
+    fc.pre(getNameError(name) === null);
+    const attachmentNames = getAttachmentNames(`${appendCopyNumber(name, 99_999)}.jpeg.asc`);
+    [name, ...attachmentNames].forEach(expectValidSegment);
+  });
+  fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+describe.each([sanitizeFileName, sanitizeDirectoryName])('%p', (sanitizeName) => {
   test('always returns one visible path segment that fits the file system', () => {
-    const property = fc.property(names, (name) => {
-      const result = sanitizeName(name);
-      expect(result).not.toMatch(/^$|^\.|[. ]$|[/\\:*?"<>|\0]/);
-      expect(Buffer.byteLength(result)).toBeLessThanOrEqual(255);
-    });
+    const property = fc.property(names, (name) => expectValidSegment(sanitizeName(name)));
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
