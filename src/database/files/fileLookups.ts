@@ -35,6 +35,21 @@ export function findFilesByName(
   );
 }
 
+/** Lists the case-folded names in the directory that start with `stem` and a copy number. */
+export async function listNumberedNames(
+  database: Database,
+  directoryId: string,
+  stem: string,
+): Promise<string[]> {
+  const foldedStem = foldCase(stem);
+  // `)` follows `(` in ASCII, so these names are in one index range.
+  const rows = await database.queryRows<{ name: string }>(buildSql`
+    SELECT folded_name AS name FROM files INDEXED BY files_by_folded_name
+    WHERE directory_id = ${directoryId} AND is_missing = 0
+      AND folded_name BETWEEN ${`${foldedStem} (`} AND ${`${foldedStem} )`}`);
+  return rows.map(({ name }) => name);
+}
+
 export function listSubtreePlaintextFiles(
   database: Database,
   directoryId: string,

@@ -1,5 +1,5 @@
 import { listChildDirectories } from '@/database/directories';
-import { findFilesByName } from '@/database/files/fileLookups';
+import { findFilesByName, listNumberedNames } from '@/database/files/fileLookups';
 import type { DirectoryEntry } from '@/types/files';
 import { getAttachmentNames } from '@/utils/attachmentNames';
 import { appendCopyNumber, parseFileName, replaceStem } from '@/utils/fileNames';
@@ -36,8 +36,13 @@ export async function findUnusedFileName(
   name: string,
   ownNames: string[] = [],
 ): Promise<string> {
+  const { stem } = parseFileName(name);
+  // Read at once, so that each earlier copy does not cost a query.
+  const numberedNames = new Set(await listNumberedNames(dependencies.database, directory.id, stem));
+  ownNames.forEach((ownName) => numberedNames.delete(foldCase(ownName)));
   for (let copyNumber = 1; ; copyNumber += 1) {
-    const candidate = replaceStem(name, appendCopyNumber(parseFileName(name).stem, copyNumber));
+    const candidate = replaceStem(name, appendCopyNumber(stem, copyNumber));
+    if (numberedNames.has(foldCase(candidate))) continue;
     const groupNames = [candidate, ...getAttachmentNames(candidate)];
     if (!(await isAnyNameUsed(dependencies, directory, groupNames, ownNames))) return candidate;
   }

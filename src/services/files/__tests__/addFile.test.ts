@@ -123,3 +123,17 @@ test('counts each file in the totals of its location', async () => {
     sizeBytes: photo.sizeBytes + plaintext.sizeBytes,
   });
 });
+
+test('makes as many queries for the tenth copy of a name as for the second', async () => {
+  const { services, sqlConnection } = await createTestServices();
+  const queryRows = jest.spyOn(sqlConnection, 'queryRows');
+  const queryCounts: number[] = [];
+
+  while (queryCounts.length < 10) {
+    queryRows.mockClear();
+    await addTestFile(services, 'Scan.jpg');
+    queryCounts.push(queryRows.mock.calls.length);
+  }
+
+  expect(queryCounts[9]).toBe(queryCounts[1]);
+});
