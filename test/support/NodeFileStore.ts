@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 
 import type { ErrorCode } from '@/constants/errorMessages';
+import { MIB } from '@/constants/limits';
 import type {
   AtomicCopyOptions,
   ByteRange,
@@ -136,7 +137,8 @@ export class NodeFileStore implements FileStore {
 
   async computeSha256(path: string): Promise<string> {
     const hash = createHash('sha256');
-    await pipeline(createReadStream(path), hash).catch(throwAppError);
+    // Each chunk passes through the event loop, which it does not on Android.
+    await pipeline(createReadStream(path, { highWaterMark: MIB }), hash).catch(throwAppError);
     return hash.digest('hex');
   }
 

@@ -25,7 +25,7 @@ function getFallbackLocation({ directoryId, location }: CaptureJob): StorageLoca
 async function commitCiphertext(
   dependencies: CaptureDependencies,
   job: CaptureJob,
-  ciphertext: Pick<NewFile, 'sourcePath' | 'signature'>,
+  ciphertext: Pick<NewFile, 'sourcePath' | 'sha256' | 'signature'>,
 ): Promise<StoredPhoto> {
   await dependencies.captureJobStore.saveJob(job);
   try {
@@ -62,16 +62,17 @@ export async function storePhoto(
 
   return withStagingFile(dependencies, async (sourcePath) => {
     const options = await encryptFrame(dependencies, job, sourcePath);
+    const sha256 = await fileStore.computeSha256(sourcePath);
     const encryptedJob: CaptureJob = {
       ...job,
       state: 'encrypting',
       recipientKeyIds: options.recipientKeyIds,
       isSigned: options.sign,
-      ciphertextSha256: await fileStore.computeSha256(sourcePath),
+      ciphertextSha256: sha256,
       hasSkippedRecipient:
         job.hasSkippedRecipient || options.recipientKeyIds.length < job.recipientKeyIds.length,
     };
     const signature = getWrittenSignatureState(options);
-    return commitCiphertext(dependencies, encryptedJob, { sourcePath, signature });
+    return commitCiphertext(dependencies, encryptedJob, { sourcePath, sha256, signature });
   });
 }
