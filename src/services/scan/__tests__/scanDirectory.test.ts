@@ -1,7 +1,11 @@
 import { listDirectorySummaries, listSubtree } from '@/database/directories';
 import { findFile } from '@/database/files/fileLookups';
 import { createDirectory, ensureDirectoryPath } from '@/services/directories/createDirectory';
+import { deleteFile } from '@/services/files/deleteFile';
+import { moveFile, renameFile } from '@/services/files/moveFile';
+import { replaceFile } from '@/services/files/replaceFile';
 import type { Services } from '@/services/Services';
+import type { FileEntry } from '@/types/files';
 import { AppError } from '@/utils/errors';
 import { createTestServices, restartWithoutDatabase } from '@test/support/createTestServices';
 import { addTestFile, listFileNames, listFiles, modifyByte } from '@test/support/testFiles';
@@ -132,9 +136,20 @@ describe('a large directory', () => {
     return context;
   }
 
-  test('is not listed again after the app adds a file', async () => {
-    const { services, fileStore } = await createLargeDirectory();
-    await addTestFile(services, 'b.jpg');
+  test.each<[string, (services: Services, file: FileEntry) => Promise<unknown>]>([
+    ['adds', (services) => addTestFile(services, 'b.jpg')],
+    ['renames', (services, { id }) => renameFile(services, id, 'b')],
+    ['moves', (services, { id }) => moveFile(services, id, 'private')],
+    [
+      'replaces',
+      (services, file) =>
+        replaceFile(services, file, { sourcePath: file.path, hasSameContent: true }),
+    ],
+    ['deletes', (services, { id }) => deleteFile(services, id, { includeNotes: true })],
+  ])('is not listed again after the app %s a file', async (_, changeDirectory) => {
+    const { clock, file, fileStore, services } = await createLargeDirectory();
+    clock.advanceTime(1000);
+    await changeDirectory(services, file);
     const listDirectory = jest.spyOn(fileStore, 'listDirectory');
 
     await scanDirectory(services, 'appPublic');
