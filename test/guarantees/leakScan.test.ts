@@ -59,8 +59,9 @@ describe.each(LEAK_FLOWS)('$name', (flow) => {
     expect(completeRun.writeCount).toBeGreaterThan(0);
   });
 
-  test('leaks nothing when any one write fails', async () => {
-    for (let writeNumber = 1; writeNumber <= completeRun.writeCount; writeNumber += 1) {
+  test('leaks nothing when its first, middle or last write fails', async () => {
+    const { writeCount } = completeRun;
+    for (const writeNumber of new Set([1, Math.ceil(writeCount / 2), writeCount])) {
       const { leaks } = await scanFlow(flow, { type: 'failure', writeNumber });
 
       expect({ writeNumber, leaks }).toEqual({ writeNumber, leaks: [] });

@@ -8,6 +8,7 @@ import { encryptFile } from '@/services/fileCryptography/encryptFile';
 import { reencryptFile } from '@/services/fileCryptography/reencryptFile';
 import { signFile } from '@/services/fileCryptography/signFile';
 import { verifyTarget } from '@/services/fileCryptography/verificationResults';
+import { addFile } from '@/services/files/addFile';
 import { rotateOwnerKey } from '@/services/health/rotateOwnerKey';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
 import { loadNote } from '@/services/notes/loadNote';
@@ -27,7 +28,7 @@ import type { LeakScanner } from './LeakScanner';
 import { buildZip, createTestExtraction } from './testArchives';
 import { backUpToDrive, restoreFromDrive } from './testBackup';
 import { runTestBurst } from './testCapture';
-import { addExternalFile, addTestFile } from './testFiles';
+import { addTestFile } from './testFiles';
 import { createTestImage, PLAINTEXT_MARKER } from './testImages';
 import { encryptBytes, signBytes } from './testKeys';
 import { addTestDraft, loadNoteFile, saveNoteChanges } from './testNotes';
@@ -49,19 +50,34 @@ export interface LeakFlow {
 const IMAGE = createTestImage({ width: 120, height: 160 });
 // The marker is in the scan data too, because Send removes the metadata.
 const PHOTO = concatBytes(IMAGE.subarray(0, -2), PLAINTEXT_MARKER, IMAGE.subarray(-2));
+const SOURCE_PATH = 'Mail/Scan.jpg';
 const NOTE_BODY = `Policy ${PLAINTEXT_MARKER}`;
 const EDIT = { rotationDegrees: 90, crop: { left: 0.1, top: 0.1, right: 0.9, bottom: 0.9 } };
 
 const confirmLosses = async () => true;
 let ciphertext: Uint8Array | undefined;
 
+async function addStoredFile(
+  { documentStore, services }: TestContext,
+  name: string,
+  bytes: Uint8Array,
+) {
+  const sourcePath = documentStore.getPath((await documentStore.addFile(SOURCE_PATH, bytes)).uri);
+  return addFile(services, {
+    sourcePath,
+    name,
+    directoryId: 'appPublic',
+    isPlaintextConfirmed: true,
+  });
+}
+
 /** Adds an encrypted photo, a plain one beside it, and a plain one in another app. */
 export async function createFlowFixture({ context, allowedPaths }: LeakScanner) {
-  const { documentStore, keys, services } = context;
+  const { documentStore, keys } = context;
   ciphertext ??= await encryptBytes(PHOTO, { recipients: [keys.owner] });
-  const file = await addExternalFile(services, 'Lease.jpg.gpg', ciphertext);
-  const plainFile = await addExternalFile(services, 'Receipt.jpg', PHOTO);
-  const externalFile = await documentStore.addFile('Mail/Scan.jpg', PHOTO);
+  const file = await addStoredFile(context, 'Lease.jpg.gpg', ciphertext);
+  const plainFile = await addStoredFile(context, 'Receipt.jpg', PHOTO);
+  const externalFile = await documentStore.addFile(SOURCE_PATH, PHOTO);
   allowedPaths.push(plainFile.path, documentStore.getPath(externalFile.uri));
   return { ...context, file, plainFile, externalFile };
 }
@@ -120,7 +136,7 @@ export const LEAK_FLOWS: LeakFlow[] = [
     name: 'receive of a signed-only message',
     async prepareFlow({ documentStore, incomingFileSource, keys }) {
       const message = await signBytes(PHOTO, { signer: keys.lawOffice, armor: true });
-      incomingFileSource.sendFiles([await documentStore.addFile('Mail/Scan.jpg', message)]);
+      incomingFileSource.sendFiles([await documentStore.addFile(SOURCE_PATH, message)]);
     },
     async runFlow({ incomingFileSource, services }, signal) {
       const batch = createImportBatch(services, await incomingFileSource.takeFiles(), 'appPublic');
