@@ -2,10 +2,16 @@ import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 import type { Camera, CameraFrame, CameraPreviewProps } from '@/types/imaging';
+import { AppError } from '@/utils/errors';
 import type { FakePermission } from '@dev/fakes/FakePermission';
 import { fetchSampleBytes, SAMPLE_IMAGES } from '@dev/samples';
 
 import { decodeImage, type CanvasImageProcessor } from './CanvasImageProcessor';
+
+interface SampleCamera extends Camera {
+  permission: FakePermission;
+  faults: Set<'start' | 'capture'>;
+}
 
 const IMAGE_SEQUENCE = Object.values(SAMPLE_IMAGES);
 const PREVIEW_STYLE = {
@@ -25,8 +31,11 @@ function getSampleImage(frameCount: number) {
 export function createSampleCamera(
   imageProcessor: CanvasImageProcessor,
   permission: FakePermission,
-): Camera {
+): SampleCamera {
+  const faults: SampleCamera['faults'] = new Set();
+
   async function captureFrame(): Promise<CameraFrame> {
+    if (faults.has('capture')) throw new AppError('cameraFailed', 'Injected fault=capture');
     const frameCount = useFrameCount.getState();
     useFrameCount.setState(frameCount + 1);
     const bitmap = await decodeImage(await fetchSampleBytes(getSampleImage(frameCount)));
@@ -38,17 +47,21 @@ export function createSampleCamera(
     };
   }
 
-  function SamplePreview({ isTorchEnabled, onReady }: CameraPreviewProps) {
+  function SamplePreview({ isTorchEnabled, onReady, onError }: CameraPreviewProps) {
     const { uri } = getSampleImage(useFrameCount());
-    const reportReady = useEffectEvent(() => onReady({ captureFrame }));
+    const reportStart = useEffectEvent(() =>
+      faults.has('start') ? onError(new Error('Injected fault=start')) : onReady({ captureFrame }),
+    );
     useEffect(() => {
-      reportReady();
+      reportStart();
     }, []);
     const filter = isTorchEnabled ? 'brightness(1.2)' : 'none';
     return <img alt="" src={uri} style={{ ...PREVIEW_STYLE, filter }} />;
   }
 
   return {
+    permission,
+    faults,
     getPermission: async () => permission.status,
     requestPermission: () => permission.requestPermission(),
     Preview: SamplePreview,

@@ -1,13 +1,22 @@
 import { clear, get, set } from 'idb-keyval';
 
 import type { Adapters } from '@/types/adapters';
-import { createBrowserAdapters } from '@dev/browser/createBrowserAdapters';
+import { createBrowserAdapters, type BrowserAdapters } from '@dev/browser/createBrowserAdapters';
+import { demoteOpenPgpLogs } from '@dev/browser/demoteOpenPgpLogs';
 import { showKeychainPrompt } from '@dev/browser/showKeychainPrompt';
 import { listenForPanelCommands } from '@dev/panel/panelCommands';
 
 import { LAUNCH_URL } from './launchUrl';
 import { getScenario } from './scenarios';
 import { seedScenario } from './seedScenario';
+import { writeProblemFiles } from './writeProblemFiles';
+
+declare global {
+  interface Window {
+    /** The simulated device, for injecting faults from the browser console or from a test. */
+    previewAdapters: BrowserAdapters;
+  }
+}
 
 const STORAGE_KEY = 'scenario';
 
@@ -19,10 +28,12 @@ async function createScenarioAdapters(): Promise<Adapters> {
   const scenario = getScenario(requestedName ?? storedName);
   const needsSeeding = requestedName !== null || storedName === undefined;
 
+  demoteOpenPgpLogs();
   if (needsSeeding) await clear();
   const adapters = await createBrowserAdapters(scenario);
   if (needsSeeding) {
     await seedScenario(adapters, scenario);
+    if (scenario.hasProblemFiles) await writeProblemFiles(adapters);
     await set(STORAGE_KEY, scenario.name);
   }
 
@@ -30,6 +41,7 @@ async function createScenarioAdapters(): Promise<Adapters> {
   if (scenario.isAppLocked) adapters.authenticator.queueResults('canceled');
   adapters.openKeychain.setPromptHandler(showKeychainPrompt);
   listenForPanelCommands(adapters);
+  window.previewAdapters = adapters;
   return adapters;
 }
 

@@ -1,0 +1,17 @@
+import path from 'node:path';
+
+import { test as previewTest } from '@test/e2e/support/fixtures';
+
+import { Walkthrough } from './Walkthrough';
+
+export { expect } from '@playwright/test';
+
+const SYSTEM_BAR_INSETS = { top: 36, bottom: 22 };
+
+export const test = previewTest.extend<{ app: Walkthrough }>({
+  app: async ({ page }, provideFixture, { file }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
+    await provideFixture(new Walkthrough(page, path.basename(file, '.spec.ts')));
+  },
+});
