@@ -24,9 +24,15 @@ interface OverlayState {
   requests: OverlayRequest[];
   /** Open sheets and dialogs, in opening order. */
   layers: OverlayLayer[];
+  /** A count, because the next screen can gain focus before the previous one loses it. */
+  mediaScreenCount: number;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ requests: [], layers: [] }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  requests: [],
+  layers: [],
+  mediaScreenCount: 0,
+}));
 
 let nextRequestId = 0;
 
@@ -48,6 +54,14 @@ export function showOverlay<Result>(
     const request = { id, element, isPersistent, cancelRequest: () => closeOverlay(null) };
     useOverlayStore.setState(({ requests }) => ({ requests: [...requests, request] }));
   });
+}
+
+/** Gives overlays and the window the `media` theme until the returned function is called. */
+export function registerMediaScreen(): () => void {
+  const changeCount = (delta: number) =>
+    useOverlayStore.setState((state) => ({ mediaScreenCount: state.mediaScreenCount + delta }));
+  changeCount(1);
+  return () => changeCount(-1);
 }
 
 /** Appends `layer`, or updates it at its current index. */

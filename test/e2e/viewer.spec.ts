@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const MOVE_STEP_COUNT = 8;
+const DARK_SURFACE_COLOR = 'rgb(20, 26, 34)';
 
 /** Each stroke is one finger's start and end, as horizontal offsets from the screen's center. */
 async function sendTouches(page: Page, ...strokes: [number, number][]): Promise<void> {
@@ -42,6 +43,16 @@ test('a swipe moves to the next photo and back', async ({ page }) => {
 
   await sendTouches(page, [-160, 160]);
   await expect(page.getByRole('heading', { name: 'Home policy' })).toBeVisible();
+});
+
+test('a sheet is dark over Viewer, and light again over Index', async ({ page }) => {
+  await page.getByRole('button', { name: 'More', exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCSS('background-color', DARK_SURFACE_COLOR);
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });
 
 test('a pinch zooms in', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/primitives/Notice';
 import { RecipientChips } from '@/components/recipients/RecipientChips';
-import { ThemeProvider } from '@/contexts/ThemeContext';
+import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useCapture } from '@/hooks/camera/useCapture';
 import { useCaptureTarget } from '@/hooks/camera/useCaptureTarget';
 
@@ -23,7 +23,7 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
   const recipientProps = { keyIds: recipientKeyIds, onChange: setRecipientKeyIds };
 
   return (
-    <ThemeProvider preference="media">
+    <MediaTheme>
       <CaptureView
         capture={capture}
         target={target}
@@ -46,6 +46,6 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
           </>
         }
       />
-    </ThemeProvider>
+    </MediaTheme>
   );
 }

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FailedJobsNotice } from '@/components/camera/CaptureNotice';
@@ -13,6 +13,7 @@ import { useCapture } from '@/hooks/camera/useCapture';
 import { useCaptureJobs } from '@/hooks/camera/useCaptureJobs';
 import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
 import { useSetupStatus } from '@/hooks/useSetupStatus';
+import { registerMediaScreen } from '@/store/overlayStore';
 import { getUserMessage } from '@/utils/errors';
 import { formatCount } from '@/utils/format';
 
@@ -25,6 +26,7 @@ export function LockedCamera({ onClose }: { onClose: () => void }) {
   const jobs = useCaptureJobs();
   const [earlierJobIds] = useState(() => new Set(jobs.map(({ id }) => id)));
   const failedJobs = jobs.filter(({ id, state }) => state === 'failed' && !earlierJobIds.has(id));
+  useEffect(() => registerMediaScreen(), []);
 
   return (
     <ThemeProvider preference="media">

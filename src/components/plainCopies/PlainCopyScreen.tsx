@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { ActionBar } from '@/components/primitives/ActionBar';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
+import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useServices } from '@/contexts/ServicesContext';
-import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { usePlainCopyQuery } from '@/hooks/plainCopies/usePlainCopyQuery';
 import { loadPlainCopy } from '@/services/fileCryptography/plainCopies';
 
@@ -14,7 +14,6 @@ import { PlainCopyPreview } from './PlainCopyPreview';
 
 export function PlainCopyScreen() {
   const services = useServices();
-  const themeName = useTheme().name;
   const { fileId } = useLocalSearchParams<{ fileId: string }>();
   const query = usePlainCopyQuery(['content', fileId], () => loadPlainCopy(services, fileId));
   const copy = query.isSuccess ? query.data : null;
@@ -23,7 +22,7 @@ export function PlainCopyScreen() {
   const subtitle = copy ? 'Plain copy, not encrypted' : undefined;
 
   return (
-    <ThemeProvider preference={isPhoto ? 'media' : themeName}>
+    <MediaTheme isEnabled={isPhoto}>
       <Screen
         isPadded={!isPhoto}
         header={<ScreenHeader title={title} subtitle={subtitle} onBack={router.back} />}
@@ -37,6 +36,6 @@ export function PlainCopyScreen() {
           <PlainCopyFallback query={query} emptyTitle="This plain copy was removed" />
         )}
       </Screen>
-    </ThemeProvider>
+    </MediaTheme>
   );
 }

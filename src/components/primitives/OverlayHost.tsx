@@ -1,6 +1,7 @@
 import { Fragment, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useOverlayStore, type OverlayLayer } from '@/store/overlayStore';
 import { useToastStore } from '@/store/toastStore';
@@ -17,7 +18,8 @@ interface OverlayHostProps {
  * which neither the app lock nor a toast could cover.
  */
 export function OverlayHost({ areStatusToastsEnabled = true, children }: OverlayHostProps) {
-  const { requests, layers } = useOverlayStore();
+  const { requests, layers, mediaScreenCount } = useOverlayStore();
+  const themeName = useTheme().name;
   const activeLayer = layers.at(-1);
 
   useLayoutEffect(() => {
@@ -29,12 +31,14 @@ export function OverlayHost({ areStatusToastsEnabled = true, children }: Overlay
       <View collapsable={false} aria-hidden={activeLayer !== undefined} style={styles.container}>
         {children}
       </View>
-      {requests.map(({ id, element }) => (
-        <Fragment key={id}>{element}</Fragment>
-      ))}
-      {layers.map((layer) => (
-        <Layer key={layer.id} layer={layer} isActive={layer === activeLayer} />
-      ))}
+      <ThemeProvider preference={mediaScreenCount > 0 ? 'media' : themeName}>
+        {requests.map(({ id, element }) => (
+          <Fragment key={id}>{element}</Fragment>
+        ))}
+        {layers.map((layer) => (
+          <Layer key={layer.id} layer={layer} isActive={layer === activeLayer} />
+        ))}
+      </ThemeProvider>
       <ToastStack />
     </View>
   );

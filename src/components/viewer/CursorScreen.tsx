@@ -5,7 +5,7 @@ import { useCallback, type ComponentType } from 'react';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
-import { ThemeProvider } from '@/contexts/ThemeContext';
+import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useViewerCursor } from '@/hooks/viewer/useViewerCursor';
 import { useViewerParams } from '@/hooks/viewer/useViewerParams';
 import { getUserMessage } from '@/utils/errors';
@@ -49,8 +49,8 @@ function CursorContent({ title, Content }: CursorScreenProps) {
 export function CursorScreen(props: CursorScreenProps) {
   const { fileId } = useViewerParams();
   return (
-    <ThemeProvider preference="media">
+    <MediaTheme>
       <CursorContent key={fileId} {...props} />
-    </ThemeProvider>
+    </MediaTheme>
   );
 }
