@@ -42,6 +42,25 @@ test('check 9: three zipped files are restored identically in another directory'
   expect(await hashFiles(services, DEFAULT_LOCATION)).toEqual(expectedHashes);
 });
 
+test('Retry replaces an incomplete ZIP with a complete one', async () => {
+  const { services } = await createTestServices();
+  await addTestFile(services, 'a.jpg');
+  const { path } = await addTestFile(services, 'b.jpg');
+  await renderApp(services);
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('2 selected');
+  await services.fileStore.renamePath(path, `${path}.moved`);
+  await pressButton('Zip');
+  await screen.findByText('1 file could not be zipped');
+  await services.fileStore.renamePath(`${path}.moved`, path);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Archive.zip created')).toBeOnTheScreen();
+  expect(await listFiles(services, DEFAULT_LOCATION)).toHaveLength(3);
+});
+
 test('shows the entries and the signature of an encrypted ZIP', async () => {
   const { services } = await createTestServices();
   await addTestFile(services, 'Tax.zip', { content: buildZip('2026/page.jpg.gpg') });

@@ -149,6 +149,31 @@ test('disables the shutter when the owner key has expired', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
+test('asks for the permission when Camera first opens, and not again after a refusal', async () => {
+  const { camera, services } = await createTestServices();
+  camera.permission.status = 'undetermined';
+  camera.permission.requestResult = 'denied';
+  await renderApp(services);
+
+  await pressButton('Open camera');
+
+  expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+  expect(camera.permission.requestCount).toBe(1);
+});
+
+test('the window is dark only while Camera is open', async () => {
+  const { device, services } = await createTestServices();
+  await renderApp(services);
+
+  await pressButton('Open camera');
+  await screen.findByRole('button', { name: 'Take photo' });
+  expect(device.windowTheme).toMatchObject({ isDark: true });
+
+  await pressButton('Close camera');
+  await screen.findByRole('button', { name: 'Open camera' });
+  expect(device.windowTheme).toMatchObject({ isDark: false });
+});
+
 test('offers system settings for a blocked permission and rechecks it on resume', async () => {
   const { camera, device, services } = await createTestServices();
   camera.permission.status = 'blocked';

@@ -25,6 +25,20 @@ async function typeNoteOnPhoto() {
   return { ...context, photo };
 }
 
+test('a plaintext note is encrypted from its notice', async () => {
+  const { services } = await createTestServices();
+  await addExternalFile(services, 'List.txt', new TextEncoder().encode('Policy #A12'));
+  await renderApp(services);
+  await pressButton(/^List,/);
+
+  await pressButton('Encrypt');
+  await screen.findByRole('button', { name: 'Encrypt and sign', disabled: false });
+  await pressButton('Encrypt and sign');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('button', { name: /^List, Encrypted/ })).toBeOnTheScreen();
+});
+
 test('check 8: a note on a photo is listed with its badge and reopens with the same text', async () => {
   await typeNoteOnPhoto();
 

@@ -34,6 +34,7 @@ export function SearchControls({
     <View>
       <View style={styles.field}>
         <TextField
+          autoFocus
           isLabelHidden
           label="Search files"
           placeholder="Search files"
@@ -82,5 +83,5 @@ export function SearchControls({
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
   // The vertical padding holds the touch targets of the chips, which the scroll view would clip.
-  filters: { gap: 10, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
+import { encryptAction } from '@/components/files/actions/encryptAction';
 import { noteAction } from '@/components/files/actions/noteAction';
 import { NOTE_BADGE } from '@/components/files/fileBadges';
 import { ListRow } from '@/components/primitives/ListRow';
@@ -41,6 +42,9 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ file, content }: StatusCardProps) {
+  const services = useServices();
+  const canEncrypt = file.trashedAt === null && encryptAction.isAvailable(selectFile(file));
+  const encryptFile = () => encryptAction.runAction(services, selectFile(file));
   return (
     <RowGroup>
       {file.containsPlaintext && (
@@ -48,7 +52,8 @@ export function StatusCard({ file, content }: StatusCardProps) {
           icon={LockOpen}
           iconTone="warning"
           title="Not encrypted"
-          subtitle={file.trashedAt ? undefined : 'Choose More, then Encrypt, to protect it'}
+          subtitle={canEncrypt ? 'Tap to encrypt it' : undefined}
+          onPress={canEncrypt ? encryptFile : undefined}
         />
       )}
       {content?.encryption === 'weak' && (

@@ -1,6 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { showErrorToast } from '@/store/toastStore';
 
 const QUERY_KEY = ['cameraPermission'];
 
@@ -13,9 +15,14 @@ export function useCameraPermission() {
     queryFn: () => camera.getPermission(),
   });
 
-  async function requestPermission(): Promise<void> {
+  const requestPermission = useCallback(async () => {
     queryClient.setQueryData(QUERY_KEY, await camera.requestPermission());
-  }
+  }, [camera, queryClient]);
+
+  // Opening Camera already explains the first request.
+  useEffect(() => {
+    if (data === 'undetermined') requestPermission().catch(showErrorToast);
+  }, [data, requestPermission]);
 
   return { permission: isError ? 'undetermined' : data, requestPermission } as const;
 }

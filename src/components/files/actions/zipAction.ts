@@ -5,6 +5,7 @@ import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { createArchive } from '@/services/archive/createArchive';
+import { trashFile } from '@/services/trash/moveToTrash';
 import { showToast } from '@/store/toastStore';
 import { formatCount } from '@/utils/format';
 import { countEntries } from '@/utils/selection';
@@ -21,12 +22,18 @@ export const zipAction: FileAction = {
       createArchive(services, selection, control),
     );
     if (failures.length > 0) {
-      await showFailures({
+      const shouldRetry = await showFailures({
         title: `${formatCount(failures.length, 'file')} could not be zipped`,
         message: archive ? `${archive.file.name} holds the rest.` : undefined,
         failures,
-        canRetry: false,
+        canRetry: true,
       });
+      if (shouldRetry) {
+        // The new archive replaces the incomplete one, and takes its name.
+        const options = { noteIds: new Set<string>(), plaintextPaths: new Set<string>() };
+        if (archive) await trashFile(services, archive.file.id, options);
+        return zipAction.runAction(services, selection);
+      }
     }
     if (archive?.wasPlaintext) {
       await showMessageDialog({
