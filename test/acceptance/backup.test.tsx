@@ -33,7 +33,7 @@ test('sets up a backup from the summary card', async () => {
   await addTestFile(context.services, 'Lease.jpg');
   await queueDrive(context);
   await renderApp(context.services);
-  expect(await screen.findByText(/1 not backed up yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/no backup/)).toBeOnTheScreen();
 
   await pressButton('Back up');
   await pressButton('Choose backup folder');

@@ -32,7 +32,7 @@ export function BackupScreen() {
     if (isRunning) return <MaintenanceCard />;
     if (status) return <BackupCard status={status} />;
     if (!error) return <Skeleton height={CARD_SKELETON_HEIGHT} borderRadius={RADII.card} />;
-    const action = { label: 'Retry', onPress: () => refetch() };
+    const action = { label: 'Try again', onPress: () => refetch() };
     return <Notice tone="error" message={getUserMessage(error)} action={action} />;
   }
 

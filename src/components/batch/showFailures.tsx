@@ -49,6 +49,6 @@ export async function showFailures({
       isPersistent: true,
     });
   }
-  await showMessageDialog({ ...content, closeLabel: 'Close' });
+  await showMessageDialog(content);
   return false;
 }

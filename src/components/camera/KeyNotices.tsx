@@ -14,7 +14,7 @@ export function OwnerKeyNotice() {
     <Notice
       tone="error"
       title="Photos cannot be encrypted"
-      message={`${ERROR_MESSAGES.ownerKeyUnusable} Renew it there, or change your key in Settings.`}
+      message={`${ERROR_MESSAGES.ownerKeyUnusable} Extend or restore it there, or change your key in Settings.`}
     />
   );
 }

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/primitives/EmptyState';
 import { Notice } from '@/components/primitives/Notice';
 import { Skeleton } from '@/components/primitives/Skeleton';
 import { ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
+import { useIsHidden } from '@/contexts/HiddenContext';
 import { useGroupFiles } from '@/hooks/health/useHealthQueries';
 import type { HealthGroup } from '@/types/health';
 import { getUserMessage } from '@/utils/errors';
@@ -17,9 +18,11 @@ import { HealthFileRow } from './HealthFileRow';
 export function GroupFileList({ group }: { group: HealthGroup }) {
   const { data: files, error, fetchNextPage, hasNextPage, refetch } = useGroupFiles(group);
   const { emptyTitle, emptyMessage, explanation } = GROUP_DESCRIPTIONS[group];
+  // A hidden list can measure its rows as empty, and would then load every page.
+  const isHidden = useIsHidden();
 
   if (error) {
-    const text = { title: 'Could not list the files', message: getUserMessage(error) };
+    const text = { title: 'Could not read the files', message: getUserMessage(error) };
     return (
       <EmptyState icon={TriangleAlert} tone="error" {...text}>
         <Button label="Try again" onPress={refetch} />
@@ -38,7 +41,7 @@ export function GroupFileList({ group }: { group: HealthGroup }) {
       data={files}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HealthFileRow file={item} group={group} />}
-      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => hasNextPage && !isHidden && fetchNextPage({ cancelRefetch: false })}
       ListHeaderComponent={<Notice message={explanation} style={styles.notice} />}
       style={styles.list}
     />

@@ -24,14 +24,14 @@ const PARAMS_SCHEMA = z.object({ group: z.enum(HEALTH_GROUPS).catch('intact') })
 function listActions(
   services: Services,
   summary: HealthSummary,
-  { group, repairableCount }: GroupTotals,
+  { group, fileCount, repairableCount }: GroupTotals,
 ): ButtonProps[] {
   const actions: ButtonProps[] = [];
   if (isRepairableGroup(group) && repairableCount > 0) {
     const label = `Repair ${formatCount(repairableCount, 'file')}`;
     actions.push({ label, onPress: () => startRepair(services, group) });
   }
-  if (group === 'missing') {
+  if (group === 'missing' && fileCount > 1) {
     const label = 'Dismiss all';
     actions.push({ label, variant: 'neutral', onPress: () => confirmDismissal(services) });
   }

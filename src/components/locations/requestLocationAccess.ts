@@ -13,7 +13,7 @@ export async function requestLocationAccess(
   showToast({
     tone: 'warning',
     message: `${LOCATION_NAMES[location]} is hidden because it needs the storage permission.`,
-    action: { label: 'Open settings', onPress: () => services.device.openAppSettings() },
+    action: { label: 'System settings', onPress: () => services.device.openAppSettings() },
   });
   return false;
 }

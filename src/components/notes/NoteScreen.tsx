@@ -51,7 +51,7 @@ export function NoteScreen() {
     return (
       <EmptyState
         icon={FileX}
-        title="The note did not open"
+        title="This note did not open"
         message={error instanceof OperationCanceled ? undefined : getUserMessage(error)}
       >
         <Button label="Try again" onPress={() => reloadNote()} />

@@ -6,10 +6,10 @@ import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Skeleton } from '@/components/primitives/Skeleton';
 import { SIZES } from '@/constants/layout';
-import { BACKGROUND_TIMEOUT_MS } from '@/constants/limits';
 import { getUserMessage } from '@/utils/errors';
 
-export const LIFETIME_MESSAGE = `Plain copies are removed ${BACKGROUND_TIMEOUT_MS / 1000} seconds after you leave Sealfolio, and when it restarts. Your encrypted files stay.`;
+export const LIFETIME_MESSAGE =
+  'Plain copies are removed a minute after you leave Sealfolio, and when it restarts. Your encrypted files stay.';
 
 interface PlainCopyFallbackProps {
   query: Pick<UseQueryResult, 'isPending' | 'error' | 'refetch'>;

@@ -1,9 +1,8 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Upload from 'lucide-react-native/icons/upload';
 
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { copyOutFiles } from '@/components/transfer/exportFiles';
+import { confirmOpenInOtherApp } from '@/components/viewer/confirmOpenInOtherApp';
 import {
   deletePlainCopy,
   type PlainCopy,
@@ -40,12 +39,5 @@ export async function openCopyInOtherApp(
   { shareSheet }: Services,
   { path, contentType }: PlainCopyContent,
 ): Promise<void> {
-  const isConfirmed = await showConfirmation({
-    icon: ExternalLink,
-    tone: 'warning',
-    title: 'Open in another app?',
-    message: 'The other app gets the unencrypted file and may keep its own copy.',
-    confirmLabel: 'Open',
-  });
-  if (isConfirmed) await shareSheet.openInOtherApp(path, contentType.mimeType);
+  if (await confirmOpenInOtherApp()) await shareSheet.openInOtherApp(path, contentType.mimeType);
 }

@@ -58,7 +58,11 @@ export function Dialog({ icon, tone, title, message, children, actions, onClose 
         aria-label={title}
         style={[styles.dialog, insetStyle, enterStyle]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          contentContainerStyle={styles.content}
+        >
           {icon && (
             <View style={styles.icon}>
               <IconTile icon={icon} tone={tone} size="medium" />

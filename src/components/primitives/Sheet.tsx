@@ -30,7 +30,8 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
   const insets = useSafeAreaInsets();
   const { contentPadding } = useBottomSpacing();
   const { progress, slideStyle, dragGesture, measureSheet, requestClose } = useSheetMotion(onClose);
-  const insetStyle = { marginTop: insets.top + SPACING.xl, paddingBottom: contentPadding };
+  const topStyle = { marginTop: insets.top + SPACING.xl };
+  const bottomStyle = { paddingBottom: contentPadding };
 
   return (
     <OverlayFrame
@@ -43,7 +44,7 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
         role="dialog"
         aria-label={title}
         onLayout={measureSheet}
-        style={[styles.sheet, insetStyle, slideStyle]}
+        style={[styles.sheet, topStyle, slideStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -51,10 +52,14 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
             {header ?? <TitleBlock title={title} subtitle={subtitle} />}
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          contentContainerStyle={[styles.content, !footer && bottomStyle]}
+        >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
       </Animated.View>
     </OverlayFrame>
   );
@@ -70,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xxs },
+  header: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   handle: {
     alignSelf: 'center',
     width: 36,

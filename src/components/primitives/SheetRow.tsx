@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/layout';
+import { ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     // Cancels the sheet's padding, so that the ripple spans its width.
     marginHorizontal: -SPACING.screen,
     paddingHorizontal: 20,
-    paddingVertical: SPACING.sm,
+    paddingVertical: ROW_PADDING.vertical,
   },
   divider: { borderTopWidth: SIZES.border, borderTopColor: colors.border },
   text: { flex: 1 },

@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 
+import { BottomFade } from './BottomFade';
 import { IconButton } from './IconButton';
 import type { PressHandler } from './types';
 
@@ -25,38 +26,41 @@ export function TabBar<Key extends string>({
   onOpenCamera,
 }: TabBarProps<Key>) {
   const styles = useStyles();
-  const { tabBarOffset } = useBottomSpacing();
+  const { tabBarOffset, tabBarClearance } = useBottomSpacing();
   return (
-    <View style={[styles.bar, { bottom: tabBarOffset }]}>
-      <View
-        role="tablist"
-        style={[styles.capsule, { maxWidth: tabs.length * MAX_TAB_WIDTH + SPACING.sm }]}
-      >
-        {tabs.map(({ key, label, icon }) => {
-          const isActive = key === activeKey;
-          return (
-            <IconButton
-              key={key}
-              role="tab"
-              aria-selected={isActive}
-              label={label}
-              icon={icon}
-              tone={isActive ? 'onPrimary' : 'muted'}
-              onPress={() => onSelectTab(key)}
-              style={[styles.tab, isActive && styles.activeTab]}
-            />
-          );
-        })}
+    <>
+      <BottomFade height={tabBarClearance} />
+      <View style={[styles.bar, { bottom: tabBarOffset }]}>
+        <View
+          role="tablist"
+          style={[styles.capsule, { maxWidth: tabs.length * MAX_TAB_WIDTH + SPACING.sm }]}
+        >
+          {tabs.map(({ key, label, icon }) => {
+            const isActive = key === activeKey;
+            return (
+              <IconButton
+                key={key}
+                role="tab"
+                aria-selected={isActive}
+                label={label}
+                icon={icon}
+                tone={isActive ? 'onPrimary' : 'muted'}
+                onPress={() => onSelectTab(key)}
+                style={[styles.tab, isActive && styles.activeTab]}
+              />
+            );
+          })}
+        </View>
+        <IconButton
+          label="Open camera"
+          icon={Camera}
+          size="xl"
+          tone="onPrimary"
+          onPress={onOpenCamera}
+          style={styles.cameraButton}
+        />
       </View>
-      <IconButton
-        label="Open camera"
-        icon={Camera}
-        size="xl"
-        tone="onPrimary"
-        onPress={onOpenCamera}
-        style={styles.cameraButton}
-      />
-    </View>
+    </>
   );
 }
 

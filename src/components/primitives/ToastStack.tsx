@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TOAST_DURATIONS_MS } from '@/constants/motion';
 import { useIsHidden } from '@/contexts/HiddenContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { createThemedStyles, ThemeProvider } from '@/contexts/ThemeContext';
 import { useEnterProgress } from '@/hooks/useEnterProgress';
 import { dismissToast, isStatusToast, useToastStore, type ToastEntry } from '@/store/toastStore';
 
@@ -15,6 +15,7 @@ import { Icon } from './Icon';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { Text } from './Text';
 
+/** Toasts are dark in every theme, so that they stand out from the cards below them. */
 export function ToastStack() {
   const styles = useStyles();
   const toasts = useToastStore((state) => state.toasts);
@@ -22,10 +23,12 @@ export function ToastStack() {
 
   // The live region stays mounted, because screen readers announce only changes to its content.
   return (
-    <View collapsable={false} aria-live="polite" style={[styles.stack, { top: top + SPACING.sm }]}>
-      {toasts.map((toast) => (
-        <Toast key={toast.id} toast={toast} />
-      ))}
+    <View collapsable={false} aria-live="polite" style={[styles.stack, { top: top + SPACING.xs }]}>
+      <ThemeProvider preference="dark">
+        {toasts.map((toast) => (
+          <Toast key={toast.id} toast={toast} />
+        ))}
+      </ThemeProvider>
     </View>
   );
 }
@@ -61,7 +64,7 @@ function Toast({ toast }: { toast: ToastEntry }) {
           {message}
         </Text>
       </View>
-      {action && <Button isCompact variant="tonal" label={action.label} onPress={runAction} />}
+      {action && <Button isCompact variant="text" label={action.label} onPress={runAction} />}
     </Animated.View>
   );
 }
@@ -80,11 +83,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
+    minHeight: SIZES.button + SPACING.xs,
     padding: SPACING.xs,
     borderWidth: SIZES.border,
     borderColor: colors.border,
     borderRadius: RADII.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.fill,
     boxShadow: `0 8px 24px ${colors.shadow}`,
     pointerEvents: 'box-none',
   },

@@ -24,7 +24,6 @@ export function showKeyDetails(keyRef: KeyRef): Promise<void> {
     icon: KeyRound,
     title: keyRef.isOwn ? 'Your key' : getKeyName(keyRef),
     message: getDisplayUserId(keyRef),
-    closeLabel: 'Close',
     children: (
       <>
         <Card style={styles.card}>

@@ -85,7 +85,11 @@ export function SendSheet({ plan, onClose }: SendSheetProps) {
   return (
     <Sheet
       title={`Send ${describeFiles(options.files)}`}
-      subtitle="Your originals stay as they are."
+      subtitle={
+        options.files.length === 1
+          ? 'Your original stays as it is.'
+          : 'Your originals stay as they are.'
+      }
       footer={footer}
       onClose={() => onClose(false)}
     >

@@ -23,7 +23,6 @@ export async function showSendFailure(title: string, error: unknown): Promise<vo
       tone: 'warning',
       title,
       message,
-      closeLabel: 'Close',
     });
   }
 }

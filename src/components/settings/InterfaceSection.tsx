@@ -1,5 +1,9 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Moon from 'lucide-react-native/icons/moon';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Palette from 'lucide-react-native/icons/palette';
+import Sun from 'lucide-react-native/icons/sun';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 
 import { showOptionSheet } from '@/components/primitives/dialogs/showOptionSheet';
@@ -10,10 +14,10 @@ import { useSetting } from '@/hooks/useSetting';
 import { SettingsSection } from './SettingsSection';
 
 const THEME_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-  { value: 'black', label: 'True black' },
+  { value: 'system', label: 'System', icon: SunMoon },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
+  { value: 'black', label: 'True black', icon: MoonStar },
 ] as const;
 
 export function InterfaceSection() {

@@ -27,7 +27,7 @@ async function offerKeyImport(services: Services, { name, keyBytes }: ImportedPu
     title: 'Add this key to OpenKeychain?',
     message: `“${name}” is a public key. With it you can encrypt files for its owner and check their signatures.`,
     confirmLabel: 'Add key',
-    cancelLabel: 'Not now',
+    cancelLabel: 'Later',
   });
   if (isConfirmed) await services.openKeychainLauncher.openKeyImport(keyBytes);
 }

@@ -8,7 +8,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { openFile } from '@/components/files/openFile';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
@@ -20,6 +19,7 @@ import { openInOtherApp } from '@/services/viewer/openInOtherApp';
 import { REOPEN_OPTIONS, type ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
 
+import { confirmOpenInOtherApp } from './confirmOpenInOtherApp';
 import { FileDetails } from './FileDetails';
 import { StatusCard } from './StatusCard';
 
@@ -71,15 +71,7 @@ function DocumentSummary({ file, content }: DocumentProps) {
   const title = typeName ? `${typeName} document` : 'Document';
 
   async function confirmOpening() {
-    const isConfirmed = await showConfirmation({
-      icon: ExternalLink,
-      tone: 'warning',
-      title: 'Open in another app?',
-      message:
-        'That app gets a copy that is not encrypted, and it could keep it. Sealfolio deletes its own plain copy once you have been away for a minute.',
-      confirmLabel: 'Open',
-    });
-    if (isConfirmed) await openInOtherApp(services, file.id, REOPEN_OPTIONS);
+    if (await confirmOpenInOtherApp()) await openInOtherApp(services, file.id, REOPEN_OPTIONS);
   }
 
   if (file.sigStatus === 'invalid') {

@@ -59,8 +59,7 @@ async function recheckStatus({ setupCheck }: Services): ReturnType<SetupAction> 
   if (step === 'launch') {
     return {
       tone: 'warning',
-      message:
-        'Still no answer. In your phone’s settings, let OpenKeychain start in the background.',
+      message: 'Still no answer. In system settings, let OpenKeychain start in the background.',
     };
   }
 }

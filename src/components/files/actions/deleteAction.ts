@@ -56,7 +56,7 @@ export const deleteAction: FileAction = {
 
   async runAction(services, selection) {
     const items = listSelectionItems(selection);
-    const counts = await runWithProgress('Counting files', ({ signal }) =>
+    const counts = await runWithProgress('Finding files', ({ signal }) =>
       countDeletion(services, selection, signal),
     );
     const choice = await confirmDeletion(items, counts);

@@ -22,7 +22,7 @@ export const sendAction: FileAction = {
     const needsProgress = directories.length > 0 || files.length > MAX_FILE_COUNT_WITHOUT_PROGRESS;
     try {
       const plan = await (needsProgress
-        ? runWithProgress('Listing files', ({ signal }) => planSend(services, selection, signal))
+        ? runWithProgress('Finding files', ({ signal }) => planSend(services, selection, signal))
         : planSend(services, selection));
       const isSent = await showOverlay<boolean>((close) => (
         <SendSheet plan={plan} onClose={close} />

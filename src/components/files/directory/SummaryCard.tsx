@@ -19,7 +19,8 @@ function describeTotals(totals: FileTotals, backupTotals: BackupTotals): string 
   const { fileCount, pendingCount } = backupTotals;
   const parts = [formatByteSize(totals.sizeBytes)];
   if (otherCount > 0) parts.push(formatCount(otherCount, 'other file'));
-  if (pendingCount > 0) parts.push(`${pendingCount.toLocaleString()} not backed up yet`);
+  if (pendingCount > 0 && pendingCount === fileCount) parts.push('no backup');
+  else if (pendingCount > 0) parts.push(`${pendingCount.toLocaleString()} not backed up yet`);
   else if (fileCount === totals.fileCount) parts.push('all backed up');
   else if (fileCount > 0) parts.push('encrypted files backed up');
   return parts.join(' · ');

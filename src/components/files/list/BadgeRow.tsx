@@ -3,23 +3,27 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { FileBadge } from '@/components/files/fileBadges';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
+import type { Tone } from '@/constants/colors';
 
 interface BadgeRowProps {
   badges: FileBadge[];
   size: 'xs' | 'sm';
+  /** Replaces the tone of the badges that report no status. */
+  neutralTone?: Tone;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Screen readers skip it, because the accessible name of its entry lists the badges. */
-export function BadgeRow({ badges, size, style }: BadgeRowProps) {
+export function BadgeRow({ badges, size, neutralTone = 'default', style }: BadgeRowProps) {
   if (badges.length === 0) return null;
+  const resolveTone = (tone: Tone) => (tone === 'default' ? neutralTone : tone);
   return (
     <View aria-hidden style={[styles.row, style]}>
       {badges.map(({ label, icon, tone }) =>
         icon ? (
-          <Icon key={label} icon={icon} size={size} tone={tone} />
+          <Icon key={label} icon={icon} size={size} tone={resolveTone(tone)} />
         ) : (
-          <Text key={label} tone={tone} maxFontSizeMultiplier={1} style={styles.label}>
+          <Text key={label} tone={resolveTone(tone)} maxFontSizeMultiplier={1} style={styles.label}>
             {label}
           </Text>
         ),

@@ -48,7 +48,7 @@ export function FileRow({ file, scope, onShowActions, ...props }: FileRowProps) 
               caption={getCaption(file, scope, daysLeft)}
               isError={file.sigStatus === 'invalid'}
             />
-            <BadgeRow badges={getFileBadges(file)} size="sm" />
+            <BadgeRow neutralTone="muted" badges={getFileBadges(file)} size="sm" />
             {props.isSelecting && (
               <View style={styles.mark}>
                 <SelectionMark isSelected={isSelected} />

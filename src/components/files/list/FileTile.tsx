@@ -15,6 +15,9 @@ import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
 import { useFileContext } from './useFileContext';
 
+// Without a line break after the date, a photo's name wraps at a hyphen inside its time.
+const CAPTURE_DATE_PATTERN = /^(\d{4}-\d\d-\d\d) (?=\d\d-)/;
+
 export interface FileTileProps {
   file: FileEntry;
   scope: FileScope;
@@ -41,7 +44,7 @@ export function FileTile({ file, scope, ...props }: FileTileProps) {
             <HighlightedText
               variant="label"
               numberOfLines={2}
-              text={getDisplayName(file.name)}
+              text={getDisplayName(file.name).replace(CAPTURE_DATE_PATTERN, '$1\n')}
               scope={scope}
             />
             {context !== null && (

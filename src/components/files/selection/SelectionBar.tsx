@@ -23,7 +23,7 @@ export function SelectionBar({ listing, actionSet }: SelectionBarProps) {
 
   async function runAction(action: FileAction) {
     const selection = hasUnloadedFiles
-      ? await runWithProgress('Listing files', loadAllEntries)
+      ? await runWithProgress('Finding files', loadAllEntries)
       : loadedEntries;
     if (await action.runAction(services, selection)) endSelection();
   }
