@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { SqlConnection } from '@/types/adapters';
+import { ignoreFailure } from '@/utils/errors';
 
 import type { SqlStatement } from './sql';
 
@@ -48,7 +49,7 @@ export class Database {
         await this.connection.executeScript('COMMIT');
       } catch (error) {
         // On a full disk SQLite may have rolled back already, and then ROLLBACK itself fails.
-        await Promise.allSettled([this.connection.executeScript('ROLLBACK')]);
+        await ignoreFailure(this.connection.executeScript('ROLLBACK'));
         throw error;
       }
     });

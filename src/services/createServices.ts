@@ -6,6 +6,7 @@ import type { KeyService } from '@/security/KeyService';
 import { OpenKeychainKeyService } from '@/security/openKeychain/OpenKeychainKeyService';
 import { PlaintextStore } from '@/security/PlaintextStore';
 import type { Adapters } from '@/types/adapters';
+import { ignoreFailure } from '@/utils/errors';
 
 import { MaintenanceRunner } from './batch/MaintenanceRunner';
 import { EncryptedCache } from './cache/EncryptedCache';
@@ -77,7 +78,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   await prepareLocationRoots(services);
   await services.withStorageLock(() => recoverMoves(services));
   // Opening a file repeats this, so a full disk does not have to keep the app from starting.
-  await Promise.allSettled([recoverReplacements(services)]);
+  await ignoreFailure(recoverReplacements(services));
   await recoverCaptureJobs(services);
   watchRetainedCopies(services);
   return services;

@@ -35,3 +35,21 @@ export function getUserMessage(error: unknown): string {
 export function throwIfCanceled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new OperationCanceled();
 }
+
+/** Waits for `operation` and discards its outcome. Only for a step that the caller can do without. */
+export async function ignoreFailure(operation: Promise<unknown>): Promise<void> {
+  await Promise.allSettled([operation]);
+}
+
+/** Resolves to null if `operation` rejects with one of `codes`. */
+export async function ignoreErrorCodes<Result>(
+  operation: Promise<Result>,
+  ...codes: ErrorCode[]
+): Promise<Result | null> {
+  try {
+    return await operation;
+  } catch (error) {
+    if (hasErrorCode(error, ...codes)) return null;
+    throw error;
+  }
+}

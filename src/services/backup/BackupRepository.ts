@@ -5,7 +5,7 @@ import {
 } from '@/constants/backup';
 import type { BackupDestination } from '@/types/backup';
 import type { DocumentStore, ExternalItem } from '@/types/documents';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '@/utils/errors';
 import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
@@ -120,7 +120,7 @@ export class BackupRepository {
       listing.set(foldCase(name), { uri, name, isDirectory: false, sizeBytes: null });
     } catch (error) {
       // If this fails too, the next write to the directory deletes the file.
-      await Promise.allSettled([documentStore.deleteDocument(temporaryUri)]);
+      await ignoreFailure(documentStore.deleteDocument(temporaryUri));
       throw error;
     }
   }

@@ -9,7 +9,13 @@ import { setDestinationError } from '@/database/backup/destinations';
 import { insertOwnManifest } from '@/database/backup/manifests';
 import { findObjectRecords, saveObjectRecord, type ObjectRecord } from '@/database/backup/objects';
 import type { BackupObject } from '@/types/backup';
-import { getErrorCode, hasErrorCode, OperationCanceled, throwIfCanceled } from '@/utils/errors';
+import {
+  getErrorCode,
+  hasErrorCode,
+  ignoreFailure,
+  OperationCanceled,
+  throwIfCanceled,
+} from '@/utils/errors';
 
 import type { TaskControl } from '../batch/runBatch';
 import { isLegacyLocation } from '../locations/locationAccess';
@@ -166,9 +172,9 @@ export function runBackup(dependencies: BackupDependencies): Promise<BackupResul
         error instanceof OperationCanceled ||
         hasErrorCode(error, 'backupDriveMissing', 'backupAccessRevoked');
       // On a full disk this write fails too, which must not replace `error`.
-      await Promise.allSettled([
+      await ignoreFailure(
         setDestinationError(database, id, isTransient ? null : getErrorCode(error)),
-      ]);
+      );
       throw error;
     }
   });

@@ -5,7 +5,7 @@ import {
   listOrphanedCacheEntries,
   type CacheType,
 } from '@/database/cacheEntries';
-import { hasErrorCode } from '@/utils/errors';
+import { ignoreErrorCodes } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
@@ -32,13 +32,9 @@ export class EncryptedCache {
   /** Returns null on a cache miss: the entry is gone, damaged or under a lost key. */
   async readEntry(type: CacheType, entryId: string): Promise<Uint8Array | null> {
     const { cacheCipher, fileStore } = this.dependencies;
-    try {
-      const ciphertext = await fileStore.readBytes(joinPath(this.getDirectoryPath(type), entryId));
-      return await cacheCipher.decryptBytes(ciphertext);
-    } catch (error) {
-      if (hasErrorCode(error, 'fileNotFound')) return null;
-      throw error;
-    }
+    const path = joinPath(this.getDirectoryPath(type), entryId);
+    const ciphertext = await ignoreErrorCodes(fileStore.readBytes(path), 'fileNotFound');
+    return ciphertext && cacheCipher.decryptBytes(ciphertext);
   }
 
   /** Deletes the entries of files that were deleted or whose content changed. */

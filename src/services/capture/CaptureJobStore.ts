@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteCaptureJobs, listCaptureJobs, saveCaptureJob } from '@/database/captureJobs';
 import type { Database } from '@/database/Database';
 import type { CaptureJob } from '@/types/capture';
+import { ignoreFailure } from '@/utils/errors';
 
 export function isAwaitingEncryption({ state }: CaptureJob): boolean {
   return state === 'captured' || state === 'encrypting';
@@ -47,7 +48,7 @@ export class CaptureJobStore {
         ? jobs.map((existing) => (existing.id === job.id ? job : existing))
         : [...jobs, job],
     }));
-    await Promise.allSettled([saveCaptureJob(this.database, job)]);
+    await ignoreFailure(saveCaptureJob(this.database, job));
   }
 
   /** Applies `changes` to the current version of each of `jobs` that is still present. */
@@ -59,6 +60,6 @@ export class CaptureJobStore {
   async removeJobs(jobs: CaptureJob[]): Promise<void> {
     const ids = jobs.map(({ id }) => id);
     this.state.setState({ jobs: this.getJobs().filter(({ id }) => !ids.includes(id)) });
-    await Promise.allSettled([deleteCaptureJobs(this.database, ids)]);
+    await ignoreFailure(deleteCaptureJobs(this.database, ids));
   }
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { getFile } from '@/database/files/fileLookups';
 import type { CaptureJob } from '@/types/capture';
 import type { FileEntry } from '@/types/files';
-import { getErrorCode, OperationCanceled } from '@/utils/errors';
+import { getErrorCode, ignoreFailure, OperationCanceled } from '@/utils/errors';
 
 import type { CaptureDependencies } from '../Services';
 import { isSignatureMissing } from './CaptureJobStore';
@@ -37,7 +37,7 @@ export class CaptureQueue {
   addJob(job: CaptureJob, frameSaved = Promise.resolve()): Promise<FileEntry | null> {
     const { captureJobStore, keyService } = this.dependencies;
     const resumePrompts = keyService.suspendPrompts();
-    const pendingFrame: Promise<unknown> = Promise.allSettled([frameSaved]).then(() =>
+    const pendingFrame: Promise<unknown> = ignoreFailure(frameSaved).then(() =>
       this.pendingFrames.delete(pendingFrame),
     );
     this.pendingFrames.add(pendingFrame);
@@ -100,7 +100,7 @@ export class CaptureQueue {
 
   private async finishJob(job: CaptureJob): Promise<void> {
     // A frame that cannot be deleted now is left to the background purge and to startup recovery.
-    await Promise.allSettled([this.dependencies.fileStore.deletePath(job.tempPath)]);
+    await ignoreFailure(this.dependencies.fileStore.deletePath(job.tempPath));
     await this.dependencies.captureJobStore.saveJob(job);
   }
 }

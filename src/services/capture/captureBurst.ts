@@ -1,7 +1,7 @@
 import { MIN_FREE_BYTES } from '@/constants/limits';
 import type { FileEntry, StorageLocation } from '@/types/files';
 import type { CameraFrame, CameraSession, ImageFormat } from '@/types/imaging';
-import { AppError } from '@/utils/errors';
+import { AppError, ignoreFailure } from '@/utils/errors';
 import { getParentPath } from '@/utils/paths';
 
 import { getLocationPath } from '../directories/locationRoots';
@@ -124,7 +124,7 @@ export async function captureBurst(
     const files = await capturePhotos(dependencies, request);
     if (files.length === 0) return files;
     // A device without a vibrator must not turn stored photos into an error.
-    if (settingsStore.getSettings().vibrate) await Promise.allSettled([device.vibrateOnce()]);
+    if (settingsStore.getSettings().vibrate) await ignoreFailure(device.vibrateOnce());
     if (request.replacedFileId) await trashReplacedPhoto(dependencies, request.replacedFileId);
     return files;
   } finally {

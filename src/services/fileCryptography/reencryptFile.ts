@@ -2,7 +2,7 @@ import { MAX_NOTE_BYTES } from '@/constants/limits';
 import { getFile } from '@/database/files/fileLookups';
 import type { DataInput, EncryptOptions } from '@/security/KeyService';
 import type { SignatureResult } from '@/types/keys';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { AppError, ignoreErrorCodes } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 
 import { replaceFile } from '../files/replaceFile';
@@ -99,12 +99,7 @@ async function reencryptContent(
 /** Decrypts a note into memory, so that its text never reaches the disk. Other files give null. */
 async function readNoteBytes(dependencies: CryptoDependencies, fileId: string) {
   if ((await getFile(dependencies.database, fileId)).kind !== 'note') return null;
-  try {
-    return await readFileBytes(dependencies, fileId, MAX_NOTE_BYTES);
-  } catch (error) {
-    if (hasErrorCode(error, 'contentTooLarge')) return null;
-    throw error;
-  }
+  return ignoreErrorCodes(readFileBytes(dependencies, fileId, MAX_NOTE_BYTES), 'contentTooLarge');
 }
 
 /**

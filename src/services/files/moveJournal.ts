@@ -5,7 +5,7 @@ import {
   type PendingMove,
 } from '@/database/pendingMoves';
 import type { SqlStatement } from '@/database/sql';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -38,9 +38,12 @@ async function resolveMove(
 export async function recoverMoves(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;
   for (const move of await listPendingMoves(database)) {
-    const [result] = await Promise.allSettled([resolveMove(dependencies, move)]);
-    if (result.status === 'rejected' && hasErrorCode(result.reason, 'diskFull')) continue;
-    await Promise.allSettled([database.runStatements(buildPendingMoveDelete(move))]);
+    try {
+      await resolveMove(dependencies, move);
+    } catch (error) {
+      if (hasErrorCode(error, 'diskFull')) continue;
+    }
+    await ignoreFailure(database.runStatements(buildPendingMoveDelete(move)));
   }
 }
 

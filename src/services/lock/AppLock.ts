@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AuthenticationResult } from '@/types/adapters';
+import { ignoreFailure } from '@/utils/errors';
 import { waitForState } from '@/utils/waitForState';
 
 import type { Services } from '../Services';
@@ -42,7 +43,7 @@ export class AppLock {
     plaintextStore.state.setState({ isLocked: true });
     thumbnailCache.clearMemory();
     const purge = plaintextStore.purgePlaintext();
-    this.purgeSettled = Promise.allSettled([purge]);
+    this.purgeSettled = ignoreFailure(purge);
     await purge;
   }
 

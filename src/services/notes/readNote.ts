@@ -1,5 +1,5 @@
 import { MAX_NOTE_BYTES } from '@/constants/limits';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '@/utils/errors';
 
 import type { CryptoDependencies } from '../Services';
 import type { OpenOptions } from '../verification/checkFile';
@@ -18,7 +18,7 @@ export async function readNote(
   try {
     const content = await readFileBytes(dependencies, fileId, MAX_NOTE_BYTES, options);
     // A full disk must not keep a note from opening.
-    await Promise.allSettled([writeCachedNote(dependencies, content)]);
+    await ignoreFailure(writeCachedNote(dependencies, content));
     return content;
   } catch (error) {
     if (!hasErrorCode(error, 'contentTooLarge')) throw error;

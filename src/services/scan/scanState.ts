@@ -5,7 +5,7 @@ import {
 } from '@/database/directories';
 import { countDirectoryFiles } from '@/database/directoryTotals';
 import type { DirectoryEntry } from '@/types/files';
-import { hasErrorCode } from '@/utils/errors';
+import { ignoreErrorCodes } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -34,11 +34,7 @@ export async function recordScan(
   modifiedAtMs: number,
 ): Promise<void> {
   if (modifiedAtMs === (await getScannedModifiedAtMs(database, directoryId))) return;
-  try {
-    await setScannedModifiedAtMs(database, directoryId, modifiedAtMs);
-  } catch (error) {
-    if (!hasErrorCode(error, 'diskFull')) throw error;
-  }
+  await ignoreErrorCodes(setScannedModifiedAtMs(database, directoryId, modifiedAtMs), 'diskFull');
 }
 
 /** Runs `operation`, which changes directories and their rows alike, without causing a rescan. */

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { saveKeyRef } from '@/database/keyRefs';
 import type { ConnectionStatus } from '@/security/KeyService';
 import type { KeyRef } from '@/types/keys';
-import { hasErrorCode } from '@/utils/errors';
+import { hasErrorCode, ignoreFailure } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -74,7 +74,7 @@ export class SetupCheck {
     if (!keyRef) return null;
     const ownerKey = { ...keyRef, isOwn: true };
     // The row is only a cache, and a full disk must not keep the user from deleting files.
-    await Promise.allSettled([saveKeyRef(database, ownerKey)]);
+    await ignoreFailure(saveKeyRef(database, ownerKey));
     return ownerKey;
   }
 }

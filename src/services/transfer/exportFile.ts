@@ -1,7 +1,7 @@
 import { guardPlaintext } from '@/services/files/guardPlaintext';
 import type { Services } from '@/services/Services';
 import type { FileEntry } from '@/types/files';
-import { OperationCanceled } from '@/utils/errors';
+import { ignoreFailure, OperationCanceled } from '@/utils/errors';
 
 type Dependencies = Pick<Services, 'documentStore' | 'fileStore'>;
 
@@ -27,7 +27,7 @@ async function writeDocument(
     await documentStore.copyFromPath(source.path, uri);
   } catch (error) {
     // A removed drive fails the deletion too, and the first error names the cause.
-    await Promise.allSettled([documentStore.deleteDocument(uri)]);
+    await ignoreFailure(documentStore.deleteDocument(uri));
     throw error;
   }
 }

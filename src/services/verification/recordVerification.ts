@@ -1,7 +1,7 @@
 import { findFile } from '@/database/files/fileLookups';
 import { buildFileUpdate } from '@/database/files/fileWrites';
 import type { FileEntry, FileRecord, SignatureState } from '@/types/files';
-import { hasErrorCode } from '@/utils/errors';
+import { ignoreErrorCodes } from '@/utils/errors';
 
 import type { StorageDependencies } from '../Services';
 
@@ -18,15 +18,12 @@ export async function recordVerification(
   const verifiedFile = { ...file, ...verification };
   if (VERIFIED_FIELDS.every((field) => verifiedFile[field] === file[field])) return file;
 
-  try {
-    await withStorageLock(async () => {
-      const current = await findFile(database, file.id);
-      if (current?.sha256 !== file.sha256) return;
-      await database.runStatements(buildFileUpdate(file.id, verification));
-    });
-  } catch (error) {
-    // The row only caches the result, so a full disk must not keep a file from opening.
-    if (!hasErrorCode(error, 'diskFull')) throw error;
-  }
+  const update = withStorageLock(async () => {
+    const current = await findFile(database, file.id);
+    if (current?.sha256 !== file.sha256) return;
+    await database.runStatements(buildFileUpdate(file.id, verification));
+  });
+  // The row only caches the result, so a full disk must not keep a file from opening.
+  await ignoreErrorCodes(update, 'diskFull');
   return verifiedFile;
 }
