@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { BACKGROUND_TIMEOUT_MS } from '@/constants/limits';
 import type { Adapters } from '@/types/adapters';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { AppError, hasErrorCode, throwFirstRejection } from '@/utils/errors';
 import { getParentPath, joinPath } from '@/utils/paths';
 import { waitForState } from '@/utils/waitForState';
 
@@ -51,16 +51,21 @@ export class PlaintextStore {
    * must be repeatable, as `runRepeatable` describes.
    */
   withWorkingFile<Result>(operation: (path: string) => Promise<Result>): Promise<Result> {
+    return this.runRepeatable(() => this.withImmediateWorkingFile(operation));
+  }
+
+  /** Like `withWorkingFile`, but it runs once, and also while the app is locked. */
+  async withImmediateWorkingFile<Result>(
+    operation: (path: string) => Promise<Result>,
+  ): Promise<Result> {
     const { cryptoProvider, fileStore } = this.dependencies;
-    return this.runRepeatable(async () => {
-      const path = joinPath(this.getAreaPath('working'), cryptoProvider.createUuid());
-      await fileStore.createDirectory(getParentPath(path));
-      try {
-        return await operation(path);
-      } finally {
-        await fileStore.deletePath(path);
-      }
-    });
+    const path = joinPath(this.getAreaPath('working'), cryptoProvider.createUuid());
+    await fileStore.createDirectory(getParentPath(path));
+    try {
+      return await operation(path);
+    } finally {
+      await fileStore.deletePath(path);
+    }
   }
 
   /** Runs `operation` once plaintext may exist, and again if a purge makes it fail. */
@@ -108,10 +113,10 @@ export class PlaintextStore {
     return elapsedMs < 0 || elapsedMs >= BACKGROUND_TIMEOUT_MS;
   }
 
-  /** Deletes all plaintext but the frames that await encryption. */
+  /** Deletes all plaintext but the frames that await encryption. A failure spares no other area. */
   async purgePlaintext(): Promise<void> {
     this.state.setState(({ purgeCount }) => ({ purgeCount: purgeCount + 1 }));
-    for (const area of PURGED_AREAS) await this.purgeArea(area);
+    throwFirstRejection(await Promise.allSettled(PURGED_AREAS.map((area) => this.purgeArea(area))));
   }
 
   purgeArea(area: RetainedArea | 'working'): Promise<void> {
@@ -139,13 +144,17 @@ export class PlaintextStore {
 
   async handleForeground(): Promise<void> {
     const { backgroundSinceMs } = this.state.getState();
-    // Android may postpone the scheduled job, so the timeout is checked here too.
-    await Promise.all([
-      this.dependencies.purgeScheduler.cancelPurge(),
-      this.hasTimedOut() ? this.purgePlaintext() : undefined,
-    ]);
-    const hasLeftAgain = this.state.getState().backgroundSinceMs !== backgroundSinceMs;
-    if (!hasLeftAgain) this.state.setState({ backgroundSinceMs: null });
+    try {
+      // Android may postpone the scheduled job, so the timeout is checked here too.
+      await Promise.all([
+        this.dependencies.purgeScheduler.cancelPurge(),
+        this.hasTimedOut() ? this.purgePlaintext() : undefined,
+      ]);
+    } finally {
+      // Unlocking and every decryption wait for this, so a failed purge must not skip it.
+      const hasLeftAgain = this.state.getState().backgroundSinceMs !== backgroundSinceMs;
+      if (!hasLeftAgain) this.state.setState({ backgroundSinceMs: null });
+    }
   }
 
   private isPlaintextAllowed(): boolean {

@@ -53,3 +53,8 @@ export async function ignoreErrorCodes<Result>(
     throw error;
   }
 }
+
+export function throwFirstRejection(results: PromiseSettledResult<unknown>[]): void {
+  const rejection = results.find((result) => result.status === 'rejected');
+  if (rejection) throw rejection.reason;
+}

@@ -102,3 +102,27 @@ test('repeats an operation whose working file was purged', async () => {
 
   expect([...bytes]).toEqual([7]);
 });
+
+describe('when one area cannot be deleted', () => {
+  async function resumeWithFailedPurge() {
+    const { services, clock, fileStore } = await createTestServices();
+    await retainImage(services, 'plainCopies');
+    await services.plaintextStore.handleBackground();
+    clock.advanceTime(BACKGROUND_TIMEOUT_MS);
+    jest.spyOn(fileStore, 'deletePath').mockRejectedValueOnce(new Error('Injected failure'));
+    await expect(services.plaintextStore.handleForeground()).rejects.toThrow('Injected failure');
+    return services;
+  }
+
+  test('the purge deletes the other areas', async () => {
+    const services = await resumeWithFailedPurge();
+
+    expect(await findPlaintextPaths(services)).toEqual([]);
+  });
+
+  test('the app still returns to the foreground', async () => {
+    const { plaintextStore } = await resumeWithFailedPurge();
+
+    expect(plaintextStore.state.getState().backgroundSinceMs).toBeNull();
+  });
+});

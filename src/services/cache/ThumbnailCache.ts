@@ -3,7 +3,6 @@ import QuickLRU from 'quick-lru';
 
 import type { FileEntry } from '@/types/files';
 import { AppError } from '@/utils/errors';
-import { getParentPath, joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
 
@@ -13,12 +12,7 @@ const MEMORY_CACHE_SIZE = 120;
 
 type Dependencies = Pick<
   Services,
-  | 'cryptoProvider'
-  | 'encryptedCache'
-  | 'fileStore'
-  | 'imageProcessor'
-  | 'plaintextStore'
-  | 'settingsStore'
+  'encryptedCache' | 'fileStore' | 'imageProcessor' | 'plaintextStore' | 'settingsStore'
 >;
 
 export class ThumbnailCache {
@@ -63,17 +57,12 @@ export class ThumbnailCache {
     this.urisById.clear();
   }
 
-  // It does not use `withWorkingFile`, which would stall the capture queue while the app is locked.
-  private async createThumbnail(fileId: string, imagePath: string): Promise<void> {
-    const { cryptoProvider, encryptedCache, fileStore, imageProcessor, plaintextStore } =
-      this.dependencies;
-    const outputPath = joinPath(plaintextStore.getAreaPath('working'), cryptoProvider.createUuid());
-    await fileStore.createDirectory(getParentPath(outputPath));
-    try {
+  private createThumbnail(fileId: string, imagePath: string): Promise<void> {
+    const { encryptedCache, fileStore, imageProcessor, plaintextStore } = this.dependencies;
+    // `withWorkingFile` would stall the capture queue while the app is locked.
+    return plaintextStore.withImmediateWorkingFile(async (outputPath) => {
       await imageProcessor.transformImage(imagePath, { ...THUMBNAIL_TRANSFORM, outputPath });
       await encryptedCache.writeEntry('thumbnail', fileId, await fileStore.readBytes(outputPath));
-    } finally {
-      await fileStore.deletePath(outputPath);
-    }
+    });
   }
 }

@@ -4,6 +4,7 @@ import { findFilesByName, getFile } from '@/database/files/fileLookups';
 import { buildFileInsert, buildFileUpdate } from '@/database/files/fileWrites';
 import type { SqlStatement } from '@/database/sql';
 import type { DirectoryEntry, FileEntry, FileRecord } from '@/types/files';
+import { throwFirstRejection } from '@/utils/errors';
 import { parseCaptureTime } from '@/utils/fileNames';
 import { joinPath } from '@/utils/paths';
 
@@ -93,8 +94,7 @@ export function reconcileFiles(
     const newRecords = changes.flatMap(({ newRecord }) => newRecord ?? []);
     if (newRecords.length > 0) statements.push(buildFileInsert(...newRecords));
     if (statements.length > 0) await database.runStatements(...statements);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
+    throwFirstRejection(results);
   });
 }
 
