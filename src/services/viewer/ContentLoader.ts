@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { findFile } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
-import { AppError, hasErrorCode, OperationCanceled } from '@/utils/errors';
+import { AppError, hasErrorCode, ignoreFailure, OperationCanceled } from '@/utils/errors';
 import { isPathWithin } from '@/utils/paths';
 
 import type { OpenOptions } from '../verification/checkFile';
@@ -148,7 +148,7 @@ export class ContentLoader {
     if (file.kind !== 'photo' || file.sigStatus === 'invalid') return;
     const { thumbnailCache } = this.dependencies;
     void this.thumbnailQueue(() =>
-      thumbnailCache.ensureThumbnail(file, plaintextPath ?? file.path),
+      ignoreFailure(thumbnailCache.ensureThumbnail(file, plaintextPath ?? file.path)),
     );
   }
 
@@ -174,7 +174,8 @@ export class ContentLoader {
     const { fileStore, plaintextStore } = this.dependencies;
     const path = result.status === 'loaded' ? result.plaintextPath : null;
     if (path && isPathWithin(path, plaintextStore.getAreaPath('viewer'))) {
-      await fileStore.deletePath(path);
+      // A file that cannot be deleted now is left to the next purge.
+      await ignoreFailure(fileStore.deletePath(path));
     }
   }
 }

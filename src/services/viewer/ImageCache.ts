@@ -1,4 +1,5 @@
 import { findFile } from '@/database/files/fileLookups';
+import { ignoreFailure } from '@/utils/errors';
 
 import type { Services } from '../Services';
 import { isSameVersion, type ViewerContent } from './viewerContent';
@@ -14,7 +15,8 @@ export class ImageCache {
   private readonly imagesByFileId = new Map<string, CachedImage>();
 
   constructor(private readonly dependencies: Dependencies) {
-    dependencies.database.addChangeListener(() => void this.deleteStaleImages());
+    // A copy that cannot be deleted now is left to the next purge.
+    dependencies.database.addChangeListener(() => void ignoreFailure(this.deleteStaleImages()));
   }
 
   /** Returns null unless the copy still exists and the stored bytes are the ones it came from. */

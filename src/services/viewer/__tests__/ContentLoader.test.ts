@@ -1,4 +1,5 @@
 import { getFile } from '@/database/files/fileLookups';
+import { buildFileUpdate } from '@/database/files/fileWrites';
 import { OperationCanceled } from '@/utils/errors';
 import { waitForState } from '@/utils/waitForState';
 import { createTestLoader, flushMicrotasks } from '@test/support/createTestLoader';
@@ -196,4 +197,16 @@ describe('loading', () => {
 
     expect(await waitForResult(file.id)).toMatchObject(expected);
   });
+});
+
+test('reloads a changed photo whose old plaintext cannot be deleted', async () => {
+  const { services, fileStore, loader, firstFile, waitForResult } = await createTestLoader();
+  loader.requestFiles([firstFile.id]);
+  await waitForResult(firstFile.id);
+  jest.spyOn(fileStore, 'deletePath').mockRejectedValueOnce(new Error('Injected failure'));
+
+  await services.database.runStatements(buildFileUpdate(firstFile.id, { sha256: null }));
+  await flushMicrotasks();
+
+  expect(await waitForResult(firstFile.id)).toMatchObject({ status: 'loaded' });
 });
