@@ -5,7 +5,7 @@ import {
   listOrphanedCacheEntries,
   type CacheType,
 } from '@/database/cacheEntries';
-import { ignoreErrorCodes } from '@/utils/errors';
+import { ignoreErrorCodes, ignoreFailure } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
@@ -23,16 +23,24 @@ export class EncryptedCache {
     const { cacheCipher, clock, cryptoProvider, database, fileStore } = this.dependencies;
     const id = cryptoProvider.createUuid();
     const ciphertext = await cacheCipher.encryptBytes(plaintext);
-    await fileStore.createDirectory(this.getDirectoryPath(type));
-    await fileStore.writeBytes(joinPath(this.getDirectoryPath(type), id), ciphertext);
+    const path = this.getEntryPath(type, id);
     const createdAt = new Date(clock.getTimeMs()).toISOString();
-    await insertCacheEntry(database, { id, fileId, type, sizeBytes: ciphertext.length, createdAt });
+    const entry = { id, fileId, type, sizeBytes: ciphertext.length, createdAt };
+    await fileStore.createDirectory(this.getDirectoryPath(type));
+    try {
+      await fileStore.writeBytes(path, ciphertext);
+      await insertCacheEntry(database, entry);
+    } catch (error) {
+      // Without a row, the entry would outlive the file that it shows.
+      await ignoreFailure(fileStore.deletePath(path));
+      throw error;
+    }
   }
 
   /** Returns null on a cache miss: the entry is gone, damaged or under a lost key. */
   async readEntry(type: CacheType, entryId: string): Promise<Uint8Array | null> {
     const { cacheCipher, fileStore } = this.dependencies;
-    const path = joinPath(this.getDirectoryPath(type), entryId);
+    const path = this.getEntryPath(type, entryId);
     const ciphertext = await ignoreErrorCodes(fileStore.readBytes(path), 'fileNotFound');
     return ciphertext && cacheCipher.decryptBytes(ciphertext);
   }
@@ -43,7 +51,7 @@ export class EncryptedCache {
     const orphans = await listOrphanedCacheEntries(database);
     if (orphans.length === 0) return;
     for (const { type, id } of orphans) {
-      await fileStore.deletePath(joinPath(this.getDirectoryPath(type), id));
+      await fileStore.deletePath(this.getEntryPath(type, id));
     }
     const orphanIds = orphans.map(({ id }) => id);
     await deleteCacheEntries(database, orphanIds);
@@ -53,6 +61,10 @@ export class EncryptedCache {
   async clearEntries(type: CacheType): Promise<void> {
     await this.dependencies.fileStore.deletePath(this.getDirectoryPath(type));
     await deleteCacheEntriesOfType(this.dependencies.database, type);
+  }
+
+  private getEntryPath(type: CacheType, entryId: string): string {
+    return joinPath(this.getDirectoryPath(type), entryId);
   }
 
   // Not in the cache directory, which Android empties at will: each miss costs a decryption.

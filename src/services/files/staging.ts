@@ -1,3 +1,4 @@
+import { ignoreFailure } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
@@ -21,6 +22,7 @@ export async function withStagingFile<Result>(
   try {
     return await operation(path);
   } finally {
-    await fileStore.deletePath(path);
+    // The next launch empties the directory, so this must not replace the outcome of `operation`.
+    await ignoreFailure(fileStore.deletePath(path));
   }
 }

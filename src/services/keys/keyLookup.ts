@@ -1,5 +1,6 @@
 import { findKeyRef, saveKeyRef } from '@/database/keyRefs';
 import type { KeyRef } from '@/types/keys';
+import { ignoreErrorCodes } from '@/utils/errors';
 
 import type { Services } from '../Services';
 
@@ -26,7 +27,8 @@ export async function resolveKeyRef(
   const managedKeyRef = await keyService.getKeyRef(keyId);
   if (!managedKeyRef) return null;
   const keyRef = { ...managedKeyRef, isOwn: getOwnerKeyIds(dependencies).includes(keyId) };
-  await saveKeyRef(database, keyRef);
+  // The row is only a cache, so a full disk must not keep a file from opening.
+  await ignoreErrorCodes(saveKeyRef(database, keyRef), 'diskFull');
   return keyRef;
 }
 

@@ -1,7 +1,13 @@
 import { getFile } from '@/database/files/fileLookups';
 import { deleteFile } from '@/services/files/deleteFile';
+import { AppError } from '@/utils/errors';
 import { createTestServices, type TestServiceOptions } from '@test/support/createTestServices';
-import { addTestFile, findPlaintextPaths, listPathsBelow } from '@test/support/testFiles';
+import {
+  addExternalFile,
+  addTestFile,
+  findPlaintextPaths,
+  listPathsBelow,
+} from '@test/support/testFiles';
 import { createTestImage, readImageSize } from '@test/support/testImages';
 
 async function createPhotoWithThumbnail(options?: TestServiceOptions) {
@@ -60,6 +66,17 @@ test('deleting a photo deletes its thumbnail', async () => {
   const { services, fileStore, storagePaths, file } = await createPhotoWithThumbnail();
 
   await deleteFile(services, file.id, { includeNotes: true });
+
+  expect(await listPathsBelow(fileStore, storagePaths.filesDirectory)).toEqual([]);
+});
+
+test('keeps no cache file whose row could not be written', async () => {
+  const { services, fileStore, storagePaths } = await createTestServices();
+  const photo = await addExternalFile(services, 'a.jpg', createTestImage());
+  const error = new AppError('diskFull', 'Injected failure');
+  jest.spyOn(services.database, 'runStatements').mockRejectedValueOnce(error);
+
+  await services.thumbnailCache.ensureThumbnail(photo, photo.path);
 
   expect(await listPathsBelow(fileStore, storagePaths.filesDirectory)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { AppError } from '@/utils/errors';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
 import { revokeKeyPair } from '@test/support/testKeys';
 
@@ -80,3 +81,12 @@ test.each([
     expect(services.settingsStore.getSettings().defaultRecipientKeyIds).toEqual(expectedKeyIds);
   },
 );
+
+test('describes a key that a full disk keeps out of the index', async () => {
+  const { services, keys } = await createTestServices();
+  const { keyId, userId } = keys.accountant;
+  const error = new AppError('diskFull', 'Injected failure');
+  jest.spyOn(services.database, 'runStatements').mockRejectedValue(error);
+
+  expect(await loadRecipients(services, [keyId])).toMatchObject([{ keyRef: { userId } }]);
+});
