@@ -76,8 +76,9 @@ test('Favorites, Search and Trash', async ({ app, page, openScenario }) => {
   await app.openTab('Home');
   await app.pressButtons(/^Home policy,/, 'Delete');
   await app.captureState('delete-with-note', 'Delete with note');
-  await app.pressButtons('Delete with note', 'Back');
+  await app.pressButtons('Delete with note');
   await app.captureState('undo', 'Undo');
+  await app.pressButtons('Back');
   await app.openTab('Trash');
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
   await app.captureState('trash', 'days left');

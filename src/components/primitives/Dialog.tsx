@@ -102,10 +102,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
   icon: { alignItems: 'center' },
   text: { gap: SPACING.sm },
-  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  actions: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.lg },
   actionPair: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   action: { flexGrow: 1, minWidth: '45%' },
 }));

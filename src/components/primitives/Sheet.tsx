@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 import { useSheetMotion } from '@/hooks/useSheetMotion';
@@ -71,6 +71,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 640,
+    outlineWidth: SIZES.border,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

@@ -68,7 +68,7 @@ export function ActionSheet({
             style={styles.quickAction}
           >
             <Icon icon={action.icon} size="lg" tone="primary" />
-            <Text variant="label" align="center">
+            <Text variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
               {action.label}
             </Text>
           </Touchable>
