@@ -6,6 +6,12 @@ import { keepScanCurrent } from '../scan/scanState';
 import type { StorageDependencies } from '../Services';
 import { listNotes, listUnsharedSignatures } from './attachments';
 
+interface DeleteOptions {
+  includeNotes: boolean;
+  /** Spares a file that has left the trash by the time the storage lock is held. */
+  isTrashOnly?: boolean;
+}
+
 /**
  * Permanently deletes a file with its signatures and cache entries. A file that is already gone,
  * such as a note that was deleted with its photo, is not an error.
@@ -13,17 +19,19 @@ import { listNotes, listUnsharedSignatures } from './attachments';
 export function deleteFile(
   dependencies: StorageDependencies,
   fileId: string,
-  { includeNotes }: { includeNotes: boolean },
+  { includeNotes, isTrashOnly }: DeleteOptions,
 ): Promise<void> {
   const { database, encryptedCache, fileStore, withStorageLock } = dependencies;
   return withStorageLock(async () => {
     const file = await findFile(database, fileId);
     if (!file) {
       // Otherwise an integrity check would offer to bring the file back.
-      if (await findMissingFile(database, fileId))
+      if (await findMissingFile(database, fileId)) {
         await database.runStatements(buildFileDelete(fileId));
+      }
       return;
     }
+    if (isTrashOnly && file.trashedAt === null) return;
     const notes = includeNotes ? await listNotes(database, file) : [];
     const members = [file, ...notes, ...(await listUnsharedSignatures(database, file))];
     await keepScanCurrent(dependencies, [file.directoryId], async () => {

@@ -31,6 +31,6 @@ export async function deleteForever(
   if (isDirectoryItem(entry)) return deleteTrashItem(dependencies, entry.id);
   const file = await findFile(dependencies.database, entry.id);
   if (!file?.trashedAt) return;
-  await deleteFile(dependencies, file.id, { includeNotes: true });
+  await deleteFile(dependencies, file.id, { includeNotes: true, isTrashOnly: true });
   await reconcileTrashItem(dependencies, file.directoryId);
 }

@@ -88,3 +88,18 @@ test.each([
 ])('%i ms after its deletion an item has %i days left', (elapsedMs, expectedCount) => {
   expect(countDaysLeft(new Date(0).toISOString(), elapsedMs)).toBe(expectedCount);
 });
+
+test('Delete forever spares a file that Undo is restoring', async () => {
+  const { services, fileStore, entry } = await createFixture('file');
+  const renamePath = fileStore.renamePath.bind(fileStore);
+  let deletion: Promise<void> | undefined;
+  jest.spyOn(fileStore, 'renamePath').mockImplementationOnce((...paths) => {
+    deletion = deleteForever(services, entry);
+    return renamePath(...paths);
+  });
+
+  await restoreAllEntries(services);
+  await deletion;
+
+  expect((await listStoredPaths(services)).livePaths).toEqual(GROUP_PATHS);
+});
