@@ -12,6 +12,7 @@ import { AppError, throwIfCanceled } from '@/utils/errors';
 import { assertValidName } from '@/utils/nameRules';
 import { getRelativeSegments, isPathWithin, joinPath } from '@/utils/paths';
 
+import { setFavorite } from '../favorites/setFavorite';
 import { listAttachments, sortTargetsFirst } from '../files/attachments';
 import { relocateFiles } from '../files/moveFile';
 import { renameDirectoryPath } from '../files/moveJournal';
@@ -50,6 +51,7 @@ async function moveToOtherLocation(
   const target = await withStorageLock(() =>
     createChildDirectory(dependencies, parent, source.name),
   );
+  if (source.isFavorite) await setFavorite(dependencies, [target], true);
   for (const { id } of sortTargetsFirst(await listDirectoryFiles(database, source.id))) {
     throwIfCanceled(signal);
     await withStorageLock(async () => {

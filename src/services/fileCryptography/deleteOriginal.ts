@@ -3,6 +3,7 @@ import { buildFileDelete, buildFileUpdate } from '@/database/files/fileWrites';
 import { getSignatureNames } from '@/utils/attachmentNames';
 import { foldCase } from '@/utils/text';
 
+import { setFavorite } from '../favorites/setFavorite';
 import { listSignatures } from '../files/attachments';
 import type { CryptoDependencies } from '../Services';
 import { assertNotInvalid } from '../verification/fileContent';
@@ -30,6 +31,7 @@ export async function deleteOriginal(
   await withStorageLock(async () => {
     const current = await getFile(database, original.id);
     await assertUnchanged(fileStore, { path: current.path, sha256: original.sha256 });
+    if (current.isFavorite) await setFavorite(dependencies, [encryptedFile], true);
     for (const member of [current, ...(await listSignatures(database, current))]) {
       if (foldCase(member.name) === foldCase(sharedSignatureName)) {
         const changes = { signed: true, sigStatus: 'unchecked' } as const;

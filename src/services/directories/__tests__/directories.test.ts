@@ -1,9 +1,11 @@
 import { MAX_DIRECTORY_DEPTH } from '@/constants/limits';
 import { listDirectorySummaries } from '@/database/directories';
 import { getFile } from '@/database/files/fileLookups';
+import { setFavorite } from '@/services/favorites/setFavorite';
 import { createTestServices, startTestServices } from '@test/support/createTestServices';
 import { addTestFile, listPathsBelow } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
+import { listScopeNames } from '@test/support/testTrash';
 
 import { createDirectory, ensureDirectoryPath } from '../createDirectory';
 import { deleteDirectory } from '../deleteDirectory';
@@ -113,4 +115,13 @@ test('follows a root path that changed between launches', async () => {
   expect((await getFile(services.database, file.id)).path).toBe(
     `${appPublicDirectory}/Tax 📁/2026/a.jpg.asc`,
   );
+});
+
+test('a favorite directory stays one in another location', async () => {
+  const { services, parent, child } = await createTree();
+  await setFavorite(services, [child], true);
+
+  await moveDirectory(services, parent.id, 'private');
+
+  expect(await listScopeNames(services, { type: 'favorites' })).toEqual([child.name]);
 });

@@ -1,3 +1,4 @@
+import { setFavorite } from '@/services/favorites/setFavorite';
 import { verifyFile } from '@/services/verification/verifyFile';
 import { createTestServices } from '@test/support/createTestServices';
 import {
@@ -15,6 +16,7 @@ import {
   modifyByte,
 } from '@test/support/testFiles';
 import { signBytes } from '@test/support/testKeys';
+import { listScopeNames } from '@test/support/testTrash';
 
 import { deleteOriginal } from '../deleteOriginal';
 import { encryptFile } from '../encryptFile';
@@ -148,4 +150,13 @@ describe('deleteOriginal', () => {
     expect(await listFileNames(services)).toEqual(['Lease.jpg.asc', 'Lease.jpg.gpg']);
     expect((await decryptStoredFile(context, encryption.encryptedFile)).bytes).toEqual(PHOTO_BYTES);
   });
+});
+
+test('the ciphertext replaces a deleted original in Favorites', async () => {
+  const { services, original, encryptOriginal } = await createFixture();
+  await setFavorite(services, [original], true);
+
+  await deleteOriginal(services, await encryptOriginal(), declineLosses);
+
+  expect(await listScopeNames(services, { type: 'favorites' })).toEqual(['Lease.jpg.asc']);
 });
