@@ -1,4 +1,7 @@
+import { DEFAULT_LOCATION } from '@/constants/locations';
 import type { DirectoryEntry, FileEntry, FileSelection } from '@/types/files';
+
+import { getParentPath, isPathWithin } from './paths';
 
 export function selectFile(file: FileEntry): FileSelection {
   return { files: [file], directories: [] };
@@ -20,4 +23,16 @@ export function getSingleFile(selection: FileSelection): FileEntry | null {
 /** Returns null unless `selection` is exactly one directory. */
 export function getSingleDirectory(selection: FileSelection): DirectoryEntry | null {
   return countEntries(selection) === 1 ? (selection.directories[0] ?? null) : null;
+}
+
+/** Leaves out what lies within a selected directory, as can happen in Search and Favorites. */
+export function omitNestedEntries({ directories, files }: FileSelection): FileSelection {
+  const isOutermost = ({ path }: { path: string }) =>
+    !directories.some((directory) => isPathWithin(getParentPath(path), directory.path));
+  return { directories: directories.filter(isOutermost), files: files.filter(isOutermost) };
+}
+
+/** Returns the directory that holds the first entry of `selection`. */
+export function getSelectionDirectoryId({ files, directories }: FileSelection): string {
+  return files[0]?.directoryId ?? directories[0]?.parentId ?? DEFAULT_LOCATION;
 }

@@ -3,6 +3,7 @@ import { listDirectoryFiles } from '@/database/files/filePages';
 import type { FileEntry, FileSelection } from '@/types/files';
 import { throwIfCanceled } from '@/utils/errors';
 import { getParentPath, getRelativeSegments } from '@/utils/paths';
+import { omitNestedEntries } from '@/utils/selection';
 
 import { scanSubtree } from '../scan/scanDirectory';
 import type { StorageDependencies } from '../Services';
@@ -41,7 +42,7 @@ export async function expandSelection(
     throwIfCanceled(signal);
     addFiles([file, ...(includeAttachments ? await listAttachments(database, file) : [])], []);
   }
-  for (const directory of selection.directories) {
+  for (const directory of omitNestedEntries(selection).directories) {
     await scanSubtree(dependencies, directory.id, signal);
     for (const { id, path } of await listSubtree(database, directory.id)) {
       const directoryNames = getRelativeSegments(path, getParentPath(directory.path));

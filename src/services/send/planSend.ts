@@ -1,7 +1,7 @@
-import { DEFAULT_LOCATION } from '@/constants/locations';
 import type { FileSelection } from '@/types/files';
 import { getNoteTargetName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { getSortKey } from '@/utils/fileNames';
+import { getSelectionDirectoryId } from '@/utils/selection';
 import { foldCase } from '@/utils/text';
 
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
@@ -81,7 +81,6 @@ export async function planSend(
     defaultContent,
     formats: hasOnlyPhotos ? ['pdf', baseContent.format] : [baseContent.format],
     optionalNotes,
-    directoryId:
-      selection.files[0]?.directoryId ?? selection.directories[0]?.parentId ?? DEFAULT_LOCATION,
+    directoryId: getSelectionDirectoryId(selection),
   };
 }

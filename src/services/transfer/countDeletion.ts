@@ -6,8 +6,7 @@ import type { StorageDependencies } from '@/services/Services';
 import { listPlaintextFiles } from '@/services/trash/plaintextFiles';
 import type { FileSelection } from '@/types/files';
 import { throwIfCanceled } from '@/utils/errors';
-
-import { omitNestedEntries } from './selectionItems';
+import { omitNestedEntries } from '@/utils/selection';
 
 /** What deleting a selection affects besides the selected items themselves. */
 export interface DeletionCounts {

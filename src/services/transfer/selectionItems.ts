@@ -7,19 +7,12 @@ import { moveFile } from '@/services/files/moveFile';
 import type { StorageDependencies } from '@/services/Services';
 import type { DirectoryEntry, FileEntry, FileSelection } from '@/types/files';
 import { AppError } from '@/utils/errors';
-import { getParentPath, isPathWithin } from '@/utils/paths';
+import { omitNestedEntries } from '@/utils/selection';
 
 export type SelectionItem = DirectoryEntry | FileEntry;
 
 export function isDirectoryItem(item: SelectionItem): item is DirectoryEntry {
   return 'parentId' in item;
-}
-
-/** Leaves out what lies within a selected directory, as can happen in Search and Favorites. */
-export function omitNestedEntries({ directories, files }: FileSelection): FileSelection {
-  const isOutermost = ({ path }: SelectionItem) =>
-    !directories.some((directory) => isPathWithin(getParentPath(path), directory.path));
-  return { directories: directories.filter(isOutermost), files: files.filter(isOutermost) };
 }
 
 /** Lists attachments last, so that they have followed their targets before a batch reaches them. */
