@@ -1,4 +1,5 @@
 import { MAX_UNZIPPED_BYTES } from '@/constants/archiveLimits';
+import { getDirectory } from '@/database/directories';
 import { AppError } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
@@ -6,6 +7,7 @@ import { runBatch, type BatchResult, type TaskControl } from '../batch/runBatch'
 import { ensureDirectoryPath } from '../directories/createDirectory';
 import { AttachmentNameMap } from '../files/attachments';
 import type { CryptoDependencies } from '../Services';
+import { getWritableBytes } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
 import type { OpenOptions } from '../verification/checkFile';
 import { assertNotInvalid } from '../verification/fileContent';
@@ -73,14 +75,15 @@ export class ArchiveExtraction {
 
   /** `readEntryContent` stops at the declared size, so this bounds the actual output too. */
   private async assertOutputFits(outputBytes: number): Promise<void> {
-    const { fileStore, storagePaths } = this.dependencies;
+    const { dependencies, request } = this;
     if (outputBytes > MAX_UNZIPPED_BYTES) {
       throw new AppError(
         'zipOutputTooLarge',
         `outputBytes=${outputBytes} exceeds ${MAX_UNZIPPED_BYTES}`,
       );
     }
-    const freeBytes = await fileStore.getFreeBytes(storagePaths.cacheDirectory);
+    const { path } = await getDirectory(dependencies.database, request.directoryId);
+    const freeBytes = await getWritableBytes(dependencies, path);
     if (outputBytes > freeBytes) {
       throw new AppError('diskFull', `outputBytes=${outputBytes} exceeds freeBytes=${freeBytes}`);
     }

@@ -1,16 +1,15 @@
-import { DEFAULT_LOCATION } from '@/constants/locations';
 import { getDirectory } from '@/database/directories';
 import type { DirectoryEntry, FileSelection } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { throwIfCanceled } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
-import { getSingleDirectory, getSingleFile } from '@/utils/selection';
+import { getSelectionDirectoryId, getSingleDirectory, getSingleFile } from '@/utils/selection';
 
 import { runBatch, type BatchFailure, type TaskControl } from '../batch/runBatch';
 import { sortTargetsFirst } from '../files/attachments';
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
 import type { CryptoDependencies } from '../Services';
-import { assertImportFits } from '../transfer/importCapacity';
+import { assertFileFits } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
 import { assertIntact } from '../verification/assertIntact';
 import { createEntryPathResolver } from './createEntryPathResolver';
@@ -58,8 +57,7 @@ export async function createArchive(
   control: TaskControl = {},
 ): Promise<ArchiveResult> {
   const { clock, database, fileStore, plaintextStore } = dependencies;
-  const directoryId =
-    selection.files[0]?.directoryId ?? selection.directories[0]?.parentId ?? DEFAULT_LOCATION;
+  const directoryId = getSelectionDirectoryId(selection);
   const name = `${getArchiveStem(selection, await getDirectory(database, directoryId))}.zip`;
   const { files, directoryPaths } = await expandSelection(dependencies, selection, {
     includeAttachments: true,
@@ -67,7 +65,7 @@ export async function createArchive(
   });
   assertEntryCount(files.length + directoryPaths.length);
   assertZipSize(sumSizeBytes(files));
-  await assertImportFits(dependencies, directoryId, sumSizeBytes(files));
+  await assertFileFits(dependencies, directoryId, sumSizeBytes(files));
 
   const { results: fileInputs, failures } = await listFileInputs(dependencies, files, control);
   throwIfCanceled(control.signal);

@@ -8,6 +8,7 @@ import { AppError } from '@/utils/errors';
 
 import type { TaskControl } from '../batch/runBatch';
 import { setFavorite } from '../favorites/setFavorite';
+import { getWritableBytes } from '../storage/freeSpace';
 import { recordVerification } from '../verification/recordVerification';
 import { openBackupContext, type BackupDependencies } from './backupContext';
 import { isInsideApp } from './chooseDestination';
@@ -31,7 +32,7 @@ const TEMPORARY_COPY_COUNT = 2;
 
 /** Leaves `MIN_FREE_BYTES`, so that the camera still works after the restore. */
 async function assertEntriesFit(
-  { fileStore, storagePaths }: BackupDependencies,
+  dependencies: BackupDependencies,
   entries: ManifestFile[],
 ): Promise<void> {
   if (entries.length === 0) return;
@@ -41,9 +42,9 @@ async function assertEntriesFit(
   const largestBytes = sizes.reduce((largest, size) => Math.max(largest, size));
   const totalBytes = sizes.reduce((sum, size) => sum + size);
   const requiredBytes = totalBytes + TEMPORARY_COPY_COUNT * largestBytes + MIN_FREE_BYTES;
-  const freeBytes = Math.min(
-    await fileStore.getFreeBytes(storagePaths.cacheDirectory),
-    await fileStore.getFreeBytes(storagePaths.appPublicDirectory),
+  const freeBytes = await getWritableBytes(
+    dependencies,
+    dependencies.storagePaths.appPublicDirectory,
   );
   if (requiredBytes > freeBytes) {
     throw new AppError(
@@ -87,10 +88,12 @@ async function restoreManifest(
   backup: OpenBackup,
   control: Required<TaskControl>,
 ): Promise<RestoreResult> {
-  const { database } = dependencies;
+  const { database, fileStore, storagePaths } = dependencies;
   const { destination, manifest } = backup;
   const { signal } = control;
   const context = await openBackupContext(dependencies, destination);
+  // A deleted root cannot be listed, so its rows would stay and count as stored files.
+  await fileStore.createDirectory(storagePaths.appPublicDirectory);
   const { directories } = await scanCoveredLocations(dependencies, signal);
   const storedFiles = await matchStoredFiles(dependencies, manifest.files, directories, signal);
   const pendingEntries = sortEntries(manifest.files.filter((entry) => !storedFiles.has(entry)));

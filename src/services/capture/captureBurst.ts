@@ -7,6 +7,7 @@ import { getParentPath } from '@/utils/paths';
 import { getLocationPath } from '../directories/locationRoots';
 import type { CaptureDependencies, Services } from '../Services';
 import type { Settings } from '../settings/settingsSchema';
+import { getWritableBytes } from '../storage/freeSpace';
 import { trashFile } from '../trash/moveToTrash';
 import { createCaptureJob, type CaptureTarget } from './createCaptureJob';
 import { getFrameCrop } from './frameGeometry';
@@ -32,18 +33,13 @@ const IMAGE_EXTENSIONS: Record<ImageFormat, string> = { jpeg: '.jpg', png: '.png
 
 /** Checks the volume of the frames and that of `location`. */
 async function assertFreeSpace(
-  { fileStore, storagePaths }: Dependencies,
+  dependencies: Dependencies,
   location: StorageLocation,
 ): Promise<void> {
-  for (const path of [storagePaths.cacheDirectory, getLocationPath(storagePaths, location)]) {
-    if (path === null || !(await fileStore.getFileStat(path))) continue;
-    const freeBytes = await fileStore.getFreeBytes(path);
-    if (freeBytes < MIN_FREE_BYTES) {
-      throw new AppError(
-        'lowStorage',
-        `freeBytes=${freeBytes} is below ${MIN_FREE_BYTES} (path=${path})`,
-      );
-    }
+  const path = getLocationPath(dependencies.storagePaths, location);
+  const freeBytes = await getWritableBytes(dependencies, path);
+  if (freeBytes < MIN_FREE_BYTES) {
+    throw new AppError('lowStorage', `freeBytes=${freeBytes} is below ${MIN_FREE_BYTES}`);
   }
 }
 

@@ -8,8 +8,8 @@ import { addFile } from '../files/addFile';
 import { getWrittenSignatureState } from '../files/signatureStates';
 import { withStagingFile } from '../files/staging';
 import { saveRecipientSelection } from '../keys/recipients';
+import { assertFileFits } from '../storage/freeSpace';
 import { exportToSaveTarget } from '../transfer/exportFile';
-import { assertImportFits } from '../transfer/importCapacity';
 import { shareStagingFile } from '../transfer/shareFile';
 import { writePdf } from './pdf/writePdf';
 import { assertSendable, estimateOutputBytes, estimatePlaintextBytes } from './sendChecks';
@@ -74,7 +74,7 @@ export async function sendFiles(
   const { recipientKeyIds, sign } = request;
   assertSendable(request);
   assertValidOutputStem(request.stem);
-  await assertImportFits(dependencies, request.directoryId, estimateOutputBytes(request));
+  await assertFileFits(dependencies, request.directoryId, estimateOutputBytes(request));
   await saveRecipientSelection(dependencies, { keyIds: recipientKeyIds, isDefault: false });
 
   const ownerKeyId = settingsStore.getSettings().ownKeyId;

@@ -1,6 +1,7 @@
 import { listCategoryTotals, type CategoryTotals } from '@/database/directoryTotals';
 
 import type { Services } from '../Services';
+import { getWritableBytes } from './freeSpace';
 
 /** Returns the totals of each kind and of the trash over all locations, and the free space. */
 export async function getStorageUsage({
@@ -23,6 +24,6 @@ export async function getStorageUsage({
       zip: getTotals('zip'),
       trash: getTotals('trash'),
     },
-    freeBytes: await fileStore.getFreeBytes(storagePaths.appPublicDirectory),
+    freeBytes: await getWritableBytes({ fileStore, storagePaths }, storagePaths.appPublicDirectory),
   };
 }

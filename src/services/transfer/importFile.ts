@@ -12,7 +12,7 @@ import { getInnerFileName, parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
 import { foldCase } from '@/utils/text';
 
-import { assertImportFits, getImportCapacityBytes } from './importCapacity';
+import { assertFileFits, getMaxFileBytes } from '../storage/freeSpace';
 import { storeContent, type ImportSource, type StoredContent } from './storeContent';
 
 export type ImportDependencies = CryptoDependencies & Pick<Services, 'documentStore'>;
@@ -68,7 +68,7 @@ function storeUnencryptedMessage(
     const { signature } = await keyService.decryptData({
       input: { path: sourcePath },
       outputPath,
-      maxOutputBytes: await getImportCapacityBytes(dependencies, directoryId),
+      maxOutputBytes: await getMaxFileBytes(dependencies, directoryId),
       ownerKeys: null,
     });
     if (signature.status === 'invalid') {
@@ -99,7 +99,7 @@ export async function importFile(
   nameMap = new AttachmentNameMap(),
 ): Promise<ImportResult> {
   const { documentStore, fileStore, plaintextStore } = dependencies;
-  await assertImportFits(dependencies, directoryId, externalFile.sizeBytes ?? 0);
+  await assertFileFits(dependencies, directoryId, externalFile.sizeBytes ?? 0);
 
   return plaintextStore.withWorkingFile(async (sourcePath) => {
     await documentStore.copyToPath(externalFile.uri, sourcePath);

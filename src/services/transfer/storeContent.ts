@@ -8,7 +8,7 @@ import { getKindFromName, type ContentType } from '@/utils/contentTypes';
 import { parseFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
-import { assertImportFits } from './importCapacity';
+import { assertFileFits } from '../storage/freeSpace';
 
 export type ImportSource = Pick<NewFile, 'sourcePath' | 'directoryId' | 'name'>;
 
@@ -40,7 +40,7 @@ async function encryptContent(
   const encryptOptions = { ...getOwnerEncryptOptions(settingsStore), sign: false };
   const sizeBytes = (await fileStore.getFileStat(sourcePath))?.sizeBytes ?? 0;
   const sizeRatio = encryptOptions.armor ? ARMOR_SIZE_RATIO : 1;
-  await assertImportFits(dependencies, directoryId, Math.ceil(sizeBytes * sizeRatio));
+  await assertFileFits(dependencies, directoryId, Math.ceil(sizeBytes * sizeRatio));
 
   const contentType = await readContentType(fileStore, sourcePath, name);
   const file = await addEncryptedFile(dependencies, {

@@ -146,13 +146,16 @@ test('continues without duplicates after a purge deletes the decrypted archive',
   expect(await listOutputPaths()).toEqual(THREE_PATHS);
 });
 
-test('refuses content that exceeds the free space before writing any', async () => {
-  const { services, fileStore } = await createTestServices();
-  const bytes = buildZip('a.gpg', { name: 'b', content: new Uint8Array(CHUNK_BYTES) });
-  fileStore.setFreeBytes(CHUNK_BYTES);
+test.each(['internal', 'shared'] as const)(
+  'refuses content that exceeds the free %s space before writing any',
+  async (volume) => {
+    const { services, fileStore } = await createTestServices();
+    const bytes = buildZip('a.gpg', { name: 'b', content: new Uint8Array(CHUNK_BYTES) });
+    fileStore.setFreeBytes(CHUNK_BYTES, [volume]);
 
-  await expect(unzipTestBytes(services, bytes)).rejects.toMatchObject({ code: 'diskFull' });
-});
+    await expect(unzipTestBytes(services, bytes)).rejects.toMatchObject({ code: 'diskFull' });
+  },
+);
 
 test('refuses an archive whose signature is invalid', async () => {
   const { services, keys } = await createTestServices();

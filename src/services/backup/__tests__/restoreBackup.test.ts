@@ -27,6 +27,7 @@ import {
   findPlaintextPaths,
   listFileNames,
   listFiles,
+  listPathsBelow,
   modifyByte,
 } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
@@ -226,4 +227,16 @@ test('adds nothing when the files do not fit', async () => {
 
   await expect(restoreFromDrive(target)).rejects.toMatchObject({ code: 'restoreNeedsSpace' });
   expect(await describeTree(target)).toEqual([]);
+});
+
+test('restores after another app has deleted the public directory itself', async () => {
+  const context = await createTestServices();
+  const { services, fileStore, storagePaths } = context;
+  const { path } = await addTestFile(services, 'Lease.jpg');
+  await backUpToDrive(context);
+  await fileStore.deletePath(storagePaths.appPublicDirectory);
+
+  await restoreFromDrive(context);
+
+  expect(await listPathsBelow(fileStore, storagePaths.appPublicDirectory)).toEqual([path]);
 });
