@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@dev/(.*)$': '<rootDir>/dev/$1',
@@ -22,11 +24,19 @@ const transformedPackages = [
 
 const sharedOptions = {
   moduleNameMapper,
-  transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+  // Each lookup of a global in Jest's VM context is a native call, which slows tight loops.
+  sandboxInjectedGlobals: ['Array', 'BigInt', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
+  transform: { '\\.[jt]sx?$': '<rootDir>/test/support/jestTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${transformedPackages.join('|')})`,
+    '/Renderer/implementations/',
+  ],
 };
 
 /** @type {import('jest').Config} */
 module.exports = {
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: Math.min(availableParallelism(), 8),
   testTimeout: 60_000,
   projects: [
     {
@@ -39,6 +49,11 @@ module.exports = {
       ...sharedOptions,
       displayName: 'screens',
       preset: 'jest-expo/android',
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // expo-router imports these for components that the app does not use, and they load slowly.
+        '^(@expo/ui/.*|expo-symbols)$': '<rootDir>/test/support/inertModule.js',
+      },
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     },

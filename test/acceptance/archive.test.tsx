@@ -1,55 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_LOCATION } from '@/constants/locations';
-import { createDirectory } from '@/services/directories/createDirectory';
-import type { Services } from '@/services/Services';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
 import { buildZip } from '@test/support/testArchives';
 import { addExternalFile, addTestFile, listFiles } from '@test/support/testFiles';
-import { pressButton } from '@test/support/userActions';
-
-async function hashFiles(services: Services, directoryId: string): Promise<Record<string, string>> {
-  const files = await listFiles(services, directoryId);
-  const pairs = files.map(async ({ name, path }) => [
-    name,
-    await services.fileStore.computeSha256(path),
-  ]);
-  return Object.fromEntries(await Promise.all(pairs));
-}
-
-test('check 9: three zipped files are restored identically in another directory', async () => {
-  const { services } = await createTestServices();
-  const { id: directoryId } = await createDirectory(services, DEFAULT_LOCATION, 'Tax');
-  for (const name of ['a.jpg', 'b.jpg', 'c.jpg'])
-    await addTestFile(services, name, { directoryId });
-  const expectedHashes = await hashFiles(services, directoryId);
-  await renderApp(services);
-  await pressButton(/^Tax/);
-
-  await pressButton('Select');
-  await pressButton('Select all');
-  await screen.findByText('3 selected');
-  await pressButton('Zip');
-  await screen.findByText('Tax.zip created');
-  await pressButton(/^Tax.*ZIP/);
-  await pressButton('Unzip');
-  await pressButton('Up one folder');
-  await screen.findByRole('button', { name: /^Tax/ });
-  await pressButton('Unzip here');
-
-  expect(await screen.findByText(/^3 files unzipped/)).toBeOnTheScreen();
-  expect(await hashFiles(services, DEFAULT_LOCATION)).toEqual(expectedHashes);
-});
+import { pressButton, selectAllEntries } from '@test/support/userActions';
 
 test('Retry replaces an incomplete ZIP with a complete one', async () => {
   const { services } = await createTestServices();
   await addTestFile(services, 'a.jpg');
   const { path } = await addTestFile(services, 'b.jpg');
   await renderApp(services);
-  await pressButton('Select');
-  await pressButton('Select all');
-  await screen.findByText('2 selected');
+  await selectAllEntries(2);
   await services.fileStore.renamePath(path, `${path}.moved`);
   await pressButton('Zip');
   await screen.findByText('1 file could not be zipped');

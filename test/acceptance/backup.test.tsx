@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { deleteFile } from '@/services/files/deleteFile';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { renderApp } from '@test/support/renderApp';
+import { openRoute, renderApp } from '@test/support/renderApp';
 import {
   backUpToDrive,
   createNewInstall,
@@ -25,7 +24,7 @@ async function createBackedUpContext() {
 
 async function renderBackupScreen({ services }: TestContext): Promise<void> {
   await renderApp(services);
-  await act(async () => router.push('/backup'));
+  await openRoute('/backup');
 }
 
 test('sets up a backup from the summary card', async () => {

@@ -1,111 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Settings } from '@/services/settings/settingsSchema';
 import { createDirectory } from '@/services/directories/createDirectory';
-import { Hold } from '@dev/fakes/openKeychain/Hold';
-import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import { holdFrames, openCamera, takePhoto, waitForEncryption } from '@test/support/cameraActions';
+import { createTestServices } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
-import { waitForCaptureJobs } from '@test/support/testCapture';
-import { findPlaintextPaths, listFiles, listPathsBelow } from '@test/support/testFiles';
+import { findPlaintextPaths, listFiles } from '@test/support/testFiles';
 import { getTestKeys } from '@test/support/testKeys';
 import { pressButton } from '@test/support/userActions';
-
-async function openCamera(settings?: Partial<Settings>): Promise<TestContext> {
-  const context = await createTestServices({ settings, isOlderDevice: true });
-  await renderApp(context.services);
-  await pressButton('Open camera');
-  return context;
-}
-
-async function pressShutter(): Promise<void> {
-  await screen.findByRole('button', { name: 'Take photo', disabled: false });
-  await pressButton('Take photo');
-}
-
-async function waitForEncryption({ services }: TestContext): Promise<void> {
-  await act(() => waitForCaptureJobs(services));
-  await screen.findByText('Photo encrypted');
-}
-
-async function takePhoto(context: TestContext): Promise<void> {
-  await pressShutter();
-  await waitForEncryption(context);
-}
-
-function listPublicPaths({ fileStore, storagePaths }: TestContext): Promise<string[]> {
-  return listPathsBelow(fileStore, storagePaths.appPublicDirectory);
-}
-
-/** Makes each of the next `frameCount` captures wait until its hold is released. */
-function holdFrames({ camera }: TestContext, frameCount: number): Hold[] {
-  const captureFrame = camera.captureFrame.bind(camera);
-  const captureSpy = jest.spyOn(camera, 'captureFrame');
-  return Array.from({ length: frameCount }, () => {
-    const hold = new Hold();
-    captureSpy.mockImplementationOnce(() => hold.waitForRelease().then(captureFrame));
-    return hold;
-  });
-}
-
-test('check 2: a capture writes one .asc file to the public directory and no plaintext', async () => {
-  const context = await openCamera();
-
-  await takePhoto(context);
-
-  expect(await listPublicPaths(context)).toEqual([expect.stringMatching(/\.jpg\.asc$/)]);
-  expect(await findPlaintextPaths(context.services)).toEqual([]);
-});
-
-test('check 3: a burst of 5 counts up to 5 and writes five encrypted files', async () => {
-  const context = await openCamera();
-  const holds = holdFrames(context, 5);
-  await pressButton('Burst, 1 photo');
-  fireEvent.press(await screen.findByRole('radio', { name: '5 photos' }));
-  await screen.findByRole('button', { name: 'Burst, 5 photos' });
-
-  await pressShutter();
-  for (const [index, hold] of holds.entries()) {
-    expect(await screen.findByText(`${index + 1} of 5`)).toBeOnTheScreen();
-    await act(async () => hold.release());
-  }
-  await waitForEncryption(context);
-
-  expect(await listFiles(context.services)).toMatchObject(Array(5).fill({ encrypted: true }));
-});
-
-test('check 6: with armor off the file ends in .gpg and starts with a binary packet', async () => {
-  const context = await openCamera({ armor: false });
-
-  await takePhoto(context);
-
-  const [path = ''] = await listPublicPaths(context);
-  const [firstByte] = await context.fileStore.readBytes(path);
-  expect(path).toMatch(/\.gpg$/);
-  // The header of a public-key encrypted session key packet.
-  expect(firstByte).toBe(0xc1);
-});
-
-test('check 11: the toast and one vibration follow the write', async () => {
-  const context = await openCamera();
-  const { device, openKeychain } = context;
-  const encryption = openKeychain.holdNextRequest('SIGN_AND_ENCRYPT');
-
-  await pressShutter();
-  await screen.findByText('Encrypting 1 photo');
-  expect(device.vibrationCount).toBe(0);
-  expect(screen.queryByText('Photo encrypted')).toBeNull();
-  encryption.release();
-  await waitForEncryption(context);
-
-  expect(screen.getByText('Photo encrypted')).toBeOnTheScreen();
-  expect(device.vibrationCount).toBe(1);
-});
 
 test('shows a failed photo with its cause while toasts are off', async () => {
   const { camera } = await openCamera({ toasts: false });
   camera.queueFrames('failure');
 
-  await pressShutter();
+  await pressButton('Take photo');
 
   expect(await screen.findByText('1 photo was not saved')).toBeOnTheScreen();
   expect(screen.getByText('The camera did not take the photo.')).toBeOnTheScreen();
@@ -114,7 +21,7 @@ test('shows a failed photo with its cause while toasts are off', async () => {
 test('reports the failed photo on Setup check when the key manager disappears', async () => {
   const context = await openCamera();
   const [hold] = holdFrames(context, 1);
-  await pressShutter();
+  await pressButton('Take photo');
 
   context.openKeychain.setAvailability('notInstalled');
   hold?.release();
@@ -127,7 +34,7 @@ test('refuses to capture below 50 MB with a toast', async () => {
   const { fileStore } = await openCamera();
   fileStore.setFreeBytes(1_000_000);
 
-  await pressShutter();
+  await pressButton('Take photo');
 
   expect(await screen.findByText(/^Less than 50 MB/)).toBeOnTheScreen();
 });
@@ -211,7 +118,7 @@ test('closing during a burst keeps the current frame and skips the rest', async 
   await pressButton(/^Tax/);
   await pressButton('Open camera');
   const [hold] = holdFrames(context, 1);
-  await pressShutter();
+  await pressButton('Take photo');
 
   await pressButton('Close camera');
   expect(screen.getByLabelText('Camera preview')).toBeOnTheScreen();

@@ -1,17 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Image } from 'react-native';
 
 import { openNewNote } from '@/components/notes/openNewNote';
 import type { Settings } from '@/services/settings/settingsSchema';
 import { showToast } from '@/store/toastStore';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { renderApp, setAppState } from '@test/support/renderApp';
+import { openRoute, renderApp, setAppState } from '@test/support/renderApp';
 import { runTestBurst } from '@test/support/testCapture';
 import { addTestFile, findPlaintextPaths, listFiles } from '@test/support/testFiles';
 import { getTestKeys } from '@test/support/testKeys';
 import { createLockedServices, createUnlockedServices } from '@test/support/testLock';
-import { pressButton, pressSystemBack } from '@test/support/userActions';
+import { pressButton, pressControl, pressSystemBack, typeText } from '@test/support/userActions';
 
 const LOCK_TITLE = 'Sealfolio is locked';
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -39,19 +38,9 @@ async function lockByTimeout({ authenticator, clock, services }: TestContext): P
   await act(() => services.setupCheck.refreshStatus());
 }
 
-async function takePhoto(): Promise<void> {
+async function takeLockedPhoto(): Promise<void> {
   await pressButton('Take a photo');
-  await screen.findByRole('button', { name: 'Take photo', disabled: false });
   await pressButton('Take photo');
-}
-
-function openSettings(): Promise<void> {
-  return act(async () => router.navigate('/settings'));
-}
-
-async function pressSwitch(name: string): Promise<void> {
-  const row = await screen.findByRole('switch', { name });
-  await act(async () => fireEvent.press(row));
 }
 
 describe('lock screen', () => {
@@ -107,7 +96,7 @@ describe('lock screen', () => {
     const context = await renderUnlocked();
     await pressButton('Add');
     await pressButton('New folder');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Tax');
+    await typeText('Name', 'Tax');
     act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } }));
 
     await lockByTimeout(context);
@@ -122,7 +111,7 @@ describe('lock screen', () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
     const context = await renderUnlocked();
     await act(async () => openNewNote('appPublic'));
-    fireEvent.changeText(await screen.findByLabelText('Note text'), 'Policy #A12');
+    await typeText('Note text', 'Policy #A12');
 
     await lockByTimeout(context);
     await pressSystemBack();
@@ -160,7 +149,7 @@ describe('lock screen', () => {
     const file = await context.documentStore.addFile('Download/Lease.txt', Buffer.from('Lease'));
     await lockByTimeout(context);
 
-    await openSettings();
+    await openRoute('/settings');
     await act(async () => context.incomingFileSource.sendFiles([file]));
 
     expect(screen.getAllByRole('button')).toHaveLength(2);
@@ -175,7 +164,7 @@ describe('capture while locked', () => {
     const { recipientKeyIds } = await addTestFile(context.services, 'Policy.jpg');
     await renderLocked(context);
 
-    await takePhoto();
+    await takeLockedPhoto();
 
     expect(await screen.findByText('1 photo encrypted')).toBeOnTheScreen();
     expect(await listFiles(context.services)).toContainEqual(
@@ -193,7 +182,7 @@ describe('capture while locked', () => {
     await screen.findByText('Accountant');
     await lockByTimeout(context);
 
-    await takePhoto();
+    await takeLockedPhoto();
     await screen.findByText('1 photo encrypted');
 
     expect(screen.queryByText(/Policy|App folder|Accountant|not saved/)).toBeNull();
@@ -207,7 +196,7 @@ describe('capture while locked', () => {
   ])('shows its own failure %s', async (expectedText, injectFailure) => {
     injectFailure(await renderLocked(await createLockedServices()));
 
-    await takePhoto();
+    await takeLockedPhoto();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -228,7 +217,7 @@ describe('Settings', () => {
   test('Lock now locks without a prompt', async () => {
     const { authenticator } = await renderUnlocked();
     const authenticateUser = jest.spyOn(authenticator, 'authenticateUser');
-    await openSettings();
+    await openRoute('/settings');
 
     await pressButton('Lock now');
 
@@ -238,9 +227,9 @@ describe('Settings', () => {
 
   test('turning App lock off ends the timeout', async () => {
     const context = await renderUnlocked();
-    await openSettings();
+    await openRoute('/settings');
 
-    await pressSwitch('App lock');
+    await pressControl('switch', 'App lock');
     await lockByTimeout(context);
 
     expect(screen.queryByText(LOCK_TITLE)).toBeNull();
@@ -248,7 +237,7 @@ describe('Settings', () => {
 
   test('explains that the device has no screen lock', async () => {
     const context = await renderUnlocked();
-    await openSettings();
+    await openRoute('/settings');
     context.authenticator.isScreenLockSet = false;
 
     await lockByTimeout(context);
@@ -263,9 +252,9 @@ describe('Settings', () => {
     });
     await renderApp(services);
     expect(device.isScreenCaptureBlocked).toBe(false);
-    await openSettings();
+    await openRoute('/settings');
 
-    await pressSwitch('Block screenshots');
+    await pressControl('switch', 'Block screenshots');
 
     await waitFor(() => expect(device.isScreenCaptureBlocked).toBe(true));
   });

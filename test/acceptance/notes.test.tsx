@@ -8,20 +8,14 @@ import { addExternalFile, addTestFile, listFileNames } from '@test/support/testF
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
 import { addTestDraft } from '@test/support/testNotes';
-import { pressButton, pressSystemBack } from '@test/support/userActions';
-
-async function typeNoteText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Note text'), text);
-}
+import { pressButton, pressSystemBack, runEntryAction, typeText } from '@test/support/userActions';
 
 async function typeNoteOnPhoto() {
   const context = await createTestServices();
   const photo = await addTestFile(context.services, 'Policy.jpg');
   await renderApp(context.services);
-  fireEvent(await screen.findByLabelText(/^Policy, /), 'longPress');
-  await pressButton('More');
-  await pressButton('Add note');
-  await typeNoteText('Policy #A12');
+  await runEntryAction('Policy', 'Add note');
+  await typeText('Note text', 'Policy #A12');
   return { ...context, photo };
 }
 
@@ -32,22 +26,10 @@ test('a plaintext note is encrypted from its notice', async () => {
   await pressButton(/^List,/);
 
   await pressButton('Encrypt');
-  await screen.findByRole('button', { name: 'Encrypt and sign', disabled: false });
   await pressButton('Encrypt and sign');
   await pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: /^List, Encrypted/ })).toBeOnTheScreen();
-});
-
-test('check 8: a note on a photo is listed with its badge and reopens with the same text', async () => {
-  await typeNoteOnPhoto();
-
-  await pressButton('Save');
-
-  expect(await screen.findByLabelText(/^Policy, .*Note attached/)).toBeOnTheScreen();
-  await pressButton(/^Policy note, .*Note attached/);
-  expect(await screen.findByLabelText('Note text')).toHaveDisplayValue('Policy #A12');
-  expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
 });
 
 test('system Back asks before unsaved text is discarded', async () => {

@@ -1,17 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openDirectory } from '@/components/files/openFile';
 import { openNewNote } from '@/components/notes/openNewNote';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { ensureDirectoryPath } from '@/services/directories/createDirectory';
-import { useIncomingFileStore } from '@/store/incomingFileStore';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
 import { findPlaintextPaths, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
 import { createUnlockedServices } from '@test/support/testLock';
-import { pressButton, pressSystemBack } from '@test/support/userActions';
+import { pressButton, pressSystemBack, typeText } from '@test/support/userActions';
 
 const SHEET_TITLE = /^Copy in \d+ files?$/;
 
@@ -27,8 +26,6 @@ function querySheetTitle() {
 function expectFileNames({ services }: TestContext, names: string[], directoryId?: string) {
   return waitFor(async () => expect(await listFileNames(services, directoryId)).toEqual(names));
 }
-
-beforeEach(() => useIncomingFileStore.setState(useIncomingFileStore.getInitialState()));
 
 test('opens the encrypted PDF that started the app, after a confirmation', async () => {
   const context = await createTestServices();
@@ -105,7 +102,7 @@ test('returns from a received photo to the unsaved note below it', async () => {
   const context = await createTestServices();
   await renderApp(context.services);
   await act(async () => openNewNote(DEFAULT_LOCATION));
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Policy');
+  await typeText('Title', 'Policy');
   await shareFile(context, 'a.jpg');
   await screen.findByRole('button', { name: /^Copy into/ });
   await pressButton('Copy in');

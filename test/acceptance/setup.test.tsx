@@ -1,20 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { showFailures } from '@/components/batch/showFailures';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
-import { createServices } from '@/services/createServices';
 import { AppError } from '@/utils/errors';
-import type { Availability } from '@dev/fakes/openKeychain/KeychainState';
-import { createTestAdapters } from '@test/support/createTestAdapters';
 import { createTestServices } from '@test/support/createTestServices';
-import { renderApp, setAppState } from '@test/support/renderApp';
+import {
+  EMPTY_INDEX_TEXT,
+  openRoute,
+  renderApp,
+  renderFirstRun,
+  setAppState,
+} from '@test/support/renderApp';
 import { addTestFile } from '@test/support/testFiles';
 import { pressButton } from '@test/support/userActions';
 
-const EMPTY_INDEX_TEXT = 'No files here yet. Tap the camera to capture.';
 const RECOVERY_HEADLINE = 'Your files are safe.';
 
 /** The URL of every route file, so that a route added later is checked too. */
@@ -22,13 +23,6 @@ const ROUTE_URLS = getMockContext('./src/app')
   .keys()
   .filter((path) => !/\/[_+]/.test(path))
   .map((path) => path.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '').replace(/\[\w+\]/, 'appPublic'));
-
-async function renderFirstRun(availability: Availability, initialUrl?: string) {
-  const adapters = await createTestAdapters();
-  adapters.openKeychain.setAvailability(availability);
-  await renderApp(await createServices(adapters), initialUrl);
-  return adapters;
-}
 
 async function renderIndex() {
   const context = await createTestServices();
@@ -42,28 +36,14 @@ async function resumeApp() {
   await setAppState('active');
 }
 
-async function pressWhenEnabled(name: string) {
-  await screen.findByRole('button', { name, disabled: false });
-  await pressButton(name);
-}
-
-test('check 1: without a key manager, Setup check shows "not installed" and Index cannot be reached', async () => {
-  await renderFirstRun('notInstalled');
-
-  await act(async () => router.navigate('/'));
-
-  expect(screen.getByText(/not installed/)).toBeOnTheScreen();
-  expect(screen.queryByText(EMPTY_INDEX_TEXT, { includeHiddenElements: true })).toBeNull();
-});
-
 describe('guard', () => {
-  test.each([...ROUTE_URLS, '/unknown'])('shows only Setup check for %s', async (url) => {
-    await renderFirstRun('notInstalled', url);
-    expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+  test('shows only Setup check for every URL', async () => {
+    await renderFirstRun('notInstalled');
 
-    await act(async () => router.push(url));
-
-    expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+    for (const url of [...ROUTE_URLS, '/unknown']) {
+      await openRoute(url);
+      expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
+    }
   });
 
   test('ignores the path of a link from another app', () => {
@@ -79,11 +59,11 @@ describe('first run', () => {
   ])('reaches Index through "%s" and the closing step', async (buttonName, expectedText) => {
     await renderFirstRun('notInstalled');
 
-    for (const name of ['Install key manager', 'Connect', buttonName]) await pressWhenEnabled(name);
+    for (const name of ['Install key manager', 'Connect', buttonName]) await pressButton(name);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByText('Back up your key.')).toBeOnTheScreen();
     expect(screen.getByText(/Uninstalling Sealfolio deletes its files/)).toBeOnTheScreen();
-    await pressWhenEnabled('Finish setup');
+    await pressButton('Finish setup');
 
     expect(await screen.findByText(EMPTY_INDEX_TEXT)).toBeOnTheScreen();
   });

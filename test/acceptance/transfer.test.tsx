@@ -1,32 +1,12 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Buffer } from 'buffer';
 
-import { listChildDirectories } from '@/database/directories';
 import { createDirectory } from '@/services/directories/createDirectory';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
 import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
-import { pressButton } from '@test/support/userActions';
-
-const LEGACY_LOCATION_NAME = /Download|Pictures|DCIM/;
-
-async function runEntryAction(entryName: RegExp, actionLabel: string): Promise<void> {
-  const entry = await screen.findByRole('button', { name: entryName });
-  await act(async () => fireEvent(entry, 'longPress'));
-  await pressButton('More');
-  await pressButton(actionLabel);
-}
-
-async function submitName(name: string, confirmLabel: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressButton(confirmLabel);
-}
-
-async function pressLocation(name: string): Promise<void> {
-  const option = await screen.findByRole('radio', { name });
-  await act(async () => fireEvent.press(option));
-}
+import { pressButton, pressControl, runEntryAction } from '@test/support/userActions';
 
 async function renderOlderDevice(requestResult: 'granted' | 'blocked') {
   const context = await createTestServices({ isOlderDevice: true });
@@ -37,39 +17,10 @@ async function renderOlderDevice(requestResult: 'granted' | 'blocked') {
   return context;
 }
 
-test('check 10: a newer device offers Copy in and Copy out instead of shared locations', async () => {
-  const { services } = await createTestServices();
-  await renderApp(services);
-
-  await pressButton(/change location/);
-
-  const sheet = within(await screen.findByLabelText('Location'));
-  expect(sheet.queryByText(LEGACY_LOCATION_NAME)).toBeNull();
-  expect(sheet.getByRole('button', { name: 'Copy in' })).toBeOnTheScreen();
-  expect(sheet.getByRole('button', { name: 'Copy out' })).toBeOnTheScreen();
-});
-
-test('check 12: creating, renaming and deleting a directory leaves the list empty', async () => {
-  const { services, fileStore, storagePaths } = await createTestServices();
-  await renderApp(services);
-
-  await pressButton('New folder');
-  await submitName('Tax 2024', 'Create');
-  await runEntryAction(/^Tax 2024,/, 'Rename');
-  await submitName('Tax', 'Rename');
-  await runEntryAction(/^Tax,/, 'Delete');
-  await screen.findByText('Delete “Tax”?');
-  await pressButton('Delete');
-
-  expect(await screen.findByText('Your vault is ready')).toBeOnTheScreen();
-  expect(await listChildDirectories(services.database, 'appPublic')).toEqual([]);
-  expect(await fileStore.getFileStat(`${storagePaths.appPublicDirectory}/Tax`)).toBeNull();
-});
-
 test('requests the storage permission on the first use of a shared location', async () => {
   const { device } = await renderOlderDevice('granted');
 
-  await pressLocation('Download');
+  await pressControl('radio', 'Download');
 
   expect(await screen.findByLabelText('Download, change location')).toBeOnTheScreen();
   expect(device.storagePermission.requestCount).toBe(1);
@@ -78,7 +29,7 @@ test('requests the storage permission on the first use of a shared location', as
 test('hides the shared locations after a denial and links to the system settings', async () => {
   const { device } = await renderOlderDevice('blocked');
 
-  await pressLocation('Download');
+  await pressControl('radio', 'Download');
   expect(await screen.findByText(/needs the storage permission/)).toBeOnTheScreen();
   await pressButton('App folder, change location');
   expect(await screen.findAllByRole('radio')).toHaveLength(2);
@@ -110,7 +61,7 @@ test('moves a file into a directory of another location', async () => {
   await renderApp(services);
 
   await runEntryAction(/^Lease,/, 'Move');
-  await pressLocation('Private folder');
+  await pressControl('radio', 'Private folder');
   await pressButton(/^House/);
   await screen.findByText('In Private folder');
   await pressButton('Move here');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AppError } from '@/utils/errors';
 import { createTestServices } from '@test/support/createTestServices';
@@ -12,20 +12,14 @@ import {
   listTrashNames,
   trashEntry,
 } from '@test/support/testTrash';
-import { pressButton, pressSystemBack } from '@test/support/userActions';
-
-async function selectEntry(name: RegExp): Promise<void> {
-  const entry = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(entry, 'longPress'));
-}
+import { pressButton, pressControl, pressSystemBack, selectEntry } from '@test/support/userActions';
 
 async function renderTrash(elapsedMs = 0) {
   const context = await createTestServices();
   await trashEntry(context.services, await addTestFile(context.services, 'Lease.jpg'));
   context.clock.advanceTime(elapsedMs);
   await renderApp(context.services);
-  const tab = await screen.findByRole('tab', { name: 'Trash' });
-  await act(async () => fireEvent.press(tab));
+  await pressControl('tab', 'Trash');
   return context;
 }
 

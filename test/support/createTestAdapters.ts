@@ -37,11 +37,15 @@ export type TestAdapters<Store extends FileStore = MemoryFileStore> = Awaited<
   ReturnType<typeof createTestAdapters<Store>>
 >;
 
+/** Noon in any time zone, and weeks away from a change of daylight saving time. */
+const START_TIME_MS = new Date(2027, 0, 9, 12).getTime();
+
 /** Returns a device whose key manager holds the test keys and has not granted the app access. */
 export async function createTestAdapters<Store extends FileStore = MemoryFileStore>(
   options: TestAdapterOptions<Store> = {},
 ) {
   const clock = new FakeClock();
+  clock.setTimeMs(START_TIME_MS);
   const { storageRoot = '' } = options;
   const fileStore: Store | MemoryFileStore = options.fileStore ?? new MemoryFileStore({ clock });
   if (storageRoot === '' && fileStore instanceof NodeFileStore) {

@@ -1,5 +1,5 @@
 import {
-  createTestServices,
+  createConfiguredAdapters,
   startTestServices,
   type TestContext,
   type TestServiceOptions,
@@ -26,7 +26,7 @@ async function runScenario<State, Result>(
   writeIndex: number,
   { prepareState, runOperation, verifyState, ...serviceOptions }: FaultScenario<State, Result>,
 ): Promise<boolean> {
-  const { adapters } = await createTestServices(serviceOptions);
+  const adapters = await createConfiguredAdapters(serviceOptions);
   const injector = new FaultInjector(adapters, faultType);
   const context = await startTestServices(injector.createAdapters());
   const state = await prepareState(context);

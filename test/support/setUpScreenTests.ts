@@ -1,21 +1,12 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import type { StateCreator } from 'zustand';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-jest.mock('react-native-reanimated', () => {
-  const { useState } = jest.requireActual<typeof import('react')>('react');
-  const reanimated = jest.requireActual('react-native-reanimated/mock');
-  return {
-    ...reanimated,
-    // The library's mock omits this hook.
-    useReducedMotion: () => false,
-    // The library's mock returns a new object on each render, which would rerun effects.
-    useSharedValue: (initialValue: unknown) => useState(reanimated.useSharedValue(initialValue))[0],
-  };
-});
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimatedMock').reanimatedMock);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -40,6 +31,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').Image }));
 
+// Host components replace the several class components that each icon would render.
+jest.mock('react-native-svg', () => {
+  const names = 'Circle Defs Ellipse Line LinearGradient Path Polygon Polyline Rect Stop Svg';
+  const hostComponents = Object.fromEntries(names.split(' ').map((name) => [name, name]));
+  return { __esModule: true, default: 'Svg', ...hostComponents };
+});
+
+// Jest has no native views, and the real `findNodeHandle` would load the Fabric renderer.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  findNodeHandle: () => null,
+}));
+
 const mockStoreResets = new Set<() => void>();
 
 // zustand stores are module singletons, so their state would otherwise leak between tests.
@@ -57,6 +61,13 @@ jest.mock('zustand/vanilla', () => {
 });
 
 beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));
+
+// The library's own cleanup yields to the event loop first, so pending timers and queries would
+// update the mounted tree outside `act`.
+afterEach(cleanupAsync);
+
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 // Screens wait for real cryptography, which can exceed the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });

@@ -2,17 +2,21 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { moveAction } from '@/components/files/actions/moveAction';
-import * as fileBadges from '@/components/files/fileBadges';
+import { getFileBadges } from '@/components/files/fileBadges';
 import { createDirectory } from '@/services/directories/createDirectory';
 import { deleteDirectory } from '@/services/directories/deleteDirectory';
 import { scanDirectory } from '@/services/scan/scanDirectory';
 import { AppError } from '@/utils/errors';
 import { createTestServices } from '@test/support/createTestServices';
-import { renderApp, setAppState } from '@test/support/renderApp';
+import { EMPTY_INDEX_TEXT, renderApp, setAppState } from '@test/support/renderApp';
 import { addTestFile } from '@test/support/testFiles';
-import { pressButton, pressSystemBack } from '@test/support/userActions';
+import { pressButton, pressControl, pressSystemBack, selectEntry } from '@test/support/userActions';
 
-const EMPTY_MESSAGE = 'No files here yet. Tap the camera to capture.';
+// Each render of a tile calls `getFileBadges` once.
+jest.mock('@/components/files/fileBadges', () => {
+  const fileBadges = jest.requireActual('@/components/files/fileBadges');
+  return { ...fileBadges, getFileBadges: jest.fn(fileBadges.getFileBadges) };
+});
 
 /** Stores `Scan 1`. `writeScans` adds copies of it as a file manager would. */
 async function createFixture() {
@@ -54,11 +58,11 @@ describe('browsing', () => {
     await renderApp(services);
     await screen.findByText('Sealfolio');
     await screen.findByLabelText('Loading files');
-    expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+    expect(screen.queryByText(EMPTY_INDEX_TEXT)).toBeNull();
 
     finishListing([]);
 
-    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(EMPTY_INDEX_TEXT)).toBeOnTheScreen();
   });
 
   test('names the cause of a failed scan and retries it', async () => {
@@ -71,7 +75,7 @@ describe('browsing', () => {
     listDirectory.mockRestore();
     await pressButton('Try again');
 
-    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(EMPTY_INDEX_TEXT)).toBeOnTheScreen();
   });
 
   test.each([
@@ -93,7 +97,7 @@ describe('browsing', () => {
     const { services } = await renderScans(3);
 
     await pressButton('Sort');
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Name, Z to A' })));
+    await pressControl('radio', 'Name, Z to A');
     await pressButton('Show as list');
 
     expect(await screen.findByLabelText('Actions for Scan 1')).toBeOnTheScreen();
@@ -122,7 +126,7 @@ describe('browsing', () => {
     const { id } = await createDirectory(services, 'appPublic', 'Tax');
     await renderApp(services);
     await pressButton(/^Tax/);
-    await screen.findByText(EMPTY_MESSAGE);
+    await screen.findByText(EMPTY_INDEX_TEXT);
 
     await act(() => deleteDirectory(services, id));
 
@@ -150,7 +154,7 @@ describe('browsing', () => {
 
   test('renders only the new tile when a file is added', async () => {
     const { services } = await renderScans(3);
-    const renderBadges = jest.spyOn(fileBadges, 'getFileBadges').mockClear();
+    const renderBadges = jest.mocked(getFileBadges).mockClear();
 
     await act(() => addTestFile(services, 'Lease.txt', { content: 'Text' }));
     await screen.findByText('Lease');
@@ -164,7 +168,7 @@ describe('selection', () => {
   test('starts with a long press and includes directories', async () => {
     await renderScans(3);
 
-    fireEvent(screen.getByText('Scan 2'), 'longPress');
+    await selectEntry('Scan 2');
     await pressButton(/^Tax/);
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
@@ -175,7 +179,7 @@ describe('selection', () => {
   test('renders only the tile that was tapped', async () => {
     await renderScans(3);
     await pressButton('Select');
-    const renderBadges = jest.spyOn(fileBadges, 'getFileBadges').mockClear();
+    const renderBadges = jest.mocked(getFileBadges).mockClear();
 
     await pressButton(/^Scan 2/);
 
@@ -202,7 +206,7 @@ describe('selection', () => {
   test('stays when the user backs out of an action', async () => {
     await renderScans(1);
     jest.spyOn(moveAction, 'runAction').mockResolvedValue(false);
-    fireEvent(screen.getByText('Scan 1'), 'longPress');
+    await selectEntry('Scan 1');
 
     await pressButton('Move');
 
@@ -215,7 +219,7 @@ describe('selection', () => {
     await addTestFile(services, 'Receipt.jpg', { directoryId: id });
     await renderApp(services);
     await pressButton(/^Tax/);
-    fireEvent(await screen.findByText('Receipt'), 'longPress');
+    await selectEntry('Receipt');
     await pressButton('More');
     await screen.findByText('Rename');
 

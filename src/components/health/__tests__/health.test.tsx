@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import type { Services } from '@/services/Services';
 import { createTestServices } from '@test/support/createTestServices';
 import { addReceivedPhoto, switchOwnerKey } from '@test/support/fileCryptography';
-import { renderApp } from '@test/support/renderApp';
+import { openRoute, renderApp } from '@test/support/renderApp';
 import { backUpToDrive } from '@test/support/testBackup';
 import { addTestFile, modifyByte } from '@test/support/testFiles';
 import { stopTaskAfter } from '@test/support/testHealth';
@@ -13,7 +12,7 @@ import { pressButton } from '@test/support/userActions';
 async function openHealth(services: Services): Promise<void> {
   await renderApp(services);
   await screen.findByLabelText('Settings');
-  act(() => router.push('/backup'));
+  await openRoute('/backup');
 }
 
 test('finds a damaged file and repairs it from the backup', async () => {

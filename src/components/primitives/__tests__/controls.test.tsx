@@ -34,17 +34,14 @@ describe('Button', () => {
     expect(onPress).toHaveBeenCalledTimes(2);
   });
 
-  test.each([{ isDisabled: true }, { isLoading: true }])(
-    'ignores a press with %j',
-    async (props) => {
-      const onPress = jest.fn();
-      render(<Button label="Save" onPress={onPress} {...props} />);
+  test.each([{ isDisabled: true }, { isLoading: true }])('ignores a press with %j', (props) => {
+    const onPress = jest.fn();
+    render(<Button label="Save" onPress={onPress} {...props} />);
 
-      await pressButton('Save');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-      expect(onPress).not.toHaveBeenCalled();
-    },
-  );
+    expect(onPress).not.toHaveBeenCalled();
+  });
 });
 
 test('SwitchRow requests the opposite value', () => {
@@ -78,7 +75,7 @@ test.each([
   const onChange = jest.fn();
   render(<Stepper label="count" value={value} min={1} max={10} onChange={onChange} />);
 
-  await pressButton(name);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
   expect(onChange.mock.calls).toEqual(expectedCalls);
 });

@@ -38,7 +38,6 @@ async function openPicker() {
 }
 
 async function confirmPicker() {
-  await screen.findByRole('button', { name: 'Done', disabled: false });
   await pressButton('Done');
   await screen.findByRole('button', { name: 'Add recipient' });
 }

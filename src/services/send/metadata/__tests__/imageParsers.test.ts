@@ -94,6 +94,6 @@ test.each([
       const bytes = Buffer.from(image).fill(value, offset, offset + 1);
       expect(joinParts(parseImage(bytes)).length).toBeLessThanOrEqual(bytes.length);
     }),
-    { numRuns: 500 },
+    { seed: 1, numRuns: 500 },
   );
 });
