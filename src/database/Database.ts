@@ -21,6 +21,12 @@ export class Database {
     return row ?? null;
   }
 
+  /** Returns the only column of the first row, or 0 if there is no row. */
+  async queryNumber(statement: SqlStatement): Promise<number> {
+    const row = await this.queryRow<Record<string, number>>(statement);
+    return Object.values(row ?? {})[0] ?? 0;
+  }
+
   /** Applies all of `statements` or none of them. */
   runStatements(...statements: SqlStatement[]): Promise<void> {
     return this.runTransaction(async () => {

@@ -56,9 +56,8 @@ export function deleteCacheEntriesOfType(database: Database, type: CacheType): P
   return database.runStatements(buildSql`DELETE FROM cache_entries WHERE type = ${type}`);
 }
 
-export async function getCacheSizeBytes(database: Database, type: CacheType): Promise<number> {
-  const row = await database.queryRow<{ sizeBytes: number }>(
-    buildSql`SELECT total(size_bytes) AS sizeBytes FROM cache_entries WHERE type = ${type}`,
+export function getCacheSizeBytes(database: Database, type: CacheType): Promise<number> {
+  return database.queryNumber(
+    buildSql`SELECT total(size_bytes) FROM cache_entries WHERE type = ${type}`,
   );
-  return row?.sizeBytes ?? 0;
 }

@@ -27,15 +27,14 @@ export async function getSubtreeTotals(database: Database, path: string): Promis
 }
 
 /** Counts the files directly in `directoryId`, or only those of `kind`. */
-export async function countDirectoryFiles(
+export function countDirectoryFiles(
   database: Database,
   directoryId: string,
   kind?: FileKind,
 ): Promise<number> {
-  const row = await database.queryRow<{ fileCount: number }>(buildSql`
-    SELECT total(file_count) AS fileCount FROM directory_totals
+  return database.queryNumber(buildSql`
+    SELECT total(file_count) FROM directory_totals
     WHERE directory_id = ${directoryId} AND kind = coalesce(${kind ?? null}, kind)`);
-  return row?.fileCount ?? 0;
 }
 
 export interface CategoryTotals {

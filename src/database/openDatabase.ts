@@ -13,8 +13,7 @@ export async function openDatabase(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
   );
   const database = new Database(connection);
-  const row = await database.queryRow<{ user_version: number }>(buildSql`PRAGMA user_version`);
-  const appliedCount = row?.user_version ?? 0;
+  const appliedCount = await database.queryNumber(buildSql`PRAGMA user_version`);
 
   for (const [index, script] of migrations.entries()) {
     if (index >= appliedCount) {

@@ -6,6 +6,7 @@ import {
 import type { BackupTotals } from '@/types/backup';
 import type { FileEntry, FileRecord, StorageLocation } from '@/types/files';
 import { joinPath } from '@/utils/paths';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 import type { Database } from '../Database';
 import { queryFiles } from '../files/fileRows';
@@ -122,12 +123,10 @@ export async function markFilesBackedUp(
   database: Database,
   versions: FileVersion[],
 ): Promise<void> {
-  for (let offset = 0; offset < versions.length; offset += PAGE_SIZE) {
-    const rows = versions
-      .slice(offset, offset + PAGE_SIZE)
-      .map(
-        (file) => buildSql`(${joinSql([file.id, file.sha256, file.sizeBytes, file.modifiedAt])})`,
-      );
+  for (const page of splitIntoChunks(versions, PAGE_SIZE)) {
+    const rows = page.map(
+      (file) => buildSql`(${joinSql([file.id, file.sha256, file.sizeBytes, file.modifiedAt])})`,
+    );
     await database.runStatements(buildSql`
       WITH versions (id, sha256, size_bytes, modified_at) AS (VALUES ${joinSql(rows)})
       UPDATE files SET is_backed_up = 1 WHERE id IN (

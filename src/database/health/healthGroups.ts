@@ -66,11 +66,8 @@ function buildGroupSource({ group, formerSubkeyIds = [], subset = 'all' }: Group
   return buildSql`${FROM_FILES} WHERE ${isMember} AND ${SUBSET_CONDITIONS[subset]}`;
 }
 
-export async function countGroupFiles(database: Database, filter: GroupFilter): Promise<number> {
-  const row = await database.queryRow<{ fileCount: number }>(
-    buildSql`SELECT count(*) AS fileCount ${buildGroupSource(filter)}`,
-  );
-  return row?.fileCount ?? 0;
+export function countGroupFiles(database: Database, filter: GroupFilter): Promise<number> {
+  return database.queryNumber(buildSql`SELECT count(*) ${buildGroupSource(filter)}`);
 }
 
 /** Lists the key IDs that the headers of the matching files name. */

@@ -34,9 +34,8 @@ export function saveRotationFailure(
     INSERT OR REPLACE INTO rotation_failures SELECT id, ${errorCode} FROM files WHERE id = ${fileId}`);
 }
 
-export async function countZipFiles(database: Database): Promise<number> {
-  const row = await database.queryRow<{ fileCount: number }>(
-    buildSql`SELECT total(file_count) AS fileCount FROM directory_totals WHERE kind = 'zip'`,
+export function countZipFiles(database: Database): Promise<number> {
+  return database.queryNumber(
+    buildSql`SELECT total(file_count) FROM directory_totals WHERE kind = 'zip'`,
   );
-  return row?.fileCount ?? 0;
 }

@@ -6,7 +6,7 @@ import { getBackupTotals } from '@/database/backup/coverage';
 import { findCurrentDestination } from '@/database/backup/destinations';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { ACCESS_ERROR_CODES } from '@/services/backup/BackupRepository';
-import { listCoveredLocations } from '@/services/backup/coveredLocations';
+import { listAccessibleLocations } from '@/services/locations/locationAccess';
 import type { BackupDestination, BackupTotals } from '@/types/backup';
 import type { StorageLocation } from '@/types/files';
 
@@ -19,7 +19,7 @@ const ACCESS_POLL_INTERVAL_MS = 3000;
 
 export function useBackupStatus() {
   return useIndexQuery<BackupStatus>(['backupStatus'], async (services) => ({
-    ...(await getBackupTotals(services.database, await listCoveredLocations(services))),
+    ...(await getBackupTotals(services.database, await listAccessibleLocations(services))),
     destination: await findCurrentDestination(services.database),
   }));
 }

@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import { KIB, MAX_HEADER_BYTES } from '@/constants/limits';
 import type { FileStore } from '@/types/fileStore';
 
@@ -100,8 +102,5 @@ export async function readMessageHeader(
     offset: FIRST_READ_BYTES,
     length: MAX_HEADER_BYTES - FIRST_READ_BYTES,
   });
-  const bytes = new Uint8Array(FIRST_READ_BYTES + remainingBytes.length);
-  bytes.set(firstBytes);
-  bytes.set(remainingBytes, FIRST_READ_BYTES);
-  return parseMessageHeader(bytes);
+  return parseMessageHeader(Buffer.concat([firstBytes, remainingBytes]));
 }

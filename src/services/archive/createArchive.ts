@@ -2,6 +2,7 @@ import { getDirectory } from '@/database/directories';
 import type { DirectoryEntry, FileSelection } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { throwIfCanceled } from '@/utils/errors';
+import { getIsoTime } from '@/utils/getIsoTime';
 import { joinPath } from '@/utils/paths';
 import { getSelectionDirectoryId, getSingleDirectory, getSingleFile } from '@/utils/selection';
 
@@ -71,7 +72,7 @@ export async function createArchive(
   throwIfCanceled(control.signal);
   if (fileInputs.length === 0 && failures.length > 0) return { archive: null, failures };
 
-  const modifiedAt = new Date(clock.getTimeMs()).toISOString();
+  const modifiedAt = getIsoTime(clock);
   const entryPaths = new Set(directoryPaths.map((names) => `${joinPath(...names)}/`));
   const directoryInputs = [...entryPaths].map((path) => ({ path, modifiedAt, sizeBytes: 0 }));
   // A working file, because only the finished archive shows whether it holds plaintext.

@@ -1,9 +1,8 @@
 import { listCoveredDirectories, type CoveredDirectory } from '@/database/backup/coverage';
-import { STORAGE_LOCATIONS, type StorageLocation } from '@/types/files';
 import { hasErrorCode } from '@/utils/errors';
 
 import { recoverReplacements } from '../files/replaceFile';
-import { getLegacyAccess, isLegacyLocation } from '../locations/locationAccess';
+import { listAccessibleLocations } from '../locations/locationAccess';
 import { scanDirectory } from '../scan/scanDirectory';
 import type { BackupDependencies } from './backupContext';
 import { runResumableBatch } from './runResumableBatch';
@@ -14,21 +13,13 @@ export interface PathFailure {
   error: unknown;
 }
 
-/** Includes Download, Pictures and DCIM only while the app may use them. It never prompts. */
-export async function listCoveredLocations(
-  dependencies: Pick<BackupDependencies, 'device' | 'storagePaths'>,
-): Promise<StorageLocation[]> {
-  const hasLegacyAccess = (await getLegacyAccess(dependencies)) === 'granted';
-  return STORAGE_LOCATIONS.filter((location) => hasLegacyAccess || !isLegacyLocation(location));
-}
-
 /** Reconciles every covered directory. One that cannot be read does not stop the others. */
 export async function scanCoveredLocations(
   dependencies: BackupDependencies,
   signal: AbortSignal,
 ): Promise<{ directories: CoveredDirectory[]; failures: PathFailure[] }> {
   const { database } = dependencies;
-  const locations = await listCoveredLocations(dependencies);
+  const locations = await listAccessibleLocations(dependencies);
   await recoverReplacements(dependencies);
   const failures = await runResumableBatch(
     await listCoveredDirectories(database, locations),

@@ -16,6 +16,7 @@ import {
   OperationCanceled,
   throwIfCanceled,
 } from '@/utils/errors';
+import { getIsoTime } from '@/utils/getIsoTime';
 
 import type { TaskControl } from '../batch/runBatch';
 import { isLegacyLocation } from '../locations/locationAccess';
@@ -129,7 +130,7 @@ async function writeBackup(
     control,
   );
 
-  const createdAt = new Date(clock.getTimeMs()).toISOString();
+  const createdAt = getIsoTime(clock);
   const name = await writeManifest(context, {
     version: MANIFEST_VERSION,
     createdAt,

@@ -54,3 +54,12 @@ export async function runBatch<Item, Result>(
   onProgress?.({ completedCount: items.length, totalCount: items.length });
   return { results, failures, isCanceled: false };
 }
+
+/** Runs `operation` on every item, so that one failure blocks no other, then throws the first. */
+export async function runBatchOrThrow<Item>(
+  items: Item[],
+  operation: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const [failure] = (await runBatch(items, operation)).failures;
+  if (failure) throw failure.error;
+}

@@ -6,6 +6,7 @@ import {
   type CacheType,
 } from '@/database/cacheEntries';
 import { ignoreErrorCodes, ignoreFailure } from '@/utils/errors';
+import { getIsoTime } from '@/utils/getIsoTime';
 import { joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
@@ -24,7 +25,7 @@ export class EncryptedCache {
     const id = cryptoProvider.createUuid();
     const ciphertext = await cacheCipher.encryptBytes(plaintext);
     const path = this.getEntryPath(type, id);
-    const createdAt = new Date(clock.getTimeMs()).toISOString();
+    const createdAt = getIsoTime(clock);
     const entry = { id, fileId, type, sizeBytes: ciphertext.length, createdAt };
     await fileStore.createDirectory(this.getDirectoryPath(type));
     try {

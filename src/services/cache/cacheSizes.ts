@@ -3,13 +3,13 @@ import type { RetainedArea } from '@/security/PlaintextStore';
 import type { FileStore } from '@/types/fileStore';
 import { joinPath } from '@/utils/paths';
 
+import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { Services } from '../Services';
 import type { CacheSetting } from './clearCaches';
 
 async function getDirectorySizeBytes(fileStore: FileStore, path: string): Promise<number> {
-  if (!(await fileStore.getFileStat(path))) return 0;
   let totalBytes = 0;
-  for (const { name, isDirectory, sizeBytes } of await fileStore.listDirectory(path)) {
+  for (const { name, isDirectory, sizeBytes } of await listDirectoryIfPresent(fileStore, path)) {
     totalBytes += isDirectory
       ? await getDirectorySizeBytes(fileStore, joinPath(path, name))
       : sizeBytes;

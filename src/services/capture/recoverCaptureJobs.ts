@@ -5,6 +5,7 @@ import { parseFileName } from '@/utils/fileNames';
 import { getBaseName } from '@/utils/paths';
 import { waitForState } from '@/utils/waitForState';
 
+import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { CaptureDependencies, Services } from '../Services';
 import { isAwaitingEncryption } from './CaptureJobStore';
 import { createCaptureJob } from './createCaptureJob';
@@ -40,9 +41,7 @@ async function completeJobs({ captureQueue, setupCheck }: Dependencies, jobs: Ca
  */
 export async function recoverCaptureJobs(dependencies: Dependencies): Promise<void> {
   const { captureJobStore, captureQueue, fileStore, plaintextStore } = dependencies;
-  const areaPath = plaintextStore.getAreaPath('frames');
-  const hasArea = (await fileStore.getFileStat(areaPath)) !== null;
-  const frames = hasArea ? await fileStore.listDirectory(areaPath) : [];
+  const frames = await listDirectoryIfPresent(fileStore, plaintextStore.getAreaPath('frames'));
   const orphanFramesByName = new Map(frames.map((frame) => [frame.name, frame]));
 
   const resumableJobs: CaptureJob[] = [];

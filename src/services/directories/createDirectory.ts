@@ -3,6 +3,7 @@ import type { Database } from '@/database/Database';
 import { getDirectory, insertDirectory, listChildDirectories } from '@/database/directories';
 import type { DirectoryEntry } from '@/types/files';
 import { AppError } from '@/utils/errors';
+import { getIsoTime } from '@/utils/getIsoTime';
 import { assertValidName, sanitizeDirectoryName } from '@/utils/nameRules';
 import { getRelativeSegments, joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
@@ -40,7 +41,7 @@ export async function createChildDirectory(
     location: parent.location,
     name,
     path,
-    createdAt: new Date(clock.getTimeMs()).toISOString(),
+    createdAt: getIsoTime(clock),
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import { buildTrashRelocation, deleteTrashRows } from '@/database/trashItems';
 import type { StoragePaths } from '@/types/fileStore';
 import { STORAGE_LOCATIONS, type StorageLocation } from '@/types/files';
+import { getIsoTime } from '@/utils/getIsoTime';
 import { joinPath } from '@/utils/paths';
 
 import type { StorageDependencies } from '../Services';
@@ -44,7 +45,7 @@ export async function prepareLocationRoots({
     if (location === 'private') await fileStore.createDirectory(path);
     const fields = { parentId: null, name: LOCATION_NAMES[location], path };
     if (!root) {
-      const createdAt = new Date(clock.getTimeMs()).toISOString();
+      const createdAt = getIsoTime(clock);
       await insertDirectory(database, { ...fields, id: location, location, createdAt });
     } else if (root.path !== path) {
       await database.runStatements(

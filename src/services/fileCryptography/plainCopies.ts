@@ -1,12 +1,12 @@
 import { Buffer } from 'buffer';
 
 import { MAX_NOTE_BYTES } from '@/constants/limits';
-import type { DirectoryItem, FileStore } from '@/types/fileStore';
+import type { DirectoryItem } from '@/types/fileStore';
 import type { ContentType } from '@/utils/contentTypes';
-import { hasErrorCode } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import { readContentType } from '../files/inspectFile';
+import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { Services } from '../Services';
 
 // A copy is stored as `<file ID>/<name>`. The native purge job deletes it, so it has no index row.
@@ -25,21 +25,11 @@ export interface PlainCopyContent extends PlainCopy {
   text: string | null;
 }
 
-/** A purge can delete `path` at any time. */
-async function listIfPresent(fileStore: FileStore, path: string): Promise<DirectoryItem[]> {
-  try {
-    return await fileStore.listDirectory(path);
-  } catch (error) {
-    if (hasErrorCode(error, 'fileNotFound')) return [];
-    throw error;
-  }
-}
-
 export async function listPlainCopyIds({
   fileStore,
   plaintextStore,
 }: Dependencies): Promise<string[]> {
-  const items = await listIfPresent(fileStore, plaintextStore.getAreaPath('plainCopies'));
+  const items = await listDirectoryIfPresent(fileStore, plaintextStore.getAreaPath('plainCopies'));
   return items.map(({ name }) => name);
 }
 
@@ -49,7 +39,7 @@ function getCopyDirectory({ plaintextStore }: Dependencies, fileId: string): str
 
 async function findPlainCopy(dependencies: Dependencies, fileId: string) {
   const directoryPath = getCopyDirectory(dependencies, fileId);
-  const [item] = await listIfPresent(dependencies.fileStore, directoryPath);
+  const [item] = await listDirectoryIfPresent(dependencies.fileStore, directoryPath);
   return item ? { ...item, fileId, path: joinPath(directoryPath, item.name) } : null;
 }
 

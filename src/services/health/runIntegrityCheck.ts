@@ -4,6 +4,7 @@ import {
   getCheckProgress,
   listRemainingFiles,
 } from '@/database/health/integrityChecks';
+import { getIsoTime } from '@/utils/getIsoTime';
 
 import type { TaskControl } from '../batch/runBatch';
 import { checkFileHealth, type HealthDependencies } from './checkFileHealth';
@@ -45,7 +46,7 @@ export function runIntegrityCheck(dependencies: HealthDependencies): Promise<voi
     const { unreadableDirectoryCount } =
       firstPass.vanishedCount > 0 ? await checkRemainingFiles(dependencies, control) : firstPass;
 
-    const finishedAt = new Date(clock.getTimeMs()).toISOString();
+    const finishedAt = getIsoTime(clock);
     await withStorageLock(() => finishCheck(database, { finishedAt, unreadableDirectoryCount }));
     await encryptedCache.deleteOrphans();
   });

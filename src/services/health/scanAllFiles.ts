@@ -1,9 +1,9 @@
 import { listChildDirectories } from '@/database/directories';
 import { listTopDirectories } from '@/database/health/integrityChecks';
-import type { FileEntry, StorageLocation } from '@/types/files';
+import type { FileEntry } from '@/types/files';
 import { AppError, hasErrorCode, throwIfCanceled } from '@/utils/errors';
 
-import { resolveLocation } from '../locations/locationAccess';
+import { isLocationAccessible } from '../locations/locationAccess';
 import { scanDirectory } from '../scan/scanDirectory';
 import type { Services, StorageDependencies } from '../Services';
 import { scanTrash } from '../trash/scanTrash';
@@ -11,16 +11,12 @@ import { isTaskFailure } from './processFiles';
 
 type Dependencies = StorageDependencies & Pick<Services, 'device'>;
 
-async function isAccessible(dependencies: Dependencies, location: StorageLocation) {
-  return (await resolveLocation(dependencies, location)) === location;
-}
-
 /** Without the storage permission, a file that exists would look as if it had vanished. */
 export async function assertAccessible(
   dependencies: Dependencies,
   { location }: FileEntry,
 ): Promise<void> {
-  if (!(await isAccessible(dependencies, location))) {
+  if (!(await isLocationAccessible(dependencies, location))) {
     throw new AppError('locationInaccessible', `location is not accessible (location=${location})`);
   }
 }
@@ -60,7 +56,7 @@ export async function scanAllFiles(
 ): Promise<number> {
   let unreadableCount = await countScanFailure(scanTrash(dependencies, { isForced: true }));
   for (const { id, location } of await listTopDirectories(dependencies.database)) {
-    if (!(await isAccessible(dependencies, location))) continue;
+    if (!(await isLocationAccessible(dependencies, location))) continue;
     unreadableCount += await scanReadableSubtree(dependencies, id, signal);
   }
   return unreadableCount;

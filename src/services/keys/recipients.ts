@@ -1,6 +1,7 @@
 import { listUsedKeyRefs, markKeysUsed, saveKeyRef } from '@/database/keyRefs';
 import type { KeyRef, KeyUsability } from '@/types/keys';
 import { hasErrorCode } from '@/utils/errors';
+import { getIsoTime } from '@/utils/getIsoTime';
 
 import type { Services } from '../Services';
 import { getOwnerKeyIds, resolveKeyRef, type KeyDependencies } from './keyLookup';
@@ -58,6 +59,6 @@ export async function saveRecipientSelection(
   { clock, database, settingsStore }: Pick<Services, 'clock' | 'database' | 'settingsStore'>,
   { keyIds, isDefault }: { keyIds: string[]; isDefault: boolean },
 ): Promise<void> {
-  await markKeysUsed(database, keyIds, new Date(clock.getTimeMs()).toISOString());
+  await markKeysUsed(database, keyIds, getIsoTime(clock));
   if (isDefault) await settingsStore.updateSettings({ defaultRecipientKeyIds: keyIds });
 }

@@ -26,13 +26,27 @@ export function listVisibleLocations(access: LegacyAccess): StorageLocation[] {
   return STORAGE_LOCATIONS.filter((location) => hasLegacyLocations || !isLegacyLocation(location));
 }
 
+/** Includes the legacy locations only while the app may use them. It never prompts. */
+export async function listAccessibleLocations(
+  dependencies: Dependencies,
+): Promise<StorageLocation[]> {
+  const hasLegacyAccess = (await getLegacyAccess(dependencies)) === 'granted';
+  return STORAGE_LOCATIONS.filter((location) => hasLegacyAccess || !isLegacyLocation(location));
+}
+
+export async function isLocationAccessible(
+  dependencies: Dependencies,
+  location: StorageLocation,
+): Promise<boolean> {
+  return !isLegacyLocation(location) || (await getLegacyAccess(dependencies)) === 'granted';
+}
+
 /** Returns `location` if the app may use it now, and otherwise the default. It never prompts. */
 export async function resolveLocation(
   dependencies: Dependencies,
   location: StorageLocation,
 ): Promise<StorageLocation> {
-  if (!isLegacyLocation(location)) return location;
-  return (await getLegacyAccess(dependencies)) === 'granted' ? location : DEFAULT_LOCATION;
+  return (await isLocationAccessible(dependencies, location)) ? location : DEFAULT_LOCATION;
 }
 
 /** Requests the storage permission unless the app has it. Resolves to whether it is granted. */

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { parseJson } from '@/utils/json';
 import { joinPath } from '@/utils/paths';
 
+import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import { withStagingFile } from '../files/staging';
 import type { Services } from '../Services';
 import { noteDraftSchema, type NoteDraft } from './noteSchemas';
@@ -40,10 +41,10 @@ async function readDraftFile(
 }
 
 async function readDraftFiles(dependencies: DraftDependencies): Promise<NoteDraft[]> {
-  const { fileStore } = dependencies;
-  const directoryPath = getDraftDirectory(dependencies);
-  if (!(await fileStore.getFileStat(directoryPath))) return [];
-  const items = await fileStore.listDirectory(directoryPath);
+  const items = await listDirectoryIfPresent(
+    dependencies.fileStore,
+    getDraftDirectory(dependencies),
+  );
   const draftIds = items.map(({ name }) => name).filter((name) => name !== TEMPORARY_NAME);
   const drafts = await Promise.all(draftIds.map((id) => readDraftFile(dependencies, id)));
   return drafts.filter((draft) => draft !== null);

@@ -7,8 +7,9 @@ import { buildFileUpdate } from '@/database/files/fileWrites';
 import type { DirectoryItem } from '@/types/fileStore';
 import { throwIfCanceled } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
-import { runBatch } from '../batch/runBatch';
+import { runBatch, runBatchOrThrow } from '../batch/runBatch';
 import { isHiddenName } from '../files/hiddenNames';
 import { recoverMoves } from '../files/moveJournal';
 import { isTemporaryName } from '../files/writeToLocation';
@@ -20,12 +21,6 @@ import { canSkipScan, recordScan } from './scanState';
 
 // The storage lock is released after each chunk, so a capture never waits for a whole scan.
 const CHUNK_SIZE = 100;
-
-function splitIntoChunks(names: string[]): string[][] {
-  return Array.from({ length: Math.ceil(names.length / CHUNK_SIZE) }, (_, index) =>
-    names.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-  );
-}
 
 /** Writers hold the lock, so a temporary file that exists under it was left by a crash. */
 export async function deleteTemporaryFiles(
@@ -59,10 +54,9 @@ async function scanEntries(dependencies: StorageDependencies, directoryId: strin
       await database.runStatements(buildFileUpdate(id, { name: listedName }));
     });
   }
-  const { failures } = await runBatch(splitIntoChunks(names), (chunk) =>
+  await runBatchOrThrow(splitIntoChunks(names, CHUNK_SIZE), (chunk) =>
     reconcileFiles(dependencies, directoryId, chunk),
   );
-  if (failures[0]) throw failures[0].error;
 
   if (stat) await recordScan(dependencies, directoryId, stat.modifiedAtMs);
 }

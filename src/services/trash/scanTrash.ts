@@ -7,11 +7,11 @@ import {
   listTrashItems,
   type TrashItem,
 } from '@/database/trashItems';
-import { STORAGE_LOCATIONS, type StorageLocation } from '@/types/files';
+import type { StorageLocation } from '@/types/files';
 import { getRelativeSegments, joinPath } from '@/utils/paths';
 
-import { runBatch } from '../batch/runBatch';
-import { getLegacyAccess, isLegacyLocation } from '../locations/locationAccess';
+import { runBatchOrThrow } from '../batch/runBatch';
+import { listAccessibleLocations } from '../locations/locationAccess';
 import { deleteTemporaryFiles } from '../scan/scanDirectory';
 import type { Services, StorageDependencies } from '../Services';
 import { deleteTrashItem } from './deleteForever';
@@ -20,22 +20,12 @@ import { getExpiryCutoff } from './retention';
 import { getTrashPath, isEntryName, readTrashItem } from './trashLayout';
 
 type Dependencies = StorageDependencies & Pick<Services, 'device'>;
-type Step = () => Promise<unknown>;
-
-/** Runs every step, so that one unreadable item blocks no other, and then throws the first error. */
-async function runSteps(steps: Step[]): Promise<void> {
-  const { failures } = await runBatch(steps, (runStep) => runStep());
-  if (failures[0]) throw failures[0].error;
-}
-
-/** Without the storage permission a legacy trash would look empty, and its rows would be dropped. */
-async function listTrashLocations(dependencies: Dependencies): Promise<StorageLocation[]> {
-  const hasLegacyAccess = (await getLegacyAccess(dependencies)) === 'granted';
-  return STORAGE_LOCATIONS.filter((location) => hasLegacyAccess || !isLegacyLocation(location));
+function runSteps(steps: (() => Promise<void>)[]): Promise<void> {
+  return runBatchOrThrow(steps, (runStep) => runStep());
 }
 
 export async function listAllTrashItems(dependencies: Dependencies): Promise<TrashItem[]> {
-  const locations = await listTrashLocations(dependencies);
+  const locations = await listAccessibleLocations(dependencies);
   const itemGroups = await Promise.all(
     locations.map((location) => listTrashItems(dependencies.database, location)),
   );
@@ -91,14 +81,15 @@ export async function scanTrash(
   { isForced = false } = {},
 ): Promise<void> {
   const { clock, database } = dependencies;
-  const locations = await listTrashLocations(dependencies);
+  // Without the storage permission a legacy trash would look empty, and its rows would be dropped.
+  const locations = await listAccessibleLocations(dependencies);
 
   async function processItems(
     items: TrashItem[],
     operation: (dependencies: Dependencies, itemId: string) => Promise<void>,
   ): Promise<void> {
     const accessibleItems = items.filter(({ location }) => locations.includes(location));
-    await runSteps(accessibleItems.map((item) => () => operation(dependencies, item.id)));
+    await runBatchOrThrow(accessibleItems, ({ id }) => operation(dependencies, id));
   }
 
   await runSteps([

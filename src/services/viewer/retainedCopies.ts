@@ -4,6 +4,7 @@ import { findFile } from '@/database/files/fileLookups';
 import { joinPath } from '@/utils/paths';
 
 import { deletePlainCopy } from '../fileCryptography/plainCopies';
+import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { Services } from '../Services';
 
 type Dependencies = Pick<Services, 'database' | 'fileStore' | 'imageCache' | 'plaintextStore'>;
@@ -35,8 +36,7 @@ async function deleteOrphanedCopies(
   area: 'otherApps' | 'plainCopies',
 ): Promise<void> {
   const areaPath = plaintextStore.getAreaPath(area);
-  if (!(await fileStore.getFileStat(areaPath))) return;
-  for (const { name: fileId, modifiedAtMs } of await fileStore.listDirectory(areaPath)) {
+  for (const { name: fileId, modifiedAtMs } of await listDirectoryIfPresent(fileStore, areaPath)) {
     const file = await findFile(database, fileId);
     // A copy that is newer than `trashedAt` was opened from the trash.
     const isOrphaned = !file || (file.trashedAt && Date.parse(file.trashedAt) >= modifiedAtMs);

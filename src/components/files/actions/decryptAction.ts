@@ -12,8 +12,8 @@ import { LOCATION_NAMES } from '@/constants/locations';
 import {
   decryptToPlainCopy,
   decryptToSharedDirectory,
-  isLegacyLocation,
 } from '@/services/fileCryptography/decryptFile';
+import { isLegacyLocation } from '@/services/locations/locationAccess';
 import type { Services } from '@/services/Services';
 import type { FileEntry } from '@/types/files';
 import { formatCount, formatList } from '@/utils/format';
@@ -25,7 +25,7 @@ async function pickDestination(
   files: FileEntry[],
 ): Promise<Destination | null> {
   const locations = [...new Set(files.map(({ location }) => location))];
-  if (!locations.every((location) => isLegacyLocation(services, location))) return 'plainCopies';
+  if (!locations.every(isLegacyLocation)) return 'plainCopies';
 
   const locationName = formatList(locations.map((location) => LOCATION_NAMES[location]));
   const destination = await showOptionSheet<Destination>({
