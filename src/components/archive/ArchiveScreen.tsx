@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { OpenFailure } from '@/components/viewer/OpenFailure';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useArchive } from '@/hooks/archive/useArchive';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ArchiveEntry } from '@/services/archive/openArchive';
 import type { FileEntry } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
@@ -46,12 +46,13 @@ function formatSubtitle(file: FileEntry, entries: ArchiveEntry[] | undefined): s
 
 function ArchiveHeader({ file, entries }: { file?: FileEntry; entries?: ArchiveEntry[] }) {
   const services = useServices();
-  if (!file) return <ScreenHeader title="ZIP" onBack={router.back} />;
+  const closeScreen = useCloseScreen();
+  if (!file) return <ScreenHeader title="ZIP" onBack={closeScreen} />;
   return (
     <ScreenHeader
       title={getDisplayName(file.name)}
       subtitle={formatSubtitle(file, entries)}
-      onBack={router.back}
+      onBack={closeScreen}
       actions={[noteAction, infoAction].map((action) => (
         <IconButton
           key={action.label}

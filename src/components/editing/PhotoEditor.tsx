@@ -1,4 +1,3 @@
-import { router, useIsFocused } from 'expo-router';
 import RotateCcwSquare from 'lucide-react-native/icons/rotate-ccw-square';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -16,8 +15,9 @@ import { DecryptionSpinner } from '@/components/viewer/DecryptionSpinner';
 import { OpenFailure } from '@/components/viewer/OpenFailure';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useServices } from '@/contexts/ServicesContext';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import { useContentLoader } from '@/hooks/viewer/useContentLoader';
 import {
   hasChanges,
@@ -35,6 +35,7 @@ import { EditCanvas } from './EditCanvas';
 
 export function PhotoEditor({ position }: { position: ViewerPosition }) {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const { file } = position;
   const [edit, setEdit] = useState(INITIAL_EDIT);
   const { loader, resultsByFileId } = useContentLoader(position);
@@ -43,9 +44,9 @@ export function PhotoEditor({ position }: { position: ViewerPosition }) {
   const isDirty = hasChanges(edit);
 
   const requestClose = useExclusiveHandler(async () => {
-    if (!isDirty || (await confirmDiscard('Keep editing'))) router.back();
+    if (!isDirty || (await confirmDiscard('Keep editing'))) closeScreen();
   });
-  useBackHandler(requestClose, useIsFocused());
+  useScreenBackHandler(requestClose);
 
   async function saveAndOpenCopy() {
     const request = { ...REOPEN_OPTIONS, edit, confirmLosses: confirmCopyLosses };
@@ -58,7 +59,7 @@ export function PhotoEditor({ position }: { position: ViewerPosition }) {
     });
     const [copy] = results;
     if (!copy) return;
-    router.back();
+    closeScreen();
     openFile(copy);
   }
 

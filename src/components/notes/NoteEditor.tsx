@@ -1,4 +1,3 @@
-import { router, useIsFocused } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
@@ -8,8 +7,9 @@ import { TextField } from '@/components/primitives/TextField';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { SPACING } from '@/constants/layout';
 import { useNoteEditor } from '@/hooks/notes/useNoteEditor';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import { hasTitle, type LoadedNote, type Note } from '@/services/notes/loadNote';
 import { showToast } from '@/store/toastStore';
 import { formatDateTime } from '@/utils/format';
@@ -26,6 +26,7 @@ function describeSaveState({ stored }: Note, isDirty: boolean): string {
 }
 
 export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
+  const closeScreen = useCloseScreen();
   const editor = useNoteEditor(initialNote, confirmLosses);
   const { note, fields, isDirty, isSaving, titleError, updateFields } = editor;
   const isBlank = !note.stored && !note.restoredDraft;
@@ -33,16 +34,15 @@ export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
   async function saveAndClose() {
     await editor.submitNote();
     showToast({ message: 'Note saved', tone: 'success' });
-    router.back();
+    closeScreen();
   }
 
   const requestClose = useExclusiveHandler(async () => {
     if (isSaving || (isDirty && !(await confirmDiscard('Keep editing')))) return;
     await editor.discardDraft();
-    router.back();
+    closeScreen();
   });
-  // A received file can open above this screen.
-  useBackHandler(requestClose, useIsFocused());
+  useScreenBackHandler(requestClose);
 
   return (
     <Screen

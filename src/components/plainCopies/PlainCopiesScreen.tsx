@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -10,6 +9,7 @@ import { SPACING } from '@/constants/layout';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePlainCopyQuery } from '@/hooks/plainCopies/usePlainCopyQuery';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { listPlainCopies } from '@/services/fileCryptography/plainCopies';
 
 import { getPlainCopyActions } from './plainCopyActions';
@@ -18,6 +18,7 @@ import { LIFETIME_MESSAGE, PlainCopyFallback } from './PlainCopyFallback';
 
 export function PlainCopiesScreen() {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const query = usePlainCopyQuery(['list'], listPlainCopies);
   const copies = query.isSuccess ? query.data : [];
   const hasCopies = copies.length > 0;
@@ -25,7 +26,7 @@ export function PlainCopiesScreen() {
   return (
     <Screen
       header={
-        <ScreenHeader title="Plain copies" subtitle={LOCATION_NAMES.private} onBack={router.back} />
+        <ScreenHeader title="Plain copies" subtitle={LOCATION_NAMES.private} onBack={closeScreen} />
       }
       bottomBar={
         hasCopies && <ActionBar actions={getPlainCopyActions(services, copies, query.refetch)} />

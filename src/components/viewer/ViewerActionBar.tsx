@@ -9,6 +9,7 @@ import { reencryptAction } from '@/components/files/actions/reencryptAction';
 import { sendAction } from '@/components/files/actions/sendAction';
 import { ActionBar } from '@/components/primitives/ActionBar';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { LoadResult } from '@/services/viewer/ContentLoader';
 import type { FileEntry } from '@/types/files';
 import { selectFile } from '@/utils/selection';
@@ -31,6 +32,7 @@ interface ViewerActionBarProps {
 
 export function ViewerActionBar({ file, result }: ViewerActionBarProps) {
   const services = useServices();
+  const closeViewer = useCloseScreen();
   const selection = selectFile(file);
   const bindActions = (actions: FileAction[]) =>
     actions
@@ -45,7 +47,7 @@ export function ViewerActionBar({ file, result }: ViewerActionBarProps) {
   const moreAction = {
     label: 'More',
     icon: Ellipsis,
-    onPress: () => showViewerActions(services, file, { hasDecryptedPhoto }),
+    onPress: () => showViewerActions(services, file, { hasDecryptedPhoto, closeViewer }),
   };
   const actions = bindActions(hasFailed ? FAILED_FILE_ACTIONS : OPENED_FILE_ACTIONS);
   return <ActionBar actions={[...actions, moreAction]} />;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/primitives/IconButton';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { setFavorite } from '@/services/favorites/setFavorite';
 import type { ViewerPosition } from '@/services/viewer/ViewerCursor';
 import { getDisplayName } from '@/utils/attachmentNames';
@@ -24,6 +24,7 @@ function formatSubtitle({ file, index, fileCount }: ViewerPosition): string {
 
 export function ViewerHeader({ position }: { position: ViewerPosition }) {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const { file } = position;
   const actions = (
@@ -45,7 +46,7 @@ export function ViewerHeader({ position }: { position: ViewerPosition }) {
       <ScreenHeader
         title={getDisplayName(file.name)}
         subtitle={formatSubtitle(position)}
-        onBack={router.back}
+        onBack={closeScreen}
         actions={file.trashedAt === null && actions}
       />
       {isInfoOpen && <InfoSheet file={file} onClose={() => setIsInfoOpen(false)} />}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 
 import type { FileAction } from '@/components/files/actions/FileAction';
@@ -11,36 +10,43 @@ import { showToast } from '@/store/toastStore';
 import type { FileEntry } from '@/types/files';
 import { selectFile } from '@/utils/selection';
 
-const deletePlainCopyAction: FileAction = {
-  label: 'Delete plain copy',
-  icon: Eraser,
-  isAvailable: () => true,
-  async runAction(services, { files }) {
-    const isConfirmed = await showConfirmation({
-      icon: Eraser,
-      title: 'Delete the plain copy?',
-      message: 'This closes the file and removes its decrypted copy. The encrypted file stays.',
-      confirmLabel: 'Delete copy',
-    });
-    if (!isConfirmed) return false;
-    for (const { id } of files) await deleteRetainedCopies(services, id);
-    // Leaving deletes the copy that is on screen.
-    router.back();
-    showToast({ message: 'Plain copy deleted', tone: 'success' });
-    return true;
-  },
-};
+interface ViewerActionOptions {
+  hasDecryptedPhoto: boolean;
+  closeViewer: () => void;
+}
+
+function createDeletePlainCopyAction(closeViewer: () => void): FileAction {
+  return {
+    label: 'Delete plain copy',
+    icon: Eraser,
+    isAvailable: () => true,
+    async runAction(services, { files }) {
+      const isConfirmed = await showConfirmation({
+        icon: Eraser,
+        title: 'Delete the plain copy?',
+        message: 'This closes the file and removes its decrypted copy. The encrypted file stays.',
+        confirmLabel: 'Delete copy',
+      });
+      if (!isConfirmed) return false;
+      for (const { id } of files) await deleteRetainedCopies(services, id);
+      // Leaving deletes the copy that is on screen.
+      closeViewer();
+      showToast({ message: 'Plain copy deleted', tone: 'success' });
+      return true;
+    },
+  };
+}
 
 /** Opens the action sheet, with "Delete plain copy" while a plaintext copy of `file` exists. */
 export async function showViewerActions(
   services: Services,
   file: FileEntry,
-  { hasDecryptedPhoto }: { hasDecryptedPhoto: boolean },
+  { hasDecryptedPhoto, closeViewer }: ViewerActionOptions,
 ): Promise<boolean> {
   const hasPlainCopy = hasDecryptedPhoto || (await hasOtherAppCopy(services, file.id));
   const rowActions = [
     ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => !isDestructive),
-    ...(hasPlainCopy ? [deletePlainCopyAction] : []),
+    ...(hasPlainCopy ? [createDeletePlainCopyAction(closeViewer)] : []),
     ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => isDestructive),
   ];
   return showActionSheet(services, selectFile(file), { ...FILE_ACTIONS, rowActions });

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { listAllFiles, listRepresentativeFiles } from '@/database/files/filePages';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import type { TaskControl } from '@/services/batch/runBatch';
 import { endSelection, isEntrySelected, useSelectionStore } from '@/store/selectionStore';
 import type { FileSelection } from '@/types/files';
@@ -15,7 +15,7 @@ import { sumSizes, type FileListing } from './useFileListing';
 export function useSelectionMode(): boolean {
   const isFocused = useIsFocused();
   const isSelecting = useSelectionStore((state) => isFocused && state.isActive);
-  useBackHandler(endSelection, isSelecting);
+  useScreenBackHandler(endSelection, isSelecting);
   useFocusEffect(useCallback(() => endSelection, []));
   return isSelecting;
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWindowDimensions } from 'react-native';
@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { findDirectory } from '@/database/directories';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { DirectoryEntry } from '@/types/files';
 import { formatCount } from '@/utils/format';
 import { selectDirectory } from '@/utils/selection';
@@ -29,6 +30,7 @@ interface DirectoryHeaderProps {
 
 export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHeaderProps) {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const isRoot = directory.parentId === null;
   // A root that was opened from a search result or a favorite has a Back button like any directory.
   const isHome = useLocalSearchParams().id !== directory.id && isRoot;
@@ -36,7 +38,7 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
 
   async function showDirectoryActions() {
     await showActionSheet(services, selectDirectory(directory));
-    if (!(await findDirectory(services.database, directory.id))) router.back();
+    if (!(await findDirectory(services.database, directory.id))) closeScreen();
   }
 
   const actions = (
@@ -59,7 +61,7 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
     <ScreenHeader
       title={directory.name}
       subtitle={formatCount(fileCount, 'file')}
-      onBack={router.back}
+      onBack={closeScreen}
       actions={
         <>
           {actions}
