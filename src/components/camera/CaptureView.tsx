@@ -42,8 +42,8 @@ interface CaptureViewProps {
 const MIN_TALL_WINDOW_HEIGHT = 840;
 
 /**
- * The preview and the shutter, for the `media` theme. It needs no router, and it shows no directory,
- * recipient or photo except through the controls that it is given.
+ * The preview and the shutter, for the `media` theme. It shows no directory, recipient or photo
+ * except through the controls that it is given.
  */
 export function CaptureView({
   capture,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { PhotoReview } from './PhotoReview';
 /** The latest photo with the count of photos taken. It opens the review of that photo. */
 export function LastPhotoButton({ capture }: { capture: CaptureController }) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const [reviewedFile, setReviewedFile] = useState<FileEntry | null>(null);
   const { files, burst, setRetakeFileId } = capture;
   const lastFile = files.at(-1);
@@ -42,7 +44,7 @@ export function LastPhotoButton({ capture }: { capture: CaptureController }) {
           {files.length}
         </Text>
       </View>
-      {reviewedFile && (
+      {reviewedFile && isFocused && (
         <PhotoReview
           file={reviewedFile}
           onKeep={() => closeReview(null)}

@@ -1,22 +1,21 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import type { FileEntry, FileScope } from '@/types/files';
 
-// `navigate` ignores the route that is already on top, so a double tap opens one screen.
-
-/** Opens the screen for the kind of `file`. Viewer pages through the files of `scope`. */
-export function openFile(
+/** Returns the screen for the kind of `file`. Viewer pages through the files of `scope`. */
+export function getFileHref(
   file: FileEntry,
   scope: FileScope = { type: 'directory', directoryId: file.directoryId },
-): void {
+): Href {
   const params = { fileId: file.id };
-  if (file.kind === 'note') {
-    router.navigate({ pathname: '/note', params });
-  } else if (file.kind === 'zip') {
-    router.navigate({ pathname: '/archive', params });
-  } else {
-    router.navigate({ pathname: '/viewer', params: { ...params, scope: JSON.stringify(scope) } });
-  }
+  if (file.kind === 'note') return { pathname: '/note', params };
+  if (file.kind === 'zip') return { pathname: '/archive', params };
+  return { pathname: '/viewer', params: { ...params, scope: JSON.stringify(scope) } };
+}
+
+/** `navigate` reuses a top screen of the same route, so a double tap opens one screen. */
+export function openFile(file: FileEntry, scope?: FileScope): void {
+  router.navigate(getFileHref(file, scope));
 }
 
 export function openDirectory(directoryId: string): void {

@@ -1,4 +1,3 @@
-import { useGlobalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';
 
@@ -12,6 +11,7 @@ import { Skeleton } from '@/components/primitives/Skeleton';
 import { RADII, SIZES } from '@/constants/layout';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
+import { useOpenDirectoryId } from '@/hooks/directories/useOpenDirectoryId';
 import { useTargetDirectory } from '@/hooks/directories/useTargetDirectory';
 import { useIncomingFiles } from '@/hooks/receive/useIncomingFiles';
 import { removePendingFiles } from '@/store/incomingFileStore';
@@ -49,8 +49,7 @@ function TargetRow({ directory: { id, name, location, parentId }, onChange }: Ta
 
 function ConfirmationSheet({ files }: { files: ExternalFile[] }) {
   const services = useServices();
-  const { id: openDirectoryId } = useGlobalSearchParams<{ id?: string }>();
-  const { directory, setDirectoryId } = useTargetDirectory(openDirectoryId);
+  const { directory, setDirectoryId } = useTargetDirectory(useOpenDirectoryId());
   const discardFiles = () => removePendingFiles(files);
 
   return (

@@ -1,4 +1,6 @@
-import { openFile } from '@/components/files/openFile';
+import { router } from 'expo-router';
+
+import { getFileHref } from '@/components/files/openFile';
 import { copyInFiles } from '@/components/transfer/copyIn';
 import type { Services } from '@/services/Services';
 import {
@@ -25,7 +27,8 @@ export async function receiveFiles(
     );
     addPendingFiles(deferredFailures.map(({ item }) => item));
     const [result] = results;
-    if (files.length === 1 && result?.type === 'file') openFile(result.file);
+    // `openFile` would replace a top screen of the same kind, such as an unsaved note.
+    if (files.length === 1 && result?.type === 'file') router.push(getFileHref(result.file));
   } finally {
     useIncomingFileStore.setState({ isImporting: false });
   }

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
@@ -7,7 +7,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { TabBar } from '@/components/primitives/TabBar';
-import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
+import { useOpenDirectoryId } from '@/hooks/directories/useOpenDirectoryId';
 import { useTrashExpiry } from '@/hooks/trash/useTrashExpiry';
 import { useSelectionStore } from '@/store/selectionStore';
 
@@ -22,13 +22,10 @@ const TABS = [
   { key: 'trash', label: 'Trash', icon: Trash2 },
   { key: 'settings', label: 'Settings', icon: Settings },
 ];
-const DIRECTORY_PATHNAME = /^\/directory\/(.+)$/;
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const isSelecting = useSelectionStore(({ isActive }) => isActive);
-  const location = useCurrentLocation();
-  // Not from the global parameters, which can keep `id` after its screen has closed.
-  const directoryId = DIRECTORY_PATHNAME.exec(usePathname())?.[1] ?? location;
+  const directoryId = useOpenDirectoryId();
   const activeRoute = state.routes[state.index];
   if (isSelecting || !activeRoute) return null;
 

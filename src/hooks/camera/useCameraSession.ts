@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { useIsHidden } from '@/contexts/HiddenContext';
@@ -14,8 +15,9 @@ const INITIAL_STATE: SessionState = { session: null, hasFailed: false };
 export function useCameraSession() {
   const [state, setState] = useState(INITIAL_STATE);
   const [isTorchEnabled, setIsTorchEnabled] = useState(false);
-  // A hidden preview must release the camera, which the lock screen may open.
-  const isSuspended = useIsHidden();
+  const isFocused = useIsFocused();
+  // A mounted preview keeps the camera and the torch on, also below the lock or another screen.
+  const isSuspended = useIsHidden() || !isFocused;
   if (isSuspended && state.session) setState(INITIAL_STATE);
 
   return {
