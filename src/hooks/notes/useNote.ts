@@ -1,19 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useId, useState } from 'react';
 import { z } from 'zod/v3';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { findFile } from '@/database/files/fileLookups';
+import { useContentQuery } from '@/hooks/useContentQuery';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { loadDraft, loadNote, type Note } from '@/services/notes/loadNote';
 import { noteAddressSchema, type NoteAddress } from '@/services/notes/noteSchemas';
 import { findNoteOfTarget, getTarget } from '@/services/notes/noteTargets';
 import type { Services } from '@/services/Services';
-import type { OpenOptions } from '@/services/verification/checkFile';
 import type { FileEntry } from '@/types/files';
 
-// A draft ID becomes a file name, and a deep link can supply any route parameter.
+// A draft ID becomes a file name, so it must not contain a path.
 const draftIdSchema = z.string().regex(/^[\w-]+$/);
 
 async function findNoteFile({ database }: Services, address: NoteAddress | undefined) {
@@ -35,25 +33,22 @@ export function useNote() {
   const requestedAddress = noteAddressSchema.safeParse(
     fileId ? { type: 'note', id: fileId } : parameters,
   ).data;
-  const screenId = useId();
-  const [attempt, setAttempt] = useState<{ count: number; options?: OpenOptions }>({ count: 0 });
-
-  const { data: note, error } = useQuery({
-    queryKey: ['note', screenId, requestedAddress, draftId, attempt],
-    queryFn: () =>
-      requestedAddress
-        ? loadNote(services, requestedAddress, attempt.options)
-        : loadDraft(services, draftIdSchema.parse(draftId)),
-    // Closing a passphrase prompt resumes the app, and a refetch would prompt again.
-    refetchOnWindowFocus: false,
-  });
+  const {
+    content: note,
+    error,
+    openOptions,
+    reloadContent: reloadNote,
+  } = useContentQuery(['note', requestedAddress, draftId], (options) =>
+    requestedAddress
+      ? loadNote(services, requestedAddress, options)
+      : loadDraft(services, draftIdSchema.parse(draftId)),
+  );
   const address = note?.address ?? requestedAddress;
   const { data: indexedFile } = useIndexQuery(['noteFile', address], () =>
     findNoteFile(services, address),
   );
 
-  const reloadNote = (options?: OpenOptions) => setAttempt({ count: attempt.count + 1, options });
-  if (note && wasChangeAccepted(note, indexedFile)) reloadNote(attempt.options);
+  if (note && wasChangeAccepted(note, indexedFile)) reloadNote(openOptions);
 
   return {
     note,
