@@ -4,7 +4,8 @@ import { deleteAction } from './deleteAction';
 import { deleteForeverAction } from './deleteForeverAction';
 import { editAction } from './editAction';
 import { encryptAction } from './encryptAction';
-import { FAVORITE_TOGGLE_ACTIONS } from './favoriteAction';
+import { favoriteAction, unfavoriteAction } from './favoriteAction';
+import type { FileAction } from './FileAction';
 import type { FileActionSet } from './FileActionSet';
 import { infoAction } from './infoAction';
 import { moveAction } from './moveAction';
@@ -20,22 +21,33 @@ import { unzipAction } from './unzipAction';
 import { verifyAction } from './verifyAction';
 import { zipAction } from './zipAction';
 
+/** Hides `action` if it would ask its questions and then refuse every selected file. */
+function requireValidFile(action: FileAction): FileAction {
+  return {
+    ...action,
+    isAvailable: (selection) =>
+      action.isAvailable(selection) &&
+      (selection.directories.length > 0 ||
+        selection.files.some(({ sigStatus }) => sigStatus !== 'invalid')),
+  };
+}
+
 /** Every action on stored files and directories, in display order. */
 export const FILE_ACTIONS: FileActionSet = {
   barActions: [sendAction, moveAction, zipAction, deleteAction],
-  quickActions: [sendAction, noteAction, verifyAction, ...FAVORITE_TOGGLE_ACTIONS],
+  quickActions: [sendAction, noteAction, verifyAction, favoriteAction, unfavoriteAction],
   rowActions: [
-    unzipAction,
+    requireValidFile(unzipAction),
     editAction,
     renameAction,
     moveAction,
     copyOutAction,
     shareAction,
     zipAction,
-    reencryptAction,
-    signAction,
-    encryptAction,
-    decryptAction,
+    requireValidFile(reencryptAction),
+    requireValidFile(signAction),
+    requireValidFile(encryptAction),
+    requireValidFile(decryptAction),
     infoAction,
     deleteAction,
   ],

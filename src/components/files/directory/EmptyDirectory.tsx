@@ -12,11 +12,13 @@ import { copyIn } from '@/components/transfer/copyIn';
 import { SPACING } from '@/constants/layout';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
 
 const NO_FILES_MESSAGE = 'No files here yet. Tap the camera to capture.';
 
 export function EmptyDirectory({ directoryId }: { directoryId: string }) {
   const services = useServices();
+  const isMaintenanceRunning = useIsMaintenanceRunning();
   const isDefaultRoot = directoryId === DEFAULT_LOCATION;
   const title = isDefaultRoot ? 'Your vault is ready' : 'This folder is empty';
   return (
@@ -42,6 +44,7 @@ export function EmptyDirectory({ directoryId }: { directoryId: string }) {
           isCompact
           variant="text"
           label="Restore a backup"
+          isDisabled={isMaintenanceRunning}
           onPress={() => startRestore(services)}
         />
       )}
