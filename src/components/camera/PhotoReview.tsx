@@ -1,9 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/primitives/BottomBar';
 import { Button } from '@/components/primitives/Button';
-import { Portal } from '@/components/primitives/Portal';
+import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { OpenFailure } from '@/components/viewer/OpenFailure';
@@ -26,47 +26,45 @@ export function PhotoReview({ file, onKeep, onRetake }: PhotoReviewProps) {
   const result = resultsByFileId.get(file.id);
 
   return (
-    <Portal onBack={onKeep}>
-      <View role="dialog" aria-label={TITLE} style={styles.fill}>
-        <Screen
-          isPadded={false}
-          header={
-            <ScreenHeader
-              title={TITLE}
-              subtitle="Zoom in to check that it is sharp"
-              onBack={onKeep}
+    <FullScreenLayer label={TITLE} onBack={onKeep}>
+      <Screen
+        isPadded={false}
+        header={
+          <ScreenHeader
+            title={TITLE}
+            subtitle="Zoom in to check that it is sharp"
+            onBack={onKeep}
+          />
+        }
+        bottomBar={
+          <BottomBar>
+            <Button
+              label="Retake"
+              icon={RotateCcw}
+              variant="neutral"
+              onPress={onRetake}
+              style={styles.fill}
             />
-          }
-          bottomBar={
-            <BottomBar>
-              <Button
-                label="Retake"
-                icon={RotateCcw}
-                variant="neutral"
-                onPress={onRetake}
-                style={styles.fill}
-              />
-              <Button label="Keep" onPress={onKeep} style={styles.fill} />
-            </BottomBar>
-          }
-        >
-          {result?.status === 'failed' ? (
-            <OpenFailure
-              file={file}
-              error={result.error}
-              onRetry={(options) => loader.retryCurrentFile(options)}
-            />
-          ) : (
-            <PhotoPager
-              position={position}
-              resultsByFileId={resultsByFileId}
-              onMoveToIndex={() => undefined}
-              onDecodeFailure={(content) => loader.reportDecodeFailure(content)}
-            />
-          )}
-        </Screen>
-      </View>
-    </Portal>
+            <Button label="Keep" onPress={onKeep} style={styles.fill} />
+          </BottomBar>
+        }
+      >
+        {result?.status === 'failed' ? (
+          <OpenFailure
+            file={file}
+            error={result.error}
+            onRetry={(options) => loader.retryCurrentFile(options)}
+          />
+        ) : (
+          <PhotoPager
+            position={position}
+            resultsByFileId={resultsByFileId}
+            onMoveToIndex={() => undefined}
+            onDecodeFailure={(content) => loader.reportDecodeFailure(content)}
+          />
+        )}
+      </Screen>
+    </FullScreenLayer>
   );
 }
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { LocationChips } from '@/components/locations/LocationChips';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
+import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
 import { ListRow } from '@/components/primitives/ListRow';
-import { Notice } from '@/components/primitives/Notice';
-import { Portal } from '@/components/primitives/Portal';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
@@ -17,7 +17,6 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDirectoryLevel } from '@/hooks/directories/useDirectoryLevel';
 import type { DirectoryEntry } from '@/types/files';
-import { getUserMessage } from '@/utils/errors';
 
 import { promptNewDirectory } from './promptNewDirectory';
 import { SubdirectoryList } from './SubdirectoryList';
@@ -62,60 +61,49 @@ export function DirectoryPicker({
   }
 
   return (
-    <Portal onBack={upAction?.onPress ?? cancelPicker}>
-      <View role="dialog" aria-label={title} style={styles.picker}>
-        <Screen
-          header={<ScreenHeader title={title} subtitle={subtitle} onClose={cancelPicker} />}
-          footer={
-            <Button
-              label={confirmLabel}
-              isDisabled={!level || directoryId === disabledId}
-              onPress={() => onClose(level?.directory ?? null)}
-            />
-          }
-        >
-          <View style={styles.navigation}>
-            <LocationChips value={level?.directory.location} onChange={setDirectoryId} />
-            {error && (
-              <Notice
-                tone="error"
-                message={getUserMessage(error)}
-                action={{ label: 'Try again', onPress: reloadLevel }}
-              />
-            )}
-            {!level && !error && <Skeleton height={SIZES.row} borderRadius={RADII.card} />}
-            {level && (
-              <Card isPadded={false}>
-                <ListRow
-                  icon={FolderOpen}
-                  iconTone="onPrimary"
-                  title={level.directory.name}
-                  subtitle={parentId ? `In ${level.pathNames.slice(0, -1).join(' › ')}` : undefined}
-                  numberOfLines={2}
-                  iconAction={upAction}
-                />
-              </Card>
-            )}
-          </View>
+    <FullScreenLayer label={title} onBack={upAction?.onPress ?? cancelPicker}>
+      <Screen
+        header={<ScreenHeader title={title} subtitle={subtitle} onClose={cancelPicker} />}
+        footer={
+          <Button
+            label={confirmLabel}
+            isDisabled={!level || directoryId === disabledId}
+            onPress={() => onClose(level?.directory ?? null)}
+          />
+        }
+      >
+        <View style={styles.navigation}>
+          <LocationChips value={level?.directory.location} onChange={setDirectoryId} />
+          {error && <ErrorNotice error={error} onRetry={reloadLevel} />}
+          {!level && !error && <Skeleton height={SIZES.row} borderRadius={RADII.card} />}
           {level && (
-            <>
-              <SectionHeader
-                title="Folders inside"
-                action={{ label: 'New folder', onPress: openNewDirectory }}
+            <Card isPadded={false}>
+              <ListRow
+                icon={FolderOpen}
+                iconTone="onPrimary"
+                title={level.directory.name}
+                subtitle={parentId ? `In ${level.pathNames.slice(0, -1).join(' › ')}` : undefined}
+                numberOfLines={2}
+                iconAction={upAction}
               />
-              <SubdirectoryList
-                directories={level.children.filter(({ id }) => !excludedIds.includes(id))}
-                onOpen={setDirectoryId}
-              />
-            </>
+            </Card>
           )}
-        </Screen>
-      </View>
-    </Portal>
+        </View>
+        {level && (
+          <>
+            <SectionHeader
+              title="Folders inside"
+              action={{ label: 'New folder', onPress: openNewDirectory }}
+            />
+            <SubdirectoryList
+              directories={level.children.filter(({ id }) => !excludedIds.includes(id))}
+              onOpen={setDirectoryId}
+            />
+          </>
+        )}
+      </Screen>
+    </FullScreenLayer>
   );
 }
 
-const styles = StyleSheet.create({
-  picker: { flex: 1 },
-  navigation: { gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ navigation: { gap: SPACING.sm } });

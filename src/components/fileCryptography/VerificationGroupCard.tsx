@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import { Button } from '@/components/primitives/Button';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import type { VerificationResult } from '@/services/fileCryptography/verificationResults';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { formatCount, formatFingerprint } from '@/utils/format';
@@ -11,7 +10,6 @@ import { getKeyName } from '@/utils/keyNames';
 import type { VerificationGroup } from './verificationGroups';
 
 const INITIAL_ROW_COUNT = 5;
-const ADDITIONAL_ROW_COUNT = 30;
 
 interface VerificationGroupCardProps {
   group: VerificationGroup;
@@ -29,7 +27,7 @@ function describeResult({ file, signer, status }: VerificationResult): string | 
 
 export function VerificationGroupCard({ group, onAccept }: VerificationGroupCardProps) {
   const { icon, tone, title, message, status, results } = group;
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const { visibleItems, nextPageSize, showNextPage } = useVisibleItems(results, INITIAL_ROW_COUNT);
   const canAccept = status === 'changed';
 
   function renderResult(result: VerificationResult) {
@@ -62,14 +60,8 @@ export function VerificationGroupCard({ group, onAccept }: VerificationGroupCard
         subtitle={message}
         valueText={formatCount(results.length, 'file')}
       />
-      {results.slice(0, rowCount).map(renderResult)}
-      {results.length > rowCount && (
-        <Button
-          variant="text"
-          label="Show more"
-          onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
-        />
-      )}
+      {visibleItems.map(renderResult)}
+      {nextPageSize > 0 && <Button variant="text" label="Show more" onPress={showNextPage} />}
       {canAccept && results.length > 1 && (
         <Button variant="text" label="Accept all" onPress={() => onAccept(results)} />
       )}

@@ -1,17 +1,14 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/primitives/Button';
-import { EmptyState } from '@/components/primitives/EmptyState';
-import { Notice } from '@/components/primitives/Notice';
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
+import { ErrorState } from '@/components/primitives/ErrorState';
 import { Screen } from '@/components/primitives/Screen';
 import type { PressHandler } from '@/components/primitives/types';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { FileListing } from '@/hooks/files/useFileListing';
 import type { Scan } from '@/hooks/files/useScan';
 import { useSelectionMode } from '@/hooks/files/useSelection';
-import { getUserMessage } from '@/utils/errors';
 
 import type { FileActionSet } from './actions/FileActionSet';
 import { FileList } from './list/FileList';
@@ -56,24 +53,10 @@ export function FileListScreen({
   const isSelecting = useSelectionMode();
   const error = listing.error ?? scan?.error;
   const hasEntries = !listing.isLoading && !listing.isEmpty;
-  const retryAction = {
-    label: 'Try again',
-    onPress: () => Promise.all([listing.retryQueries(), scan?.forceScan()]),
-  };
+  const reloadFiles = () => Promise.all([listing.retryQueries(), scan?.forceScan()]);
 
   function renderPlaceholder() {
-    if (error) {
-      return (
-        <EmptyState
-          icon={TriangleAlert}
-          tone="error"
-          title={FAILURE_TITLE}
-          message={getUserMessage(error)}
-        >
-          <Button {...retryAction} />
-        </EmptyState>
-      );
-    }
+    if (error) return <ErrorState title={FAILURE_TITLE} error={error} onRetry={reloadFiles} />;
     return listing.isLoading || scan?.isFirstScanRunning ? (
       <ListSkeleton layout={listing.layout} />
     ) : (
@@ -101,12 +84,7 @@ export function FileListScreen({
         ListHeaderComponent={
           <>
             {error && hasEntries && (
-              <Notice
-                tone="error"
-                title={FAILURE_TITLE}
-                message={getUserMessage(error)}
-                action={retryAction}
-              />
+              <ErrorNotice title={FAILURE_TITLE} error={error} onRetry={reloadFiles} />
             )}
             {listHeader}
           </>

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ListRow } from '@/components/primitives/ListRow';
-import { Notice } from '@/components/primitives/Notice';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
@@ -11,7 +11,6 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
 import { useHealthSummary } from '@/hooks/health/useHealthQueries';
 import type { HealthSummary } from '@/services/health/healthSummary';
-import { getUserMessage } from '@/utils/errors';
 import { formatRelativeDay } from '@/utils/formatRelativeDay';
 
 import { GroupRow } from './GroupRow';
@@ -60,11 +59,7 @@ export function HealthSection() {
       />
       {isPending && <Skeleton height={SIZES.row} borderRadius={RADII.card} />}
       {error ? (
-        <Notice
-          tone="error"
-          message={getUserMessage(error)}
-          action={{ label: 'Try again', onPress: refetch }}
-        />
+        <ErrorNotice error={error} onRetry={refetch} />
       ) : (
         summary && <SummaryRows summary={summary} />
       )}

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { HiddenContext } from '@/contexts/HiddenContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useIsLocked } from '@/hooks/lock/useIsLocked';
 import { useScreenCaptureBlocking } from '@/hooks/lock/useScreenCaptureBlocking';
 
 import { LockScreen } from './LockScreen';
@@ -15,8 +16,8 @@ import { LockScreen } from './LockScreen';
  */
 export function LockGate({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { appLock, plaintextStore } = useServices();
-  const isLocked = useStore(plaintextStore.state, (state) => state.isLocked);
+  const { appLock } = useServices();
+  const isLocked = useIsLocked();
   const isCovered = useStore(appLock.state, (state) => state.isCovered) && !isLocked;
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);

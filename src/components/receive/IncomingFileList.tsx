@@ -1,17 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 
 import { KIND_APPEARANCES } from '@/components/files/FileThumbnail';
 import { Button } from '@/components/primitives/Button';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { removePendingFiles } from '@/store/incomingFileStore';
 import type { ExternalFile } from '@/types/documents';
 import { getKindFromName } from '@/utils/contentTypes';
 import { formatByteSize, formatCount } from '@/utils/format';
 import { sanitizeFileName } from '@/utils/nameRules';
-
-const PAGE_SIZE = 30;
 
 function IncomingFileRow({ file, isRemovable }: { file: ExternalFile; isRemovable: boolean }) {
   const name = sanitizeFileName(file.name);
@@ -34,18 +32,17 @@ function IncomingFileRow({ file, isRemovable }: { file: ExternalFile; isRemovabl
 }
 
 export function IncomingFileList({ files }: { files: ExternalFile[] }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const nextPageCount = Math.min(PAGE_SIZE, files.length - visibleCount);
+  const { visibleItems, nextPageSize, showNextPage } = useVisibleItems(files);
   return (
     <RowGroup>
-      {files.slice(0, visibleCount).map((file) => (
+      {visibleItems.map((file) => (
         <IncomingFileRow key={file.uri} file={file} isRemovable={files.length > 1} />
       ))}
-      {nextPageCount > 0 && (
+      {nextPageSize > 0 && (
         <Button
-          label={`Show ${formatCount(nextPageCount, 'more file')}`}
+          label={`Show ${formatCount(nextPageSize, 'more file')}`}
           variant="text"
-          onPress={() => setVisibleCount(visibleCount + nextPageCount)}
+          onPress={showNextPage}
         />
       )}
     </RowGroup>

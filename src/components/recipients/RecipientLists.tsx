@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
-import { EmptyState } from '@/components/primitives/EmptyState';
+import { ErrorState } from '@/components/primitives/ErrorState';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
@@ -13,7 +12,6 @@ import { Text } from '@/components/primitives/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import type { RecipientPickerState } from '@/hooks/recipients/useRecipientPicker';
 import type { Recipient } from '@/services/keys/recipients';
-import { getUserMessage } from '@/utils/errors';
 
 import { getRecipientName } from './getRecipientName';
 import { RecipientRow } from './RecipientRow';
@@ -48,14 +46,7 @@ export function RecipientLists({ picker }: { picker: RecipientPickerState }) {
 
   if (error) {
     return (
-      <EmptyState
-        icon={TriangleAlert}
-        tone="error"
-        title="The keys could not be checked"
-        message={getUserMessage(error)}
-      >
-        <Button label="Try again" variant="tonal" onPress={picker.reloadKeys} />
-      </EmptyState>
+      <ErrorState title="The keys could not be checked" error={error} onRetry={picker.reloadKeys} />
     );
   }
 

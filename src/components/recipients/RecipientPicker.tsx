@@ -1,11 +1,10 @@
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '@/components/primitives/Button';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
 import { Notice } from '@/components/primitives/Notice';
-import { Portal } from '@/components/primitives/Portal';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
@@ -15,7 +14,6 @@ import {
   useRecipientPicker,
   type RecipientPickerState,
 } from '@/hooks/recipients/useRecipientPicker';
-import { useEnterProgress } from '@/hooks/useEnterProgress';
 import type { Recipient } from '@/services/keys/recipients';
 import { formatCount, formatList } from '@/utils/format';
 
@@ -65,8 +63,6 @@ export function RecipientPicker({
 }: RecipientPickerProps) {
   const picker = useRecipientPicker(keyIds);
   const refusalMessage = getRefusalMessage(picker);
-  const progress = useEnterProgress();
-  const enterStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   // A silently dropped removal would leave files readable by someone whom the user had removed.
   async function requestClose() {
@@ -105,29 +101,26 @@ export function RecipientPicker({
   );
 
   return (
-    <Portal onBack={requestClose}>
-      <Animated.View role="dialog" aria-label={TITLE} style={[styles.layer, enterStyle]}>
-        <Screen
-          isScrollable
-          header={
-            <ScreenHeader
-              title={TITLE}
-              subtitle={formatCount(picker.keyCount, 'key')}
-              onBack={requestClose}
-            />
-          }
-          footer={footer}
-          contentStyle={styles.content}
-        >
-          <RecipientLists picker={picker} />
-        </Screen>
-      </Animated.View>
-    </Portal>
+    <FullScreenLayer label={TITLE} onBack={requestClose}>
+      <Screen
+        isScrollable
+        header={
+          <ScreenHeader
+            title={TITLE}
+            subtitle={formatCount(picker.keyCount, 'key')}
+            onBack={requestClose}
+          />
+        }
+        footer={footer}
+        contentStyle={styles.content}
+      >
+        <RecipientLists picker={picker} />
+      </Screen>
+    </FullScreenLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1 },
   content: { marginTop: -SPACING.md },
   footerCard: { marginBottom: SPACING.xs },
 });

@@ -1,15 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '@/components/primitives/Button';
+import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
 import { Notice } from '@/components/primitives/Notice';
-import { Portal } from '@/components/primitives/Portal';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { usePageOrder } from '@/hooks/send/usePageOrder';
-import { useEnterProgress } from '@/hooks/useEnterProgress';
 import type { SelectedFile } from '@/services/files/expandSelection';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { formatCount } from '@/utils/format';
@@ -30,8 +27,6 @@ export function PageOrderEditor({
   onClose,
 }: PageOrderProps & { onClose: () => void }) {
   const { selectedPage, movePage, pressPage, reversePages } = usePageOrder(pages, onChange);
-  const progress = useEnterProgress();
-  const enterStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   const header = (
     <ScreenHeader
@@ -57,29 +52,25 @@ export function PageOrderEditor({
   );
 
   return (
-    <Portal onBack={onClose}>
-      <Animated.View role="dialog" aria-label={TITLE} style={[styles.layer, enterStyle]}>
-        <Screen header={header} footer={footer} isPadded={false}>
-          <FlashList
-            data={pages}
-            keyExtractor={({ id }) => id}
-            // The list would otherwise scroll after its first visible page when that one moves.
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item, index }) => (
-              <PageOrderRow
-                page={item}
-                index={index}
-                pageCount={pages.length}
-                selectedPage={selectedPage}
-                onPress={() => pressPage(item, index)}
-                onMove={(targetIndex) => movePage(item, targetIndex)}
-              />
-            )}
-          />
-        </Screen>
-      </Animated.View>
-    </Portal>
+    <FullScreenLayer label={TITLE} onBack={onClose}>
+      <Screen header={header} footer={footer} isPadded={false}>
+        <FlashList
+          data={pages}
+          keyExtractor={({ id }) => id}
+          // The list would otherwise scroll after its first visible page when that one moves.
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <PageOrderRow
+              page={item}
+              index={index}
+              pageCount={pages.length}
+              selectedPage={selectedPage}
+              onPress={() => pressPage(item, index)}
+              onMove={(targetIndex) => movePage(item, targetIndex)}
+            />
+          )}
+        />
+      </Screen>
+    </FullScreenLayer>
   );
 }
-
-const styles = StyleSheet.create({ layer: { flex: 1 } });

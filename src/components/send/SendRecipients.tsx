@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/primitives/Chip';
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { Notice } from '@/components/primitives/Notice';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
@@ -16,7 +17,6 @@ import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import type { SendRecipientsState } from '@/hooks/send/useSendRecipients';
 import type { Recipient } from '@/services/keys/recipients';
-import { getUserMessage } from '@/utils/errors';
 import { formatFingerprint } from '@/utils/format';
 import { OWNER_NAME } from '@/utils/keyNames';
 
@@ -76,13 +76,7 @@ export function SendRecipients({ recipients }: { recipients: SendRecipientsState
         {listedRecipients.some(({ usability }) => usability !== 'usable') && (
           <Notice tone="error" message={ERROR_MESSAGES.recipientKeyUnusable} />
         )}
-        {error && (
-          <Notice
-            tone="error"
-            message={getUserMessage(error)}
-            action={{ label: 'Try again', onPress: recipients.reloadKeys }}
-          />
-        )}
+        {error && <ErrorNotice error={error} onRetry={recipients.reloadKeys} />}
       </View>
     </>
   );

@@ -62,8 +62,7 @@ function CacheRow({ setting, icon, title, description, sizeBytes, onChange }: Ca
 }
 
 export function PrivacySection() {
-  const { sizes, setCacheEnabled, clearCaches } = useCaches();
-  const totalBytes = Object.values(sizes ?? {}).reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  const { sizes, totalBytes, setCacheEnabled, clearCaches } = useCaches();
 
   async function requestClear() {
     const isConfirmed = await showConfirmation({

@@ -18,8 +18,7 @@ import { StorageChart } from './StorageChart';
 
 export function StorageSection() {
   const { data: usage, error, refetch } = useStorageUsage();
-  const { sizes } = useCaches();
-  const cacheBytes = Object.values(sizes ?? {}).reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  const cacheBytes = useCaches().totalBytes;
 
   if (!usage) {
     return (

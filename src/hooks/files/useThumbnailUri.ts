@@ -1,13 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLocked } from '@/hooks/lock/useIsLocked';
 import type { FileEntry } from '@/types/files';
 
 /** Returns the cached thumbnail of `file`, or null. It never calls the key manager. */
 export function useThumbnailUri(file: Pick<FileEntry, 'thumbnailId'>): string | null {
-  const { plaintextStore, thumbnailCache } = useServices();
-  const isLocked = useStore(plaintextStore.state, (state) => state.isLocked);
+  const { thumbnailCache } = useServices();
+  const isLocked = useIsLocked();
   const thumbnailId = isLocked ? null : file.thumbnailId;
   const { data } = useQuery({
     queryKey: ['thumbnail', thumbnailId],

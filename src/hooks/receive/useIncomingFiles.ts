@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLocked } from '@/hooks/lock/useIsLocked';
 import { addPendingFiles, useIncomingFileStore } from '@/store/incomingFileStore';
 import { showErrorToast } from '@/store/toastStore';
 import type { ExternalFile } from '@/types/documents';
 
 /** Returns the received files to confirm now: none while the app is locked or an import runs. */
 export function useIncomingFiles(): ExternalFile[] {
-  const { incomingFileSource, plaintextStore } = useServices();
+  const { incomingFileSource } = useServices();
   const { pendingFiles, isImporting } = useIncomingFileStore();
-  const isLocked = useStore(plaintextStore.state, (state) => state.isLocked);
+  const isLocked = useIsLocked();
 
   useEffect(() => {
     const collectFiles = () =>

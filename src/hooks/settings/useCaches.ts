@@ -14,6 +14,7 @@ export function useCaches() {
 
   return {
     sizes,
+    totalBytes: Object.values(sizes ?? {}).reduce((sum, sizeBytes) => sum + sizeBytes, 0),
     setCacheEnabled: (setting: CacheSetting, isEnabled: boolean) =>
       setCacheEnabled(services, setting, isEnabled).finally(refetch),
     clearCaches: () => clearCaches(services).finally(refetch),
