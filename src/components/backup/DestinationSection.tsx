@@ -15,7 +15,6 @@ export function DestinationSection({ destinationName }: { destinationName: strin
   return (
     <SettingsSection title="Backup folder">
       <ListRow
-        hasChevron
         icon={FolderOpen}
         title="Change backup folder"
         subtitle={destinationName}
@@ -23,7 +22,6 @@ export function DestinationSection({ destinationName }: { destinationName: strin
         onPress={() => changeDestination(services)}
       />
       <ListRow
-        hasChevron
         icon={Eraser}
         title="Remove old copies"
         subtitle="Frees space, keeps the latest backup"

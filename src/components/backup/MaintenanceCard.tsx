@@ -62,7 +62,7 @@ export function MaintenanceCard() {
       title={task.type === 'backup' && destination ? `${title} to ${destination.name}` : title}
       subtitle={describeProgress(task)}
     >
-      <ProgressBar label={title} value={task.completedCount} max={task.totalCount || 1} />
+      <ProgressBar label={title} value={task.completedCount} max={task.totalCount} />
       <Button
         isCompact
         variant="neutral"

@@ -11,7 +11,6 @@ export function RestoreRow() {
   const isRunning = useIsMaintenanceRunning();
   return (
     <ListRow
-      hasChevron
       icon={History}
       title="Restore a backup"
       subtitle="Adds files, never overwrites"

@@ -35,7 +35,7 @@ function ProgressDialog({ title, progressStore, onCancel }: ProgressDialogProps)
         { label: 'Cancel', variant: 'neutral', isDisabled: isCanceling, onPress: cancelTask },
       ]}
     >
-      <ProgressBar label={title} value={progress.completedCount} max={progress.totalCount || 1} />
+      <ProgressBar label={title} value={progress.completedCount} max={progress.totalCount} />
     </Dialog>
   );
 }

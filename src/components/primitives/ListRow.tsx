@@ -14,7 +14,6 @@ import type { LabeledAction, PressHandler } from './types';
 interface ListRowProps extends RowContentProps {
   /** Makes the row a button, so `trailing` must not be interactive; use `iconAction` instead. */
   onPress?: PressHandler;
-  onLongPress?: () => void;
   /** An icon button at the end of the row, with its own touch target. */
   iconAction?: LabeledAction & { icon: LucideIcon; tone?: Tone };
   hasChevron?: boolean;
@@ -24,7 +23,6 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({
   onPress,
-  onLongPress,
   iconAction,
   hasChevron = Boolean(onPress) && !iconAction,
   isDisabled,
@@ -42,7 +40,6 @@ export function ListRow({
           label={accessibilityLabel}
           isDisabled={isDisabled}
           onPress={onPress}
-          onLongPress={onLongPress}
           style={styles.content}
         >
           {content}

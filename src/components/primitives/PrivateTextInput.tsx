@@ -1,11 +1,10 @@
-import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useIsHidden } from '@/contexts/HiddenContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** Asks the keyboard's dictionary and the autofill service not to store what is typed. */
-export function PrivateTextInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
+export function PrivateTextInput(props: TextInputProps) {
   const { colors } = useTheme();
   const isHidden = useIsHidden();
   return (

@@ -10,7 +10,7 @@ const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; isDisabled?: boolean }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => unknown;
   /** Divides the available width equally. Segments otherwise fit their labels. */
@@ -35,7 +35,6 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}
             size={SIZES.compactControl - 2 * TRACK_PADDING}
             borderRadius={RADII.button - TRACK_PADDING}

@@ -13,7 +13,7 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
 const MAX_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-interface SwitchRowProps extends Pick<RowContentProps, 'subtitle' | 'icon' | 'iconTone'> {
+interface SwitchRowProps extends Pick<RowContentProps, 'subtitle' | 'icon'> {
   title: string;
   value: boolean;
   onChange: (value: boolean) => unknown;

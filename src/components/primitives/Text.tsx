@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({ variant = 'body', tone = 'default', align, style, ...props }: TextProps) {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { PrivateTextInput } from './PrivateTextInput';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
@@ -18,7 +18,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   helperText?: string;
   icon?: LucideIcon;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -28,8 +27,6 @@ export function TextField({
   helperText,
   icon,
   trailing,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
@@ -53,14 +50,8 @@ export function TextField({
         <PrivateTextInput
           aria-label={label}
           {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         {trailing}

@@ -13,7 +13,6 @@ export function BackupSection() {
   return (
     <SettingsSection title="Backup">
       <ListRow
-        hasChevron
         icon={HardDrive}
         title="Backup and health"
         subtitle={status && describeBackupStatus(status).title}

@@ -12,7 +12,6 @@ interface TextPromptOptions extends Omit<DialogContent, 'children'> {
   label: string;
   confirmLabel: string;
   initialValue?: string;
-  placeholder?: string;
   helperText?: string;
   /** Returns the message to show below the field, or null if `text` is valid. */
   validate?: (text: string) => string | null;
@@ -29,7 +28,6 @@ function TextPrompt({
   label,
   confirmLabel,
   initialValue = '',
-  placeholder,
   helperText,
   validate,
   onSubmit,
@@ -91,7 +89,6 @@ function TextPrompt({
         selectTextOnFocus={text === initialValue}
         label={label}
         value={text}
-        placeholder={placeholder}
         helperText={helperText}
         error={errorMessage}
         returnKeyType="done"
