@@ -1,4 +1,4 @@
-import { getInnerFileName, parseFileName } from './fileNames';
+import { getEncryptedFileName, getInnerFileName, parseFileName } from './fileNames';
 import { foldCase } from './text';
 
 // Notes and signatures attach by file name alone, so attachments survive the loss of the index.
@@ -19,6 +19,11 @@ export function getNoteTargetName(name: string): string | null {
   return ATTACHED_NOTE_NAME.exec(name)?.[1] ?? null;
 }
 
+/** Like `getNoteTargetName`, but `name` may lack `.asc` or `.gpg`. */
+export function getAnyNoteTargetName(name: string): string | null {
+  return getNoteTargetName(name) ?? getNoteTargetName(getEncryptedFileName(name, true));
+}
+
 export function isDirectoryNoteName(name: string): boolean {
   return getNoteNames(DIRECTORY_NOTE_TARGET).map(foldCase).includes(foldCase(name));
 }
@@ -28,8 +33,9 @@ export function getSignatureNames(targetName: string): [string, string] {
   return [targetName + SIGNATURE_SUFFIX, getInnerFileName(targetName) + SIGNATURE_SUFFIX];
 }
 
+/** Includes the name of a note that is not encrypted yet, as in a ZIP that Send made. */
 export function getAttachmentNames(targetName: string): string[] {
-  return [...getNoteNames(targetName), ...getSignatureNames(targetName)];
+  return [targetName + NOTE_SUFFIX, ...getNoteNames(targetName), ...getSignatureNames(targetName)];
 }
 
 /** Maps each case-folded attachment name of `oldTargetName` to its name for `newTargetName`. */

@@ -8,15 +8,16 @@ import type { SelectedFile } from '../files/expandSelection';
 
 /**
  * Returns a function that gives each file, in `sortTargetsFirst` order, a unique path in an archive.
- * Files from different directories can have one name; then a whole group gets a number.
+ * Files from different directories can have one name; then a whole group gets a number. An
+ * attachment follows only a file with the same `scopeId`.
  */
-export function createEntryPathResolver(): (file: SelectedFile) => string {
+export function createEntryPathResolver(): (file: SelectedFile, scopeId?: string) => string {
   const usedPaths = new Set<string>();
-  const nameMapsByDirectoryId = new Map<string, AttachmentNameMap>();
+  const nameMapsByScopeId = new Map<string, AttachmentNameMap>();
 
-  return ({ name, directoryId, directoryNames }) => {
-    const nameMap = nameMapsByDirectoryId.get(directoryId) ?? new AttachmentNameMap();
-    nameMapsByDirectoryId.set(directoryId, nameMap);
+  return ({ name, directoryId, directoryNames }, scopeId = directoryId) => {
+    const nameMap = nameMapsByScopeId.get(scopeId) ?? new AttachmentNameMap();
+    nameMapsByScopeId.set(scopeId, nameMap);
     const getPath = (entryName: string) => joinPath(...directoryNames, entryName);
     const isUsed = (entryName: string) => usedPaths.has(foldCase(getPath(entryName)));
 

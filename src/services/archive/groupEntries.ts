@@ -1,4 +1,4 @@
-import { getNoteNames, getSignatureNames } from '@/utils/attachmentNames';
+import { getNoteNames, getSignatureNames, NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
@@ -17,7 +17,7 @@ const PATH_NORMALIZERS: NormalizePath[] = [(path) => path, foldCase];
 
 // `a.jpg.sig` belongs to `a.jpg` where that exists, and otherwise to `a.jpg.asc`.
 const ATTACHMENT_RULES = [
-  (name: string) => [...getNoteNames(name), getSignatureNames(name)[0]],
+  (name: string) => [name + NOTE_SUFFIX, ...getNoteNames(name), getSignatureNames(name)[0]],
   (name: string) => [getSignatureNames(name)[1]],
 ];
 

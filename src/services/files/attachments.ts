@@ -2,8 +2,8 @@ import type { Database } from '@/database/Database';
 import { findFilesByName } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
 import {
+  getAnyNoteTargetName,
   getNoteNames,
-  getNoteTargetName,
   getSignatureNames,
   mapAttachmentNames,
   SIGNATURE_SUFFIX,
@@ -44,7 +44,7 @@ export async function listAttachments(database: Database, file: FileEntry): Prom
 export function sortTargetsFirst<Item extends { name: string }>(items: Item[]): Item[] {
   const getRank = ({ name }: Item) => {
     if (foldCase(name).endsWith(SIGNATURE_SUFFIX)) return 2;
-    return getNoteTargetName(name) === null ? 0 : 1;
+    return getAnyNoteTargetName(name) === null ? 0 : 1;
   };
   return [0, 1, 2].flatMap((rank) => items.filter((item) => getRank(item) === rank));
 }

@@ -1,6 +1,7 @@
+import { getNoteTargetName, NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { parseFileName } from '@/utils/fileNames';
 import { sanitizeDirectoryName, sanitizeFileName } from '@/utils/nameRules';
-import { getBaseName, joinPath } from '@/utils/paths';
+import { joinPath } from '@/utils/paths';
 
 import { createEntryPathResolver } from '../archive/createEntryPathResolver';
 import { sortTargetsFirst } from '../files/attachments';
@@ -23,22 +24,27 @@ function createPlaintextPathResolver(files: SelectedFile[]) {
   return resolvePath;
 }
 
+/** Returns `a.jpg` for `a.jpg.asc`, and `a.jpg.note.txt` for the note that is attached to it. */
+function getEntryName({ name, noteTargetId }: SelectedFile, content: SendContent): string {
+  const getPlaintextName = (storedName: string) =>
+    escapeDeviceName(
+      sanitizeFileName(parseFileName(storedName).stem + getOutgoingExtension(storedName, content)),
+    );
+  const targetName = noteTargetId === null ? null : getNoteTargetName(name);
+  return targetName === null ? getPlaintextName(name) : getPlaintextName(targetName) + NOTE_SUFFIX;
+}
+
 /** Gives the plaintext of each file a unique entry path that is valid on Windows. */
 export function listZipEntries(content: SendContent): { file: SelectedFile; path: string }[] {
   const files = sortTargetsFirst(content.files).map((file) => ({
     ...file,
     directoryNames: file.directoryNames.map(sanitizeDirectoryName).map(escapeDeviceName),
   }));
-  // Numbering the stored names keeps each note with its file. Names can collide again afterwards,
-  // as `a.jpg.asc` and `a.jpg.gpg` do.
-  const resolveStoredPath = createEntryPathResolver();
-  const resolvePlaintextPath = createPlaintextPathResolver(files);
+  const resolvePath = createPlaintextPathResolver(files);
 
-  return files.map((file) => {
-    const { stem } = parseFileName(getBaseName(resolveStoredPath(file)));
-    const name = escapeDeviceName(
-      sanitizeFileName(stem + getOutgoingExtension(file.name, content)),
-    );
-    return { file, path: resolvePlaintextPath({ ...file, name }) };
-  });
+  // `a.jpg.asc` and `a.jpg.gpg` have one plaintext name, so a note finds its file by ID.
+  return files.map((file) => ({
+    file,
+    path: resolvePath({ ...file, name: getEntryName(file, content) }, file.noteTargetId ?? file.id),
+  }));
 }

@@ -1,9 +1,10 @@
 import { DEFAULT_LOCATION } from '@/constants/locations';
+import { ArchiveExtraction } from '@/services/archive/ArchiveExtraction';
 import { createDirectory } from '@/services/directories/createDirectory';
 import { getBaseName } from '@/utils/paths';
 import { selectDirectory } from '@/utils/selection';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { addTestFile, listFiles } from '@test/support/testFiles';
+import { addExternalFile, addTestFile, listFileNames, listFiles } from '@test/support/testFiles';
 import {
   addTestPages,
   createBareJpeg,
@@ -78,6 +79,27 @@ test('puts the plaintext of a directory in a ZIP, without notes or photo metadat
     '2026/a.jpg': BARE_JPEG,
     '2026/b.pdf': Buffer.from('%PDF-1.7'),
   });
+});
+
+test('a sent note attaches to its own photo, not to a stored one with the same name', async () => {
+  const { services } = context;
+  const { id: directoryId } = await createDirectory(services, DEFAULT_LOCATION, 'Received');
+  await addTestFile(services, 'a.jpg', { directoryId });
+  const photo = await addTestFile(services, 'a.jpg');
+  const note = await addTestFile(services, 'a.jpg.asc.note.txt', { content: 'Paid' });
+  await sendTestFiles(context, [photo], {
+    format: 'zip',
+    files: [photo, note].map((file) => ({ ...file, directoryNames: [] })),
+  });
+  const archive = await addExternalFile(services, 'Tax.zip.gpg', getSharedBytes(context));
+
+  await new ArchiveExtraction(services, { fileId: archive.id, directoryId }).extractEntries();
+
+  expect(await listFileNames(services, directoryId)).toEqual([
+    'a (2).jpg.asc',
+    'a (2).jpg.asc.note.txt.asc',
+    'a.jpg.asc',
+  ]);
 });
 
 test('leaves the signature out on request', async () => {

@@ -5,7 +5,13 @@ import { listZipEntries } from '../zipEntries';
 
 function buildSelectedFile(path: string, directoryId = 'a') {
   const directoryNames = path.split('/');
-  return { ...buildFileEntry({ name: directoryNames.pop(), directoryId }), directoryNames };
+  const id = `${directoryId}/${path}`;
+  return { ...buildFileEntry({ id, name: directoryNames.pop(), directoryId }), directoryNames };
+}
+
+function buildAttachedNote(targetPath: string, directoryId?: string) {
+  const noteTargetId = buildSelectedFile(targetPath, directoryId).id;
+  return { ...buildSelectedFile(`${targetPath}.note.txt.asc`, directoryId), noteTargetId };
 }
 
 function listEntryPaths(files: ReturnType<typeof buildSelectedFile>[]): string[] {
@@ -43,8 +49,20 @@ test('numbers a note together with its file', () => {
   const files = [
     buildSelectedFile('a.jpg.asc', 'first'),
     buildSelectedFile('a.jpg.asc', 'second'),
-    buildSelectedFile('a.jpg.asc.note.txt.asc', 'second'),
+    buildAttachedNote('a.jpg.asc', 'second'),
   ];
 
-  expect(listEntryPaths(files)).toEqual(['a.jpg', 'a (2).jpg', 'a (2).jpg.asc.note.txt']);
+  expect(listEntryPaths(files)).toEqual(['a.jpg', 'a (2).jpg', 'a (2).jpg.note.txt']);
+});
+
+test('names each note after the plaintext of its own file', () => {
+  const names = ['a.jpg.asc', 'a.heic.gpg'];
+  const files = names.flatMap((name) => [buildAttachedNote(name), buildSelectedFile(name)]);
+
+  expect(listEntryPaths(files)).toEqual([
+    'a.jpg',
+    'a (2).jpg',
+    'a.jpg.note.txt',
+    'a (2).jpg.note.txt',
+  ]);
 });

@@ -203,6 +203,12 @@ describe('groups', () => {
     expect(await getStoredFile('a.jpg.asc')).toMatchObject({ hasNote: false });
   });
 
+  test('attaches a plaintext note to the photo that it was encrypted with', async () => {
+    await importContents({ 'a.jpg.note.txt': 'Paid', 'a.jpg': PHOTO });
+
+    expect(await getStoredFile('a.jpg.asc')).toMatchObject({ hasNote: true });
+  });
+
   test('withholds a note until a retry has stored its target', async () => {
     await addTestFile(context.services, 'a.jpg');
     const { items, operation } = await createBatch({
