@@ -3,7 +3,7 @@ import { Buffer } from 'buffer';
 import type { ErrorCode } from '@/constants/errorMessages';
 import { MAX_FILE_NAME_BYTES, MAX_NAME_LENGTH } from '@/constants/limits';
 
-import { getNoteTargetName } from './attachmentNames';
+import { getAnyNoteTargetName } from './attachmentNames';
 import { AppError } from './errors';
 import { parseFileName, replaceStem } from './fileNames';
 
@@ -12,6 +12,7 @@ const FORBIDDEN_CHARACTERS =
   /[/\\:*?"<>|\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 const LONGEST_SUFFIX = ' (100000).xxxxx.asc.note.txt.asc';
 const MAX_STEM_BYTES = MAX_FILE_NAME_BYTES - LONGEST_SUFFIX.length;
+const COPY_NUMBER = / \(\d{1,6}\)$/;
 const FALLBACK_STEM = 'Untitled';
 
 /** Checks a directory name, or a file name without its extensions, that the user typed. */
@@ -29,10 +30,12 @@ export function assertValidName(name: string): void {
   if (errorCode) throw new AppError(errorCode, `name is invalid (name=${JSON.stringify(name)})`);
 }
 
+/** Keeps a copy number, without which an attachment would name the first copy. */
 function truncateStem(stem: string): string {
-  const characters = [...stem].slice(0, MAX_STEM_BYTES);
+  const copyNumberSuffix = COPY_NUMBER.exec(stem)?.[0] ?? '';
+  const characters = [...stem.replace(COPY_NUMBER, '')].slice(0, MAX_STEM_BYTES);
   while (Buffer.byteLength(characters.join('')) > MAX_STEM_BYTES) characters.pop();
-  return characters.join('');
+  return characters.join('') + copyNumberSuffix;
 }
 
 function trimTrailingDots(name: string): string {
@@ -50,11 +53,13 @@ export function sanitizeDirectoryName(name: string): string {
   return trimTrailingDots(truncateStem(replaceForbiddenCharacters(name)));
 }
 
-/** Makes a file name from another tool valid. An attached note keeps matching its target. */
+/** Makes a file name from another tool valid. A note or signature keeps matching its target. */
 export function sanitizeFileName(name: string): string {
   const validName = replaceForbiddenCharacters(name);
-  const targetName = getNoteTargetName(validName) ?? validName;
-  const noteSuffix = validName.slice(targetName.length);
+  const targetName = getAnyNoteTargetName(validName) ?? validName.replace(/\.sig$/i, '');
+  const attachmentSuffix = validName.slice(targetName.length);
   const stem = truncateStem(parseFileName(targetName).stem);
-  return trimTrailingDots(replaceStem(targetName, stem)) + noteSuffix;
+  const sanitizedName = trimTrailingDots(replaceStem(targetName, stem)) + attachmentSuffix;
+  // Truncation can expose another suffix, which changes how the name is split.
+  return sanitizedName === name ? name : sanitizeFileName(sanitizedName);
 }

@@ -38,6 +38,18 @@ describe('a new note', () => {
     });
   });
 
+  test('attaches to each copy of a file whose name has the maximum length', async () => {
+    const { services } = await createTestServices();
+    const name = `${'税'.repeat(100)}.jpg`;
+
+    for (const { id } of [await addTestFile(services, name), await addTestFile(services, name)]) {
+      const note = await loadNote(services, { type: 'file', id });
+      const savedFile = await saveNoteChanges(services, note, { body: 'Paid' });
+
+      expect(savedFile.noteTargetId).toBe(id);
+    }
+  });
+
   test('attaches to a directory and reopens from it', async () => {
     const { services } = await createTestServices();
     const { id } = await createDirectory(services, 'appPublic', 'Tax');
