@@ -36,6 +36,11 @@ export const GNUPG_TOPIC: HelpTopic = {
       text: 'Every .asc and .gpg file is standard OpenPGP, so you do not need Sealfolio. This also checks the signature.',
       code: 'gpg -o Lease.jpg -d Lease.jpg.asc',
     },
+    {
+      heading: 'If you receive files in OCB mode',
+      text: 'They open on a computer only. Senders use OCB while your key asks for it. Turn it off with this command and your own address, then export your public key there and send it to them again.',
+      code: 'gpg --edit-key you@example.org "setpref AES256 AES SHA512 SHA256 ZLIB ZIP" save',
+    },
   ],
 };
 

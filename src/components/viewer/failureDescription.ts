@@ -63,7 +63,7 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
     ...FORMAT_FAILURE,
     title: 'This file uses OCB mode, which OpenKeychain cannot open.',
     message:
-      'Ask the sender to encrypt it again with OCB turned off. GnuPG uses OCB when your public key asks for it: remove it from your key’s preferences and send them the key again.',
+      'Turn OCB off in your key and send the key again, so that the sender can encrypt the file without it. The steps are in Settings, under “Open files on a computer”.',
     actions: [],
   },
   formatUnsupported: {

@@ -20,7 +20,7 @@ export const KEY_MANAGER_MESSAGES = {
   hiddenRecipient: 'The recipient of this file is hidden, so OpenKeychain cannot open it.',
   passphraseOnly: 'This file is locked with a password, not with a key.',
   ocbUnsupported:
-    'This file uses OCB mode, which OpenKeychain cannot open. Ask the sender to encrypt it again with OCB turned off.',
+    'This file uses OCB mode, which OpenKeychain cannot open. Turn OCB off in your key, then ask the sender to encrypt it again.',
   formatUnsupported: 'This file uses a newer OpenPGP format, which OpenKeychain cannot open.',
   contentTooLarge: 'This file is too large to open here.',
 };
