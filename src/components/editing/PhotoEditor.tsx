@@ -6,8 +6,8 @@ import { useState } from 'react';
 
 import { runBatchAction } from '@/components/batch/runBatchAction';
 import { openFile } from '@/components/files/openFile';
-import { confirmDiscard } from '@/components/notes/confirmDiscard';
 import { ActionBar } from '@/components/primitives/ActionBar';
+import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
+import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { Notice } from '@/components/primitives/Notice';
 import { useNoteDrafts } from '@/hooks/notes/useNoteDrafts';
-
-import { confirmDiscard } from './confirmDiscard';
 
 /** Offers each note that was typed and neither saved nor discarded. */
 export function DraftNotice() {

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
+import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { TextField } from '@/components/primitives/TextField';
@@ -14,7 +15,6 @@ import { hasTitle, type LoadedNote, type Note } from '@/services/notes/loadNote'
 import { showToast } from '@/store/toastStore';
 import { formatDateTime } from '@/utils/format';
 
-import { confirmDiscard } from './confirmDiscard';
 import { NoteBodyInput } from './NoteBodyInput';
 import { NoteDetails } from './NoteDetails';
 import { NoteNotices } from './NoteNotices';

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { showConfirmation } from './showConfirmation';
 
 export function confirmDiscard(cancelLabel: string): Promise<boolean> {
   return showConfirmation({
