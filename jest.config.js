@@ -25,7 +25,19 @@ const transformedPackages = [
 const sharedOptions = {
   moduleNameMapper,
   // Each lookup of a global in Jest's VM context is a native call, which slows tight loops.
-  sandboxInjectedGlobals: ['Array', 'BigInt', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
+  sandboxInjectedGlobals: [
+    'Array',
+    'BigInt',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+    'Uint8Array',
+  ],
   transform: { '\\.[jt]sx?$': '<rootDir>/test/support/jestTransformer.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join('|')})`,

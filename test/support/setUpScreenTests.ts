@@ -38,6 +38,14 @@ jest.mock('react-native-svg', () => {
   return { __esModule: true, default: 'Svg', ...hostComponents };
 });
 
+// Each export is a getter that calls `require`, which in Jest resolves the path again.
+jest.mock('react-native', () => {
+  const exportsByName: Record<string | symbol, unknown> = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (reactNative, name) => (exportsByName[name] ??= reactNative[name]),
+  });
+});
+
 // Jest has no native views, and the real `findNodeHandle` would load the Fabric renderer.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
@@ -68,6 +76,9 @@ afterEach(cleanupAsync);
 
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
+
+// The preset's mock would record each call, and React makes several for each component.
+performance.now = Date.now;
 
 // Screens wait for real cryptography, which can exceed the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
