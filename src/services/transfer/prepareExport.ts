@@ -86,11 +86,14 @@ export async function prepareExport(
   }
 
   for (const directoryNames of directoryPaths) await ensureDirectory(directoryNames);
+  // Selected directories that have one name share their copy, so its files can collide too.
+  const allocatorsByUri = new Map([[rootUri, rootNames]]);
   const items: ExportItem[] = [];
   for (const file of sortTargetsFirst(files)) {
     const directoryUri = await ensureDirectory(file.directoryNames ?? []);
-    const name = directoryUri === rootUri ? rootNames.allocateFileName(file) : file.name;
-    items.push({ ...file, name, directoryUri });
+    const allocator = allocatorsByUri.get(directoryUri) ?? new NameAllocator([]);
+    allocatorsByUri.set(directoryUri, allocator);
+    items.push({ ...file, name: allocator.allocateFileName(file), directoryUri });
   }
   return items;
 }

@@ -157,3 +157,23 @@ describe('shareFile', () => {
     expect(await findPlaintextPaths(context.services)).toEqual([file.path]);
   });
 });
+
+test('keeps notes attached when two exported directories have one name', async () => {
+  const { services } = context;
+  const directories = [];
+  for (const location of ['appPublic', 'private']) {
+    const directory = await createDirectory(services, location, 'Tax');
+    await addTestFile(services, 'a.jpg', { directoryId: directory.id });
+    directories.push(directory);
+  }
+  const noteOptions = { directoryId: directories[1]?.id, content: 'Note' };
+  await addTestFile(services, 'a.jpg.asc.note.txt', noteOptions);
+
+  await exportSelection({ files: [], directories });
+
+  expect(await listDrivePaths()).toEqual([
+    'Tax/a (2).jpg.asc',
+    'Tax/a (2).jpg.asc.note.txt.asc',
+    'Tax/a.jpg.asc',
+  ]);
+});
