@@ -71,16 +71,21 @@ export async function relocateFiles(
 }
 
 /** Moves `file` to the unused `name`, and `attachments` to the names that match it. */
-export function relocateMembers(
+export async function relocateMembers(
   dependencies: StorageDependencies,
   file: FileEntry,
   attachments: FileEntry[],
   directory: DirectoryEntry,
   name: string,
 ): Promise<void> {
+  const members = [file];
+  for (const attachment of attachments) {
+    // Another app may have deleted it since the last scan.
+    if (await dependencies.fileStore.getFileStat(attachment.path)) members.push(attachment);
+  }
   const nameMap = new AttachmentNameMap();
   nameMap.recordStoredName(file.name, name);
-  return relocateFiles(dependencies, [file, ...attachments], directory, (member) =>
+  await relocateFiles(dependencies, members, directory, (member) =>
     member === file ? name : nameMap.resolveName(member.name),
   );
 }

@@ -100,3 +100,12 @@ test.each([
 
   expect(await listFileNames(services)).toEqual(expectedNames);
 });
+
+test('renames a file whose note another app has deleted since the last scan', async () => {
+  const { services, fileStore } = await createTestServices();
+  const photo = await addTestFile(services, 'a.jpg');
+  const note = await addTestFile(services, 'a.jpg.asc.note.txt', { content: 'Note' });
+  await fileStore.deletePath(note.path);
+
+  expect(await renameFile(services, photo.id, 'b')).toMatchObject({ name: 'b.jpg.asc' });
+});
