@@ -48,6 +48,16 @@ export class EncryptedCache {
 
   /** Deletes the entries of files that were deleted or whose content changed. */
   async deleteOrphans(): Promise<void> {
+    // It follows a committed change, which a row that has to wait must not turn into a failure.
+    await ignoreErrorCodes(this.deleteOrphanPages(), 'diskFull');
+  }
+
+  async clearEntries(type: CacheType): Promise<void> {
+    await this.dependencies.fileStore.deletePath(this.getDirectoryPath(type));
+    await deleteCacheEntriesOfType(this.dependencies.database, type);
+  }
+
+  private async deleteOrphanPages(): Promise<void> {
     const { database, fileStore } = this.dependencies;
     const orphans = await listOrphanedCacheEntries(database);
     if (orphans.length === 0) return;
@@ -56,12 +66,7 @@ export class EncryptedCache {
     }
     const orphanIds = orphans.map(({ id }) => id);
     await deleteCacheEntries(database, orphanIds);
-    await this.deleteOrphans();
-  }
-
-  async clearEntries(type: CacheType): Promise<void> {
-    await this.dependencies.fileStore.deletePath(this.getDirectoryPath(type));
-    await deleteCacheEntriesOfType(this.dependencies.database, type);
+    await this.deleteOrphanPages();
   }
 
   private getEntryPath(type: CacheType, entryId: string): string {

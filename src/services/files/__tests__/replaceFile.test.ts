@@ -2,6 +2,7 @@ import { getOwnerEncryptOptions } from '@/services/settings/encryptOptions';
 import type { Services } from '@/services/Services';
 import { readFileBytes } from '@/services/verification/fileContent';
 import type { FileEntry } from '@/types/files';
+import { AppError } from '@/utils/errors';
 import { createTestServices, startTestServices } from '@test/support/createTestServices';
 import { addTestFile, modifyByte } from '@test/support/testFiles';
 
@@ -73,4 +74,17 @@ test('a replacement that is interrupted after its rename is valid after a restar
     text: 'Second',
     sigStatus: 'valid',
   });
+});
+
+test('reports a replacement as stored when a full disk keeps its old cache row', async () => {
+  const { services, sqlConnection, file } = await createTextFile();
+  await services.encryptedCache.writeEntry('note', file.id, Buffer.from('First'));
+  const runStatement = sqlConnection.runStatement.bind(sqlConnection);
+  jest.spyOn(sqlConnection, 'runStatement').mockImplementation(async (sql, parameters) => {
+    if (sql.includes('DELETE FROM cache_entries'))
+      throw new AppError('diskFull', 'Injected failure');
+    await runStatement(sql, parameters);
+  });
+
+  expect(await replaceText(services, file, 'Second')).toMatchObject({ id: file.id });
 });
