@@ -12,7 +12,7 @@ export async function getWritableBytes(
   { fileStore, storagePaths }: Omit<Dependencies, 'database'>,
   directoryPath: string | null,
 ): Promise<number> {
-  const privateBytes = await fileStore.getFreeBytes(storagePaths.cacheDirectory);
+  const privateBytes = await fileStore.getFreeBytes(storagePaths.filesDirectory);
   // A missing directory has no figure, and the write creates it again.
   if (directoryPath === null || !(await fileStore.getFileStat(directoryPath))) return privateBytes;
   return Math.min(privateBytes, await fileStore.getFreeBytes(directoryPath));
