@@ -4,8 +4,10 @@ import { AppError } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import { runBatch, type BatchResult, type TaskControl } from '../batch/runBatch';
+import { yieldToEventLoop } from '../batch/yieldToEventLoop';
 import { ensureDirectoryPath } from '../directories/createDirectory';
 import { AttachmentNameMap } from '../files/attachments';
+import { getFileSize } from '../files/getFileSize';
 import type { CryptoDependencies } from '../Services';
 import { getWritableBytes } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
@@ -13,7 +15,6 @@ import type { OpenOptions } from '../verification/checkFile';
 import { assertNotInvalid } from '../verification/fileContent';
 import { groupEntries, type GroupedEntry } from './groupEntries';
 import { withOpenArchive, type ArchiveEntry, type OpenArchive } from './openArchive';
-import { openFileSource, yieldToEventLoop } from './zip/byteSource';
 import { readEntryContent } from './zip/readEntryContent';
 import { sumSizeBytes } from './zip/zipLimits';
 
@@ -68,7 +69,7 @@ export class ArchiveExtraction {
     const batch = await runBatch(entries, extractNextEntry, control);
     if (batch.failures.length > 0 && !batch.isCanceled) {
       // This throws if a purge deleted the decrypted archive, which is then decrypted again.
-      await openFileSource(this.dependencies.fileStore, archive.contentPath);
+      await getFileSize(this.dependencies.fileStore, archive.contentPath);
     }
     return { ...batch, results: [...this.storedByIndex.values()] };
   }

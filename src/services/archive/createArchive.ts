@@ -9,12 +9,12 @@ import { getSelectionDirectoryId, getSingleDirectory, getSingleFile } from '@/ut
 import { runBatch, type BatchFailure, type TaskControl } from '../batch/runBatch';
 import { sortTargetsFirst } from '../files/attachments';
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
+import { getFileSize } from '../files/getFileSize';
 import type { CryptoDependencies } from '../Services';
 import { assertFileFits } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
 import { assertIntact } from '../verification/assertIntact';
 import { createEntryPathResolver } from './createEntryPathResolver';
-import { openFileSource } from './zip/byteSource';
 import { writeZip, type ZipInput } from './zip/writeZip';
 import { assertEntryCount, assertZipSize, sumSizeBytes } from './zip/zipLimits';
 
@@ -44,7 +44,7 @@ function listFileInputs(
     return {
       path: resolveEntryPath(file),
       modifiedAt: file.modifiedAt,
-      sizeBytes: (await openFileSource(dependencies.fileStore, file.path)).sizeBytes,
+      sizeBytes: await getFileSize(dependencies.fileStore, file.path),
       withSource: (copySource) => copySource(file.path),
     };
   }

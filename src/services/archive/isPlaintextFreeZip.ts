@@ -1,9 +1,9 @@
 import type { FileStore } from '@/types/fileStore';
 import { hasErrorCode } from '@/utils/errors';
 
+import { type ByteSource, openFileSource } from '../files/byteSource';
 import { inspectOpenPgpContent, type ReadLeadingBytes } from '../files/inspectOpenPgpContent';
 import { isMacOsMetadataPath } from './entryPaths';
-import { openFileSource, type ByteSource } from './zip/byteSource';
 import {
   CompressionMethod,
   hasSupportedMethod,

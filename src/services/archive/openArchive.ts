@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@/constants/errorMessages';
 import { AppError } from '@/utils/errors';
 
+import { type ByteSource, openFileSource } from '../files/byteSource';
 import type { CryptoDependencies } from '../Services';
 import type { OpenOptions } from '../verification/checkFile';
 import { withFileContent, type FileContent } from '../verification/fileContent';
@@ -10,7 +11,6 @@ import {
   isMacOsMetadataPath,
   splitEntryPath,
 } from './entryPaths';
-import { openFileSource, type ByteSource } from './zip/byteSource';
 import { hasSupportedMethod } from './zip/readEntryContent';
 import { readZipDirectory, type ZipEntry } from './zip/readZipDirectory';
 import { assertZipSize } from './zip/zipLimits';

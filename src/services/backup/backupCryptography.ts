@@ -1,6 +1,7 @@
 import type { DecryptRequest, DecryptResult, EncryptRequest } from '@/security/KeyService';
-import { AppError, hasErrorCode } from '@/utils/errors';
+import { hasErrorCode } from '@/utils/errors';
 
+import { getFileSize } from '../files/getFileSize';
 import { withStagingFile } from '../files/staging';
 import { listOwnerKeys } from '../keys/keyLookup';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
@@ -22,10 +23,9 @@ export function withOwnerCiphertext<Result>(
   return withStagingFile(context, async (path) => {
     const options = { ...getOwnerEncryptOptions(settingsStore), armor: false };
     await keyService.encryptData({ ...options, ...request, outputPath: path });
-    const stat = await fileStore.getFileStat(path);
-    if (!stat) throw new AppError('encryptionFailed', `output is missing (path=${path})`);
+    const sizeBytes = await getFileSize(fileStore, path);
     const sha256 = await fileStore.computeSha256(path);
-    return operation({ path, sha256, sizeBytes: stat.sizeBytes });
+    return operation({ path, sha256, sizeBytes });
   });
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@/utils/contentTypes';
 
 import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
-import { openFileSource } from '../archive/zip/byteSource';
+import { openFileSource } from './byteSource';
 import { inspectOpenPgpContent } from './inspectOpenPgpContent';
 
 export async function readContentType(

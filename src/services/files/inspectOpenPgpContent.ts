@@ -9,7 +9,7 @@ import {
 } from '@/security/packets/messageHeader';
 import { PacketTag, readPackets } from '@/security/packets/packet';
 
-import type { ByteSource } from '../archive/zip/byteSource';
+import type { ByteSource } from './byteSource';
 
 const FIRST_READ_BYTES = 4 * KIB;
 const LAST_READ_BYTES = 256;

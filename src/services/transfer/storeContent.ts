@@ -8,6 +8,7 @@ import { getKindFromName, type ContentType } from '@/utils/contentTypes';
 import { parseFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
+import { getFileSize } from '../files/getFileSize';
 import { assertFileFits } from '../storage/freeSpace';
 
 export type ImportSource = Pick<NewFile, 'sourcePath' | 'directoryId' | 'name'>;
@@ -38,7 +39,7 @@ async function encryptContent(
   const { fileStore, settingsStore, thumbnailCache } = dependencies;
   // The owner's signature would vouch for another's content and hide its detached signature.
   const encryptOptions = { ...getOwnerEncryptOptions(settingsStore), sign: false };
-  const sizeBytes = (await fileStore.getFileStat(sourcePath))?.sizeBytes ?? 0;
+  const sizeBytes = await getFileSize(fileStore, sourcePath);
   const sizeRatio = encryptOptions.armor ? ARMOR_SIZE_RATIO : 1;
   await assertFileFits(dependencies, directoryId, Math.ceil(sizeBytes * sizeRatio));
 

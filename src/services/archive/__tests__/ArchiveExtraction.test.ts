@@ -16,7 +16,7 @@ import { createTestImage } from '@test/support/testImages';
 import { signBytes } from '@test/support/testKeys';
 import { concatBytes } from '@test/support/testPackets';
 
-import { CHUNK_BYTES } from '../zip/byteSource';
+import { CHUNK_BYTES } from '../zip/zipLimits';
 
 const PHOTO = createTestImage();
 const THREE_PHOTOS = buildZip(

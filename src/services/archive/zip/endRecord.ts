@@ -1,8 +1,8 @@
 import { Buffer } from 'buffer';
 
+import type { ByteSource } from '@/services/files/byteSource';
 import { AppError } from '@/utils/errors';
 
-import type { ByteSource } from './byteSource';
 import { FieldReader } from './FieldReader';
 
 const END_SIGNATURE = Buffer.from('PK\x05\x06');

@@ -2,11 +2,12 @@ import { Buffer } from 'buffer';
 import { Inflate } from 'pako';
 
 import { KIB } from '@/constants/limits';
+import { type ByteSource, sliceSource } from '@/services/files/byteSource';
 import { AppError } from '@/utils/errors';
 
-import { CHUNK_BYTES, sliceSource, type ByteSource } from './byteSource';
 import { computeCrc32 } from './crc32';
 import type { ZipEntry } from './readZipDirectory';
+import { CHUNK_BYTES } from './zipLimits';
 
 export const CompressionMethod = { stored: 0, deflated: 8 } as const;
 

@@ -1,9 +1,9 @@
 import type { Buffer } from 'buffer';
 
 import { MIB } from '@/constants/limits';
+import type { ByteSource } from '@/services/files/byteSource';
 import { AppError } from '@/utils/errors';
 
-import type { ByteSource } from './byteSource';
 import { readEndRecord, type EndRecord } from './endRecord';
 import { decodeEntryName } from './entryNames';
 import { FieldReader } from './FieldReader';

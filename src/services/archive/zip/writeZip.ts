@@ -2,13 +2,14 @@ import { Buffer } from 'buffer';
 
 import { MIB } from '@/constants/limits';
 import type { TaskControl } from '@/services/batch/runBatch';
+import { yieldToEventLoop } from '@/services/batch/yieldToEventLoop';
+import { openFileSource } from '@/services/files/byteSource';
 import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 
-import { CHUNK_BYTES, openFileSource, yieldToEventLoop } from './byteSource';
 import { EntryStream } from './EntryStream';
 import { JSZip, type JSZipFileOptions } from './JSZip';
-import { assertEntryCount, assertZipSize, sumSizeBytes } from './zipLimits';
+import { assertEntryCount, assertZipSize, CHUNK_BYTES, sumSizeBytes } from './zipLimits';
 
 /**
  * jszip buffers one entry to put its size in front of it. The alternative, a data descriptor after a

@@ -1,5 +1,9 @@
 import { MAX_ZIP_BYTES, MAX_ZIP_ENTRY_COUNT } from '@/constants/archiveLimits';
+import { KIB } from '@/constants/limits';
 import { AppError } from '@/utils/errors';
+
+/** A CRC over this many bytes takes about 25 ms without a JIT. */
+export const CHUNK_BYTES = 256 * KIB;
 
 export function sumSizeBytes(items: { sizeBytes: number }[]): number {
   return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 
 import { MAX_PARSED_IMAGE_BYTES, ORIGINAL_JPEG_QUALITY } from '@/constants/sendLimits';
-import { openFileSource } from '@/services/archive/zip/byteSource';
+import { getFileSize } from '@/services/files/getFileSize';
 import type { Services } from '@/services/Services';
 import type { ImageFormat } from '@/types/imaging';
 
@@ -25,7 +25,7 @@ export async function withoutMetadata<Result>(
   { sourcePath, format }: { sourcePath: string; format: ImageFormat },
   operation: (path: string) => Promise<Result>,
 ): Promise<Result> {
-  const { sizeBytes } = await openFileSource(fileStore, sourcePath);
+  const sizeBytes = await getFileSize(fileStore, sourcePath);
   const strippedBytes =
     sizeBytes <= MAX_PARSED_IMAGE_BYTES
       ? stripMetadata(await fileStore.readBytes(sourcePath))

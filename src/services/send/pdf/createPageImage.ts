@@ -5,7 +5,7 @@ import {
   MAX_PARSED_IMAGE_BYTES,
   ORIGINAL_JPEG_QUALITY,
 } from '@/constants/sendLimits';
-import { openFileSource } from '@/services/archive/zip/byteSource';
+import { getFileSize } from '@/services/files/getFileSize';
 import type { Services } from '@/services/Services';
 import type { ImageTransform } from '@/types/imaging';
 
@@ -29,7 +29,7 @@ async function readEmbeddableJpeg(
   sourcePath: string,
   maxBytes: number,
 ): Promise<Uint8Array | null> {
-  if ((await openFileSource(fileStore, sourcePath)).sizeBytes > maxBytes) return null;
+  if ((await getFileSize(fileStore, sourcePath)) > maxBytes) return null;
   const jpeg = parseJpeg(await fileStore.readBytes(sourcePath));
   return jpeg?.isUpright && jpeg.pdfCompatibleFrame ? Buffer.concat(jpeg.imageParts) : null;
 }

@@ -1,5 +1,5 @@
-import { yieldToEventLoop } from '@/services/archive/zip/byteSource';
 import type { TaskControl } from '@/services/batch/runBatch';
+import { yieldToEventLoop } from '@/services/batch/yieldToEventLoop';
 
 import type { SendContent, SendDependencies } from '../SendRequest';
 import { withSourceContent } from '../sourceContent';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { sliceSource } from '@/services/files/byteSource';
 import { getErrorCode } from '@/utils/errors';
 import { buildZip, CIPHERTEXT } from '@test/support/testArchives';
 
-import { sliceSource } from '../byteSource';
 import { readEntryContent } from '../readEntryContent';
 import { readZipDirectory } from '../readZipDirectory';
 

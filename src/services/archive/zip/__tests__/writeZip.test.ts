@@ -4,9 +4,9 @@ import type { FileStore } from '@/types/fileStore';
 import { OperationCanceled } from '@/utils/errors';
 import { createTestAdapters } from '@test/support/createTestAdapters';
 
-import { CHUNK_BYTES } from '../byteSource';
 import { JSZip } from '../JSZip';
 import { writeZip, type ZipInput } from '../writeZip';
+import { CHUNK_BYTES } from '../zipLimits';
 
 // A lower limit keeps the test of actual output bytes small.
 jest.mock('@/constants/archiveLimits', () => ({
