@@ -24,6 +24,10 @@ export function getAnyNoteTargetName(name: string): string | null {
   return getNoteTargetName(name) ?? getNoteTargetName(getEncryptedFileName(name, true));
 }
 
+export function isSignatureName(name: string): boolean {
+  return foldCase(name).endsWith(SIGNATURE_SUFFIX);
+}
+
 export function isDirectoryNoteName(name: string): boolean {
   return getNoteNames(DIRECTORY_NOTE_TARGET).map(foldCase).includes(foldCase(name));
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { hasFileChanged } from '@/services/viewer/fileDetails';
+import { hasFileChanged } from '@/services/verification/fileHashes';
 import type { FileEntry } from '@/types/files';
 
 /** Tells the two causes of `invalid` apart: changed bytes and a bad signature. */

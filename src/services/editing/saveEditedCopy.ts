@@ -3,13 +3,13 @@ import type { ImageFormat, ImageProcessor, ImageTransform } from '@/types/imagin
 import { OperationCanceled, throwIfCanceled } from '@/utils/errors';
 import { parseFileName } from '@/utils/fileNames';
 
-import { assertUnchanged } from '../fileCryptography/assertUnchanged';
 import type { ConfirmLosses } from '../fileCryptography/losses';
 import { planReencryption } from '../fileCryptography/planReencryption';
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import type { CryptoDependencies, Services } from '../Services';
 import type { OpenOptions } from '../verification/checkFile';
 import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
+import { assertUnchanged } from '../verification/fileHashes';
 import { getCropRectangle, isCropped, type CropBounds, type PhotoEdit } from './photoEdit';
 
 type Dependencies = CryptoDependencies & Pick<Services, 'imageProcessor'>;

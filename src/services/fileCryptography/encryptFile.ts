@@ -15,7 +15,7 @@ import { getOwnerKeyIds } from '../keys/keyLookup';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
 import { assertNotInvalid, withFileContent } from '../verification/fileContent';
-import { assertUnchanged } from './assertUnchanged';
+import { assertUnchanged } from '../verification/fileHashes';
 import type { Loss } from './losses';
 import { planReencryption } from './planReencryption';
 

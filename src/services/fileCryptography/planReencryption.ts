@@ -1,11 +1,10 @@
 import type { DataInput } from '@/security/KeyService';
 import { readMessageHeader } from '@/security/packets/messageHeader';
 
-import { deleteFile } from '../files/deleteFile';
-import type { CryptoDependencies, StorageDependencies } from '../Services';
+import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
-import { assertUnchanged } from './assertUnchanged';
-import { verifyDetachedSignatures } from './detachedSignatures';
+import { verifyDetachedSignatures } from '../verification/detachedSignatures';
+import { assertUnchanged } from '../verification/fileHashes';
 import { isOwnerSignature, listSignatureLosses, type Loss } from './losses';
 import { resolveRecipients } from './resolveRecipients';
 
@@ -52,12 +51,4 @@ export async function planReencryption(
     losses,
     staleSignatureIds: staleSignatures.map(({ signatureFile }) => signatureFile.id),
   };
-}
-
-/** Call after the replacement, so that a failed one keeps the signatures. */
-export async function deleteStaleSignatures(
-  dependencies: StorageDependencies,
-  { staleSignatureIds }: Pick<ReencryptionPlan, 'staleSignatureIds'>,
-): Promise<void> {
-  for (const id of staleSignatureIds) await deleteFile(dependencies, id, { includeNotes: false });
 }

@@ -11,9 +11,10 @@ import { withStagingFile } from '../files/staging';
 import { listOwnerKeys } from '../keys/keyLookup';
 import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
+import { deleteStaleSignatures } from '../verification/detachedSignatures';
 import { assertNotInvalid, readFileBytes, withFileContent } from '../verification/fileContent';
 import type { ConfirmLosses } from './losses';
-import { deleteStaleSignatures, planReencryption, type ReencryptionPlan } from './planReencryption';
+import { planReencryption, type ReencryptionPlan } from './planReencryption';
 
 /** `unchanged`: the file was already as requested. `declined`: the user refused a loss. */
 export type ChangeOutcome = 'changed' | 'unchanged' | 'declined';
@@ -92,7 +93,7 @@ async function reencryptContent(
     sign: addSignature || plan.isSignedByOwner,
     armor: file.armor,
   });
-  await deleteStaleSignatures(dependencies, plan);
+  await deleteStaleSignatures(dependencies, plan.staleSignatureIds);
   return 'changed';
 }
 

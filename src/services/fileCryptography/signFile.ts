@@ -8,10 +8,10 @@ import { replaceFile } from '../files/replaceFile';
 import { withStagingFile } from '../files/staging';
 import { reconcileFiles, refreshFile } from '../scan/reconcileFiles';
 import type { CryptoDependencies } from '../Services';
+import { verifyDetachedSignatures } from '../verification/detachedSignatures';
 import { assertNotInvalid } from '../verification/fileContent';
+import { assertUnchanged } from '../verification/fileHashes';
 import { verifyFile } from '../verification/verifyFile';
-import { assertUnchanged } from './assertUnchanged';
-import { verifyDetachedSignatures } from './detachedSignatures';
 import { listSignatureLosses, type ConfirmLosses } from './losses';
 import { isValidSignatureBy, reencryptFile, type ChangeOutcome } from './reencryptFile';
 

@@ -1,5 +1,6 @@
 import type { FileEntry } from '@/types/files';
 import type { KeyRef, SignatureStatus } from '@/types/keys';
+import { isSignatureName } from '@/utils/attachmentNames';
 import { AppError, hasErrorCode } from '@/utils/errors';
 
 import { resolveKeyRef } from '../keys/keyLookup';
@@ -7,7 +8,6 @@ import type { CryptoDependencies, Services } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
 import { acceptChangedFile, verifyFile } from '../verification/verifyFile';
 import { findSignedFile } from '../viewer/fileDetails';
-import { isSignatureName } from './detachedSignatures';
 
 /**
  * The index records three of these as `invalid`: `damaged` does not decrypt, `invalid` has a bad

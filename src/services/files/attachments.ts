@@ -5,8 +5,8 @@ import {
   getAnyNoteTargetName,
   getNoteNames,
   getSignatureNames,
+  isSignatureName,
   mapAttachmentNames,
-  SIGNATURE_SUFFIX,
 } from '@/utils/attachmentNames';
 import { getEncryptedFileName, getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
@@ -43,7 +43,7 @@ export async function listAttachments(database: Database, file: FileEntry): Prom
 /** Orders `items` so that every note and signature follows the file that it may belong to. */
 export function sortTargetsFirst<Item extends { name: string }>(items: Item[]): Item[] {
   const getRank = ({ name }: Item) => {
-    if (foldCase(name).endsWith(SIGNATURE_SUFFIX)) return 2;
+    if (isSignatureName(name)) return 2;
     return getAnyNoteTargetName(name) === null ? 0 : 1;
   };
   return [0, 1, 2].flatMap((rank) => items.filter((item) => getRank(item) === rank));

@@ -4,12 +4,12 @@ import { NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { AppError, OperationCanceled } from '@/utils/errors';
 
 import type { ConfirmLosses } from '../fileCryptography/losses';
-import { deleteStaleSignatures } from '../fileCryptography/planReencryption';
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import { renameFile } from '../files/moveFile';
 import { replaceEncryptedFile } from '../files/replaceFile';
 import type { CryptoDependencies } from '../Services';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
+import { deleteStaleSignatures } from '../verification/detachedSignatures';
 import { assertNotInvalid } from '../verification/fileContent';
 import type { Note, StoredNote } from './loadNote';
 import { assertValidTitle, getStandaloneFileName, hasContentChanges } from './noteFields';
@@ -82,7 +82,7 @@ async function updateNoteFile(
       staleSignatureIds: plan.staleSignatureIds,
     },
   );
-  await deleteStaleSignatures(dependencies, plan);
+  await deleteStaleSignatures(dependencies, plan.staleSignatureIds);
   return savedFile;
 }
 

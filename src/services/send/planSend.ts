@@ -1,8 +1,7 @@
 import type { FileSelection } from '@/types/files';
-import { getNoteTargetName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { getNoteTargetName, isSignatureName } from '@/utils/attachmentNames';
 import { getSortKey } from '@/utils/fileNames';
 import { getSelectionDirectoryId } from '@/utils/selection';
-import { foldCase } from '@/utils/text';
 
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
 import type { StorageDependencies } from '../Services';
@@ -22,10 +21,6 @@ export interface SendPlan {
 
 function isNote({ kind, name }: SelectedFile): boolean {
   return kind === 'note' || getNoteTargetName(name) !== null;
-}
-
-function isSignature({ name }: SelectedFile): boolean {
-  return foldCase(name).endsWith(SIGNATURE_SUFFIX);
 }
 
 /** Within a directory: captured photos, oldest first, then other files in natural name order. */
@@ -49,7 +44,7 @@ function sortInPageOrder(files: SelectedFile[]): SelectedFile[] {
  */
 function partitionFiles(allFiles: SelectedFile[]) {
   const notes = allFiles.filter(isNote);
-  const files = allFiles.filter((file) => !isNote(file) && !isSignature(file));
+  const files = allFiles.filter((file) => !isNote(file) && !isSignatureName(file.name));
   if (files.length > 0) return { files, optionalNotes: notes };
   return { files: notes.length > 0 ? notes : allFiles, optionalNotes: [] };
 }

@@ -1,8 +1,8 @@
 import type { FileEntry } from '@/types/files';
 import { hasErrorCode, OperationCanceled } from '@/utils/errors';
 
-import { assertUnchanged } from '../fileCryptography/assertUnchanged';
 import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
+import { assertUnchanged } from '../verification/fileHashes';
 import { withoutMetadata } from './metadata/withoutMetadata';
 import type { SendContent, SendDependencies } from './SendRequest';
 import { getReencodingFormat } from './sendNames';

@@ -5,12 +5,11 @@ import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
 import type { CryptoDependencies, Services } from '@/services/Services';
 import type { ExternalFile } from '@/types/documents';
 import type { FileStore } from '@/types/fileStore';
-import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { isSignatureName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
 import { getInnerFileName, parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
-import { foldCase } from '@/utils/text';
 
 import { assertFileFits, getMaxFileBytes } from '../storage/freeSpace';
 import { storeContent, type ImportSource, type StoredContent } from './storeContent';
@@ -85,7 +84,7 @@ function storeUnencryptedMessage(
 /** GnuPG names an armored signature `a.jpg.asc`, but only `a.jpg.sig` attaches to `a.jpg`. */
 function normalizeSignatureName(name: string): string {
   const innerName = getInnerFileName(name);
-  return foldCase(innerName).endsWith(SIGNATURE_SUFFIX) ? innerName : innerName + SIGNATURE_SUFFIX;
+  return isSignatureName(innerName) ? innerName : innerName + SIGNATURE_SUFFIX;
 }
 
 /**

@@ -3,8 +3,8 @@ import { AppError } from '@/utils/errors';
 
 import { recoverReplacements } from '../files/replaceFile';
 import type { StorageDependencies } from '../Services';
-import { hasFileChanged } from '../viewer/fileDetails';
 import { assertNotInvalid } from './fileContent';
+import { hasFileChanged } from './fileHashes';
 
 /**
  * Guards an operation that passes on stored bytes without decrypting them. The hash is compared,

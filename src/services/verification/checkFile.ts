@@ -7,12 +7,11 @@ import type { SignatureResult } from '@/types/keys';
 import { AppError, hasErrorCode, OperationCanceled } from '@/utils/errors';
 import { parseFileName } from '@/utils/fileNames';
 
-import { verifyDetachedSignatures } from '../fileCryptography/detachedSignatures';
-import { deleteStaleSignatures } from '../fileCryptography/planReencryption';
 import { recoverReplacements } from '../files/replaceFile';
 import { listOwnerKeys } from '../keys/keyLookup';
 import { refreshFile } from '../scan/reconcileFiles';
 import type { CryptoDependencies } from '../Services';
+import { deleteStaleSignatures, verifyDetachedSignatures } from './detachedSignatures';
 import { recordVerification } from './recordVerification';
 
 export interface OpenOptions {
@@ -104,7 +103,7 @@ async function checkStoredBytes(
 
   // A crash may have come between a replacement and the deletion of the signatures that it ended.
   const staleSignatureIds = await listStaleSignatureIds(database, actualSha256);
-  await deleteStaleSignatures(dependencies, { staleSignatureIds });
+  await deleteStaleSignatures(dependencies, staleSignatureIds);
   const { status, signerKeyId } = await verifySignatures(
     dependencies,
     file,

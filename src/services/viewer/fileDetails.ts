@@ -1,12 +1,10 @@
 import type { Database } from '@/database/Database';
 import { findFilesByName } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
-import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { isSignatureName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 
-import { isSignatureName } from '../fileCryptography/detachedSignatures';
 import { resolveRecipients } from '../fileCryptography/resolveRecipients';
 import { resolveKeyRef, type KeyDependencies } from '../keys/keyLookup';
-import type { Services } from '../Services';
 
 export type FileKeys = Awaited<ReturnType<typeof getFileKeys>>;
 
@@ -18,14 +16,6 @@ export async function getFileKeys(dependencies: KeyDependencies, file: FileEntry
       ? await resolveKeyRef(dependencies, file.signerKeyId)
       : null;
   return { signer, ...(await resolveRecipients(dependencies, file.recipientKeyIds)) };
-}
-
-/** True if the stored bytes differ from the ones that the app wrote or first verified. */
-export async function hasFileChanged(
-  { fileStore }: Pick<Services, 'fileStore'>,
-  { path, sha256 }: FileEntry,
-): Promise<boolean> {
-  return sha256 !== null && (await fileStore.computeSha256(path)) !== sha256;
 }
 
 /** Finds the file that the detached signature `<name>.sig` covers: `<name>` or its ciphertext. */

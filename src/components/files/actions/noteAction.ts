@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
-import { isSignatureName } from '@/services/fileCryptography/detachedSignatures';
 import type { NoteAddress } from '@/services/notes/noteSchemas';
 import type { FileSelection } from '@/types/files';
+import { isSignatureName } from '@/utils/attachmentNames';
 import { getSingleDirectory, getSingleFile } from '@/utils/selection';
 
 import type { FileAction } from './FileAction';

@@ -7,10 +7,10 @@ import { describeListedRecipients } from '@/components/fileCryptography/describe
 import { describeOutcomes } from '@/components/fileCryptography/describeOutcomes';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { describeItems } from '@/components/transfer/describeItems';
-import { isSignatureName } from '@/services/fileCryptography/detachedSignatures';
 import { signFile } from '@/services/fileCryptography/signFile';
 import type { Services } from '@/services/Services';
 import type { FileEntry } from '@/types/files';
+import { isSignatureName } from '@/utils/attachmentNames';
 
 async function confirmSigning(services: Services, files: FileEntry[]): Promise<boolean> {
   const names = await describeListedRecipients(services, files);

@@ -3,17 +3,15 @@ import type { DataInput } from '@/security/KeyService';
 import type { FileEntry } from '@/types/files';
 import type { SignatureResult } from '@/types/keys';
 import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { ignoreErrorCodes } from '@/utils/errors';
 import { foldCase } from '@/utils/text';
 
 import { listSignatures } from '../files/attachments';
-import type { Services } from '../Services';
+import { deleteFile } from '../files/deleteFile';
+import type { Services, StorageDependencies } from '../Services';
 
 export interface DetachedSignature extends SignatureResult {
   signatureFile: FileEntry;
-}
-
-export function isSignatureName(name: string): boolean {
-  return foldCase(name).endsWith(SIGNATURE_SUFFIX);
 }
 
 /** Verifies each `.sig` of `file`. One over the decrypted content is skipped if `content` is null. */
@@ -28,9 +26,20 @@ export async function verifyDetachedSignatures(
     const coversStoredBytes = foldCase(name) === foldCase(file.name + SIGNATURE_SUFFIX);
     const input = coversStoredBytes ? { path: file.path } : content;
     if (!input) continue;
-    const signature = await fileStore.readBytes(path, { offset: 0, length: MAX_HEADER_BYTES });
+    const range = { offset: 0, length: MAX_HEADER_BYTES };
+    // Another app may have deleted it since the last scan.
+    const signature = await ignoreErrorCodes(fileStore.readBytes(path, range), 'fileNotFound');
+    if (!signature) continue;
     const request = { input, signature, allowPrompt: false };
     signatures.push({ ...(await keyService.verifyDetachedSignature(request)), signatureFile });
   }
   return signatures;
+}
+
+/** Call after the replacement, so that a failed one keeps the signatures. */
+export async function deleteStaleSignatures(
+  dependencies: StorageDependencies,
+  staleSignatureIds: string[],
+): Promise<void> {
+  for (const id of staleSignatureIds) await deleteFile(dependencies, id, { includeNotes: false });
 }
