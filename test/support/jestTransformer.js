@@ -5,7 +5,7 @@ const babelJest = require('babel-jest');
 const { transformSync } = require('esbuild');
 
 const babelTransformer = babelJest.createTransformer({
-  caller: { name: 'metro', bundler: 'jest', platform: 'android' },
+  caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform: 'android' },
 });
 
 const ESBUILD_OPTIONS = {
