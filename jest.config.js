@@ -49,7 +49,8 @@ const sharedOptions = {
 module.exports = {
   // The default leaves one core idle, which is half of a CI machine.
   maxWorkers: Math.min(availableParallelism(), 8),
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a worker also compiles every route.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
