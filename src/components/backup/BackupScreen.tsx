@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
 import { HealthSection } from '@/components/health/HealthSection';
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ListRow } from '@/components/primitives/ListRow';
-import { Notice } from '@/components/primitives/Notice';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
@@ -12,7 +11,7 @@ import { RADII } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupStatus } from '@/hooks/backup/useBackupStatus';
 import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
-import { getUserMessage } from '@/utils/errors';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { formatByteSize, formatCount } from '@/utils/format';
 
 import { BackupCard } from './BackupCard';
@@ -25,6 +24,7 @@ const CARD_SKELETON_HEIGHT = 126;
 
 export function BackupScreen() {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const { data: status, error, refetch } = useBackupStatus();
   const isRunning = useIsMaintenanceRunning();
 
@@ -32,8 +32,7 @@ export function BackupScreen() {
     if (isRunning) return <MaintenanceCard />;
     if (status) return <BackupCard status={status} />;
     if (!error) return <Skeleton height={CARD_SKELETON_HEIGHT} borderRadius={RADII.card} />;
-    const action = { label: 'Try again', onPress: () => refetch() };
-    return <Notice tone="error" message={getUserMessage(error)} action={action} />;
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
 
   return (
@@ -46,7 +45,7 @@ export function BackupScreen() {
             status &&
             `${formatCount(status.fileCount, 'file')} · ${formatByteSize(status.sizeBytes)}`
           }
-          onBack={router.back}
+          onBack={closeScreen}
         />
       }
     >

@@ -1,16 +1,14 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
+import { ErrorState } from '@/components/primitives/ErrorState';
 import { Notice } from '@/components/primitives/Notice';
 import { Skeleton } from '@/components/primitives/Skeleton';
 import { ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
 import { useIsHidden } from '@/contexts/HiddenContext';
 import { useGroupFiles } from '@/hooks/health/useHealthQueries';
 import type { HealthGroup } from '@/types/health';
-import { getUserMessage } from '@/utils/errors';
 
 import { GROUP_DESCRIPTIONS } from './groupDescriptions';
 import { HealthFileRow } from './HealthFileRow';
@@ -21,14 +19,7 @@ export function GroupFileList({ group }: { group: HealthGroup }) {
   // A hidden list can measure its rows as empty, and would then load every page.
   const isHidden = useIsHidden();
 
-  if (error) {
-    const text = { title: 'Could not read the files', message: getUserMessage(error) };
-    return (
-      <EmptyState icon={TriangleAlert} tone="error" {...text}>
-        <Button label="Try again" onPress={refetch} />
-      </EmptyState>
-    );
-  }
+  if (error) return <ErrorState title="Could not read the files" error={error} onRetry={refetch} />;
   if (!files) return <Skeleton height={SIZES.row} />;
   if (files.length === 0) {
     return (

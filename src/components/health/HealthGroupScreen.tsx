@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod/v3';
 
 import { MaintenanceCard } from '@/components/backup/MaintenanceCard';
@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
 import { useHealthSummary } from '@/hooks/health/useHealthQueries';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { HealthSummary } from '@/services/health/healthSummary';
 import type { Services } from '@/services/Services';
 import { HEALTH_GROUPS, type GroupTotals } from '@/types/health';
@@ -46,6 +47,7 @@ function listActions(
 /** Names the files of one group and offers what resolves it. */
 export function HealthGroupScreen() {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const { group } = PARAMS_SCHEMA.parse(useLocalSearchParams());
   const isMaintenanceRunning = useIsMaintenanceRunning();
   const { data: summary } = useHealthSummary();
@@ -59,7 +61,7 @@ export function HealthGroupScreen() {
         <ScreenHeader
           title={GROUP_DESCRIPTIONS[group].title}
           subtitle={totals && formatCount(totals.fileCount, 'file')}
-          onBack={router.back}
+          onBack={closeScreen}
         />
       }
       footer={isMaintenanceRunning ? <MaintenanceCard /> : buttons.length > 0 && buttons}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { OpenFailure } from '@/components/viewer/OpenFailure';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useNote } from '@/hooks/notes/useNote';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { isEditable } from '@/services/notes/loadNote';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { getUserMessage, OperationCanceled } from '@/utils/errors';
@@ -31,6 +31,7 @@ function NoteSkeleton() {
 }
 
 export function NoteScreen() {
+  const closeScreen = useCloseScreen();
   const { note, error, indexedFile, reloadNote } = useNote();
   const file = note?.stored?.file;
   // Only decryption shows that a file named like a note has other content.
@@ -38,9 +39,9 @@ export function NoteScreen() {
 
   useEffect(() => {
     if (!nonTextFile) return;
-    router.back();
+    closeScreen();
     openFile(nonTextFile);
-  }, [nonTextFile]);
+  }, [nonTextFile, closeScreen]);
 
   if (note && !nonTextFile && isEditable(note)) return <NoteEditor initialNote={note} />;
 
@@ -63,7 +64,7 @@ export function NoteScreen() {
   return (
     <Screen
       isScrollable={note !== undefined}
-      header={<ScreenHeader title="Note" subtitle={subtitle} onBack={router.back} />}
+      header={<ScreenHeader title="Note" subtitle={subtitle} onBack={closeScreen} />}
     >
       {renderContent()}
     </Screen>

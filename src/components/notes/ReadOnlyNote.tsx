@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { encryptAction } from '@/components/files/actions/encryptAction';
@@ -6,6 +5,7 @@ import { Notice } from '@/components/primitives/Notice';
 import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { Note } from '@/services/notes/loadNote';
 import { selectFile } from '@/utils/selection';
 
@@ -13,11 +13,12 @@ import { NoteDetails } from './NoteDetails';
 
 export function ReadOnlyNote({ note }: { note: Note }) {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const file = note.stored?.file;
 
   async function encryptNote() {
     if (file && (await encryptAction.runAction(services, selectFile(file)))) {
-      router.back();
+      closeScreen();
     }
   }
 

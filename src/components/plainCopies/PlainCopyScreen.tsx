@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { ActionBar } from '@/components/primitives/ActionBar';
 import { Screen } from '@/components/primitives/Screen';
@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePlainCopyQuery } from '@/hooks/plainCopies/usePlainCopyQuery';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { loadPlainCopy } from '@/services/fileCryptography/plainCopies';
 
 import { getPlainCopyActions } from './plainCopyActions';
@@ -14,6 +15,7 @@ import { PlainCopyPreview } from './PlainCopyPreview';
 
 export function PlainCopyScreen() {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const { fileId } = useLocalSearchParams<{ fileId: string }>();
   const query = usePlainCopyQuery(['content', fileId], () => loadPlainCopy(services, fileId));
   const copy = query.isSuccess ? query.data : null;
@@ -25,9 +27,9 @@ export function PlainCopyScreen() {
     <MediaTheme isEnabled={isPhoto}>
       <Screen
         isPadded={!isPhoto}
-        header={<ScreenHeader title={title} subtitle={subtitle} onBack={router.back} />}
+        header={<ScreenHeader title={title} subtitle={subtitle} onBack={closeScreen} />}
         bottomBar={
-          copy && <ActionBar actions={getPlainCopyActions(services, [copy], router.back)} />
+          copy && <ActionBar actions={getPlainCopyActions(services, [copy], closeScreen)} />
         }
       >
         {copy ? (

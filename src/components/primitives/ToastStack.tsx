@@ -8,6 +8,7 @@ import { TOAST_DURATIONS_MS } from '@/constants/motion';
 import { useIsHidden } from '@/contexts/HiddenContext';
 import { createThemedStyles, ThemeProvider } from '@/contexts/ThemeContext';
 import { useEnterProgress } from '@/hooks/useEnterProgress';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { dismissToast, isStatusToast, useToastStore, type ToastEntry } from '@/store/toastStore';
 
 import { Button } from './Button';
@@ -42,8 +43,9 @@ function Toast({ toast }: { toast: ToastEntry }) {
     transform: [{ translateY: (progress.get() - 1) * SPACING.lg }],
   }));
   const durationMs = TOAST_DURATIONS_MS[isStatusToast(toast) ? 'status' : 'important'];
-  // An error or Undo must not expire unseen below the lock screen.
-  const isPaused = useIsHidden() && !isStatusToast(toast);
+  const isAppActive = useIsAppActive();
+  // An error or Undo must not expire unseen, below the lock screen or while another app is in front.
+  const isPaused = (useIsHidden() || !isAppActive) && !isStatusToast(toast);
 
   useEffect(() => {
     if (isPaused) return;
@@ -57,7 +59,7 @@ function Toast({ toast }: { toast: ToastEntry }) {
   }
 
   return (
-    <Animated.View style={[styles.toast, enterStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.toast, enterStyle]}>
       <View style={styles.content}>
         <Icon {...STATUS_APPEARANCES[tone]} />
         <Text variant="menuItem" style={styles.message}>
@@ -90,7 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.fill,
     boxShadow: `0 8px 24px ${colors.shadow}`,
-    pointerEvents: 'box-none',
   },
   content: {
     flexShrink: 1,

@@ -1,11 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, type ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { MediaTheme } from '@/components/shell/MediaTheme';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useViewerCursor } from '@/hooks/viewer/useViewerCursor';
 import { useViewerParams } from '@/hooks/viewer/useViewerParams';
 import { getUserMessage } from '@/utils/errors';
@@ -21,20 +21,19 @@ interface CursorScreenProps {
 function CursorContent({ title, Content }: CursorScreenProps) {
   const { fileId, scope } = useViewerParams();
   const { cursorState, moveToIndex } = useViewerCursor(fileId, scope);
+  const closeScreen = useCloseScreen();
   const isEmpty = cursorState.status === 'empty';
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isEmpty) router.back();
-    }, [isEmpty]),
-  );
+  useEffect(() => {
+    if (isEmpty) closeScreen();
+  }, [isEmpty, closeScreen]);
 
   if (cursorState.status === 'ready') {
     return <Content position={cursorState.position} onMoveToIndex={moveToIndex} />;
   }
   if (cursorState.status !== 'failed') return <Screen />;
   return (
-    <Screen header={<ScreenHeader title={title} onBack={router.back} />}>
+    <Screen header={<ScreenHeader title={title} onBack={closeScreen} />}>
       <EmptyState
         icon={TriangleAlert}
         tone="error"

@@ -1,9 +1,11 @@
+import { openDirectory } from '@/components/files/openFile';
+import { backUpToDrive } from '@test/support/testBackup';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { moveAction } from '@/components/files/actions/moveAction';
 import { getFileBadges } from '@/components/files/fileBadges';
-import { createDirectory } from '@/services/directories/createDirectory';
+import { createDirectory, ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { deleteDirectory } from '@/services/directories/deleteDirectory';
 import { scanDirectory } from '@/services/scan/scanDirectory';
 import { AppError } from '@/utils/errors';
@@ -228,4 +230,42 @@ describe('selection', () => {
       expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
     }
   });
+});
+
+test('closes one directory for a double tap on Back', async () => {
+  const { services } = await createTestServices();
+  await ensureDirectoryPath(services, 'appPublic', ['Tax', '2026']);
+  await renderApp(services);
+  await pressButton(/^Tax/);
+  await pressButton(/^2026/);
+  await screen.findByRole('heading', { name: '2026' });
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  await act(async () => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+
+  expect(screen.getByRole('heading', { name: 'Tax' })).toBeOnTheScreen();
+});
+
+test('shows the backup status of the open root, and not of the current location', async () => {
+  const context = await createTestServices();
+  await addTestFile(context.services, 'Lease.jpg');
+  await backUpToDrive(context);
+  await addTestFile(context.services, 'Passport.jpg', { directoryId: 'private' });
+  await renderApp(context.services);
+
+  await act(async () => openDirectory('private'));
+
+  expect(await screen.findByText(/no backup/)).toBeOnTheScreen();
+});
+
+test('disables "Restore a backup" while another task runs', async () => {
+  const { services } = await createTestServices();
+  void services.maintenanceRunner.runTask('backup', () => new Promise(() => undefined));
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeDisabled();
 });

@@ -51,7 +51,9 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
         <>
           <CaptureNotice />
           <DraftNotice />
-          {isRoot && details.totals.fileCount > 0 && <SummaryCard totals={details.totals} />}
+          {isRoot && details.totals.fileCount > 0 && (
+            <SummaryCard location={details.directory.location} totals={details.totals} />
+          )}
           {directoryId === 'private' && <PlainCopiesRow />}
         </>
       }

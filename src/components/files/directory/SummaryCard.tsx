@@ -9,9 +9,8 @@ import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupTotals } from '@/hooks/backup/useBackupStatus';
-import { useCurrentLocation } from '@/hooks/locations/useCurrentLocation';
 import type { BackupTotals } from '@/types/backup';
-import type { FileTotals } from '@/types/files';
+import type { FileTotals, StorageLocation } from '@/types/files';
 import { formatByteSize, formatCount } from '@/utils/format';
 
 function describeTotals(totals: FileTotals, backupTotals: BackupTotals): string {
@@ -26,10 +25,16 @@ function describeTotals(totals: FileTotals, backupTotals: BackupTotals): string 
   return parts.join(' · ');
 }
 
-/** Summarizes the current location, whose root has `totals`. */
-export function SummaryCard({ totals }: { totals: FileTotals }) {
+/** Summarizes `location`, whose root has `totals`. */
+export function SummaryCard({
+  location,
+  totals,
+}: {
+  location: StorageLocation;
+  totals: FileTotals;
+}) {
   const services = useServices();
-  const backupTotals = useBackupTotals(useCurrentLocation());
+  const backupTotals = useBackupTotals(location);
   const { encryptedCount } = totals;
   const { fileCount, pendingCount } = backupTotals;
   return (
@@ -51,7 +56,7 @@ export function SummaryCard({ totals }: { totals: FileTotals }) {
           onPress={() => openBackupScreenAndStart(services)}
         />
       </View>
-      <ProgressBar label="Files backed up" value={fileCount - pendingCount} max={fileCount || 1} />
+      <ProgressBar label="Files backed up" value={fileCount - pendingCount} max={fileCount} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -192,6 +193,18 @@ describe('toasts', () => {
     act(() => jest.advanceTimersByTime(TOAST_DURATIONS_MS.status));
 
     expect(screen.queryByText('Photo encrypted')).toBeNull();
+    expect(screen.getByText('Storage is full')).toBeOnTheScreen();
+  });
+
+  test('keeps an error that arrives in the background until the app returns', () => {
+    jest.useFakeTimers();
+    render(<OverlayHost>{null}</OverlayHost>);
+    act(() => focusManager.setFocused(false));
+    act(() => showToast({ message: 'Storage is full', tone: 'error' }));
+
+    act(() => jest.advanceTimersByTime(TOAST_DURATIONS_MS.important));
+    act(() => focusManager.setFocused(true));
+
     expect(screen.getByText('Storage is full')).toBeOnTheScreen();
   });
 
