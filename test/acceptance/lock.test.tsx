@@ -1,3 +1,4 @@
+import { addReceivedPhoto } from '@test/support/fileCryptography';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Image } from 'react-native';
 
@@ -266,4 +267,17 @@ describe('Settings', () => {
 
     expect(device.isScreenCaptureBlocked).toBe(true);
   });
+});
+
+test('does not decrypt a photo of an unknown signer below the lock screen', async () => {
+  const context = await createUnlockedServices();
+  await addReceivedPhoto(context, { signer: context.keys.unknown });
+  await renderApp(context.services);
+  await pressButton(/^Lease, /);
+  await screen.findByText('Unknown key');
+  const decryptData = jest.spyOn(context.services.keyService, 'decryptData');
+
+  await lockByTimeout(context);
+
+  expect(decryptData).not.toHaveBeenCalled();
 });

@@ -6,6 +6,7 @@ import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { verifyFile } from '@/services/verification/verifyFile';
 import { isSameVersion } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
+import { waitForState } from '@/utils/waitForState';
 
 /**
  * Returns `openedFile` with the status that it gets once its unknown signer is imported. It is
@@ -21,9 +22,15 @@ export function useRecheckedFile(openedFile: FileEntry): FileEntry {
   const file =
     canUpdate && indexedFile && isSameVersion(openedFile, indexedFile) ? indexedFile : openedFile;
 
+  async function verifySignature() {
+    // A return to the app can lock it, and nothing is decrypted for a hidden screen.
+    await waitForState(services.plaintextStore.state, ({ isLocked }) => !isLocked);
+    return (await verifyFile(services, id, { allowPrompt: false })).file.sigStatus;
+  }
+
   useQuery({
     queryKey: ['signerRecheck', id],
-    queryFn: async () => (await verifyFile(services, id, { allowPrompt: false })).file.sigStatus,
+    queryFn: verifySignature,
     // The caller has just verified the file, so only a return to the app fetches.
     initialData: file.sigStatus,
     staleTime: Infinity,
