@@ -1,3 +1,4 @@
+import { encryptBytes } from '@test/support/testKeys';
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_LOCATION } from '@/constants/locations';
@@ -58,4 +59,17 @@ test('names the cause when a ZIP has a password', async () => {
   await pressButton(/^Tax/);
 
   expect(await screen.findByText(/^Password-protected ZIP/)).toBeOnTheScreen();
+});
+
+test('names the cause again after the prompt of "Try my other keys" is canceled', async () => {
+  const { services, keys } = await createTestServices();
+  const bytes = await encryptBytes(buildZip('a.jpg.gpg'), { recipients: [keys.accountant] });
+  await addExternalFile(services, 'Tax.zip.gpg', bytes);
+  await renderApp(services);
+  await pressButton(/^Tax/);
+
+  await pressButton('Try my other keys');
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('This file was not encrypted to your key.')).toBeOnTheScreen();
 });

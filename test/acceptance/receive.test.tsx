@@ -5,7 +5,7 @@ import { openNewNote } from '@/components/notes/openNewNote';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { renderApp, setAppState } from '@test/support/renderApp';
+import { openRoute, renderApp, setAppState } from '@test/support/renderApp';
 import { findPlaintextPaths, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
@@ -111,4 +111,61 @@ test('returns from a received photo to the unsaved note below it', async () => {
   await pressSystemBack();
 
   expect(await screen.findByDisplayValue('Policy')).toBeOnTheScreen();
+});
+
+test('returns from a received note to the unsaved note below it', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await act(async () => openNewNote(DEFAULT_LOCATION));
+  await typeText('Title', 'Policy');
+  await shareFile(context, 'a.txt', Buffer.from('Due in May'));
+  await screen.findByRole('button', { name: /^Copy into/ });
+  await pressButton('Copy in');
+  await screen.findByDisplayValue('Due in May');
+
+  await pressSystemBack();
+
+  expect(await screen.findByDisplayValue('Policy')).toBeOnTheScreen();
+});
+
+test('closes the sheet on Back, and not a note that finished opening below it', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await shareFile(context, 'a.jpg');
+  await act(async () => openNewNote(DEFAULT_LOCATION));
+  await screen.findByLabelText('Title', { includeHiddenElements: true });
+
+  await pressSystemBack();
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+});
+
+test('does not offer a directory that the user has left', async () => {
+  const context = await createTestServices();
+  const directory = await ensureDirectoryPath(context.services, DEFAULT_LOCATION, ['Tax']);
+  await renderApp(context.services);
+  await openRoute('/settings');
+  await act(async () => openDirectory(directory.id));
+  await pressButton('Back');
+
+  await shareFile(context, 'a.jpg');
+
+  expect(await screen.findByRole('button', { name: /^Copy into App folder/ })).toBeOnTheScreen();
+});
+
+test('releases the camera only while a received photo covers it', async () => {
+  const context = await createTestServices();
+  await renderApp(context.services);
+  await pressButton('Open camera');
+  await shareFile(context, 'a.jpg');
+  await screen.findByRole('button', { name: /^Copy into/ });
+
+  await pressButton('Copy in');
+  await screen.findByRole('img', { name: 'a', busy: false });
+
+  expect(
+    screen.queryByLabelText('Camera preview', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+  await pressSystemBack();
+  expect(await screen.findByLabelText('Camera preview')).toBeOnTheScreen();
 });

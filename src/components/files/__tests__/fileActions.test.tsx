@@ -21,6 +21,12 @@ test.each<[string, FileSelection, string[], string[]]>([
     ['Encrypt', 'Unzip'],
   ],
   ['a plain photo', selectFile(plainPhoto), ['Encrypt', 'Sign'], ['Decrypt']],
+  [
+    'an invalid photo',
+    selectFile({ ...photo, sigStatus: 'invalid' }),
+    ['Verify'],
+    ['Sign', 'Decrypt', 'Change who can open it'],
+  ],
   ['a ZIP', selectFile(archive), ['Unzip', 'Add note'], ['Decrypt']],
   [
     'a directory',
