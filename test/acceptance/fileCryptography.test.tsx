@@ -23,7 +23,7 @@ test('Verify names the signer of a changed file and lets the user accept it', as
   await runEntryAction('Lease', 'Verify');
   expect(await screen.findByText('Signed by Law office')).toBeOnTheScreen();
   await pressButton('Accept Lease');
-  await pressButton('Accept change');
+  await pressButton('Accept this version');
 
   expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export async function acceptChanges(
     tone: 'warning',
     title: `Accept the change to ${describeItems(files)}?`,
     message: `Sealfolio will stop warning about it.${recipientNotice} Accept only a change that you expected.`,
-    confirmLabel: 'Accept change',
+    confirmLabel: 'Accept this version',
   });
   if (!isConfirmed) return [];
   const { results } = await runBatchAction({
