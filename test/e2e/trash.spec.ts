@@ -9,6 +9,8 @@ test('a photo deleted in Viewer can be restored after a reload', async ({ page, 
   await expect(page.getByText('Delete “Drill receipt”?')).toBeVisible();
   await getButton('Delete').last().click();
   await getButton('Undo').waitFor();
+  // The toast covers the header and must let a press through.
+  await page.getByRole('heading').click({ trial: true, timeout: 3000 });
   await page.keyboard.press('Escape');
   await page.getByRole('tab', { name: 'Trash' }).waitFor();
   await expect(tile).toBeHidden();
