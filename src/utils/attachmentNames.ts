@@ -53,6 +53,15 @@ export function mapAttachmentNames(
   );
 }
 
+/** Returns the name that the note or signature `name` needs once its target is renamed. */
+export function getNewAttachmentName(
+  name: string,
+  oldTargetName: string,
+  newTargetName: string,
+): string {
+  return mapAttachmentNames(oldTargetName, newTargetName).get(foldCase(name)) ?? name;
+}
+
 /** Returns the name that users see: `Receipt`, `Receipt note` or `Receipt signature`. */
 export function getDisplayName(name: string): string {
   const noteTargetName = getNoteTargetName(name);

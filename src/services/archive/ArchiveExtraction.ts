@@ -1,12 +1,12 @@
 import { MAX_UNZIPPED_BYTES } from '@/constants/archiveLimits';
 import { getDirectory } from '@/database/directories';
+import { getNewAttachmentName } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 
 import { runBatch, type BatchResult, type TaskControl } from '../batch/runBatch';
 import { yieldToEventLoop } from '../batch/yieldToEventLoop';
 import { ensureDirectoryPath } from '../directories/createDirectory';
-import { AttachmentNameMap } from '../files/attachments';
 import { getFileSize } from '../files/getFileSize';
 import type { CryptoDependencies } from '../Services';
 import { getWritableBytes } from '../storage/freeSpace';
@@ -127,9 +127,7 @@ export class ArchiveExtraction {
     if (!storedTarget) {
       throw new AppError('zipEntryTargetFailed', `target is not stored (index=${target.index})`);
     }
-    const nameMap = new AttachmentNameMap();
-    nameMap.recordStoredName(target.name, storedTarget.file.name);
-    return nameMap.resolveName(name);
+    return getNewAttachmentName(name, target.name, storedTarget.file.name);
   }
 
   private async ensureDirectory(names: string[]): Promise<string> {

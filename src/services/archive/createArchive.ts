@@ -8,13 +8,13 @@ import { getSelectionDirectoryId, getSingleDirectory, getSingleFile } from '@/ut
 
 import { runBatch, type BatchFailure, type TaskControl } from '../batch/runBatch';
 import { sortTargetsFirst } from '../files/attachments';
+import { createUniquePathResolver } from '../files/createUniquePathResolver';
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
 import { getFileSize } from '../files/getFileSize';
 import type { CryptoDependencies } from '../Services';
 import { assertFileFits } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
 import { assertIntact } from '../verification/assertIntact';
-import { createEntryPathResolver } from './createEntryPathResolver';
 import { writeZip, type ZipInput } from './zip/writeZip';
 import { assertEntryCount, assertZipSize, sumSizeBytes } from './zip/zipLimits';
 
@@ -37,12 +37,12 @@ function listFileInputs(
   files: SelectedFile[],
   { signal }: TaskControl,
 ) {
-  const resolveEntryPath = createEntryPathResolver();
+  const resolveEntryPath = createUniquePathResolver();
   async function createInput(file: SelectedFile): Promise<ZipInput> {
     // Unzipping records a new hash, so an archive would hide that `file` was changed.
     await assertIntact(dependencies, file.id);
     return {
-      path: resolveEntryPath(file),
+      path: resolveEntryPath(file, file.directoryId),
       modifiedAt: file.modifiedAt,
       sizeBytes: await getFileSize(dependencies.fileStore, file.path),
       withSource: (copySource) => copySource(file.path),

@@ -1,14 +1,14 @@
 import { getDirectory } from '@/database/directories';
 import { findFilesByName, getFile } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
-import { getSignatureNames, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { getNewAttachmentName, getSignatureNames, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { AppError, hasErrorCode } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
 
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import { addFile } from '../files/addFile';
-import { AttachmentNameMap, listNotes, listSignatures } from '../files/attachments';
+import { listNotes, listSignatures } from '../files/attachments';
 import { deleteFile } from '../files/deleteFile';
 import { relocateFiles } from '../files/moveFile';
 import { getOwnerKeyIds } from '../keys/keyLookup';
@@ -46,12 +46,12 @@ async function discardIfSourceChanged(
 
 function moveNotes(dependencies: StorageDependencies, source: FileEntry, target: FileEntry) {
   const { database, withStorageLock } = dependencies;
-  const nameMap = new AttachmentNameMap();
-  nameMap.recordStoredName(source.name, target.name);
   return withStorageLock(async () => {
     const directory = await getDirectory(database, target.directoryId);
     const notes = await listNotes(database, source);
-    await relocateFiles(dependencies, notes, directory, ({ name }) => nameMap.resolveName(name));
+    await relocateFiles(dependencies, notes, directory, ({ name }) =>
+      getNewAttachmentName(name, source.name, target.name),
+    );
   });
 }
 

@@ -4,13 +4,14 @@ import { buildFileUpdate } from '@/database/files/fileWrites';
 import type { PendingMove } from '@/database/pendingMoves';
 import type { SqlStatement } from '@/database/sql';
 import type { DirectoryEntry, FileEntry } from '@/types/files';
+import { getNewAttachmentName } from '@/utils/attachmentNames';
 import { replaceStem } from '@/utils/fileNames';
 import { assertValidName } from '@/utils/nameRules';
 import { getBaseName, joinPath } from '@/utils/paths';
 
 import { keepScanCurrent } from '../scan/scanState';
 import type { StorageDependencies } from '../Services';
-import { AttachmentNameMap, listAttachments } from './attachments';
+import { listAttachments } from './attachments';
 import { runMoves } from './moveJournal';
 import { findUnusedFileName } from './unusedNames';
 import { writeToLocation } from './writeToLocation';
@@ -83,10 +84,8 @@ export async function relocateMembers(
     // Another app may have deleted it since the last scan.
     if (await dependencies.fileStore.getFileStat(attachment.path)) members.push(attachment);
   }
-  const nameMap = new AttachmentNameMap();
-  nameMap.recordStoredName(file.name, name);
   await relocateFiles(dependencies, members, directory, (member) =>
-    member === file ? name : nameMap.resolveName(member.name),
+    member === file ? name : getNewAttachmentName(member.name, file.name, name),
   );
 }
 

@@ -3,7 +3,7 @@ import { findFilesByName } from '@/database/files/fileLookups';
 import { buildFileDelete, buildFileUpdate } from '@/database/files/fileWrites';
 import { findMissingFile } from '@/database/health/healthGroups';
 import type { DirectoryEntry, FileEntry } from '@/types/files';
-import { getAttachmentNames, isSignatureName } from '@/utils/attachmentNames';
+import { getAttachmentNames, getNewAttachmentName, isSignatureName } from '@/utils/attachmentNames';
 import { getKindFromName } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
 import { getParentPath, getRelativeSegments } from '@/utils/paths';
@@ -12,7 +12,6 @@ import { fetchBackupObject } from '../backup/fetchBackupObject';
 import { ensureDirectoryPath } from '../directories/createDirectory';
 import { setFavorite } from '../favorites/setFavorite';
 import { addFile } from '../files/addFile';
-import { AttachmentNameMap } from '../files/attachments';
 import { inspectFile } from '../files/inspectFile';
 import { replaceFile } from '../files/replaceFile';
 import { refreshFile } from '../scan/reconcileFiles';
@@ -58,15 +57,15 @@ async function deleteMissingRow(
   { id, directoryId, name }: FileEntry,
   newName: string,
 ): Promise<void> {
-  const nameMap = new AttachmentNameMap();
-  nameMap.recordStoredName(name, newName);
   const attachmentNames = getAttachmentNames(name);
   const attachments = await findFilesByName(database, directoryId, attachmentNames, {
     isMissing: true,
   });
   await database.runStatements(
     buildFileDelete(id),
-    ...attachments.map((row) => buildFileUpdate(row.id, { name: nameMap.resolveName(row.name) })),
+    ...attachments.map((row) =>
+      buildFileUpdate(row.id, { name: getNewAttachmentName(row.name, name, newName) }),
+    ),
   );
 }
 

@@ -2,26 +2,21 @@ import { getNoteTargetName, NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { parseFileName } from '@/utils/fileNames';
 import { sanitizeDirectoryName, sanitizeFileName } from '@/utils/nameRules';
 import { joinPath } from '@/utils/paths';
+import { foldCase } from '@/utils/text';
 
-import { createEntryPathResolver } from '../archive/createEntryPathResolver';
 import { sortTargetsFirst } from '../files/attachments';
+import { createUniquePathResolver } from '../files/createUniquePathResolver';
 import type { SelectedFile } from '../files/expandSelection';
 import { escapeDeviceName, getOutgoingExtension } from './sendNames';
 import type { SendContent } from './SendRequest';
 
-/** Returns a resolver that gives no file the path of one of the directories of `files`. */
-function createPlaintextPathResolver(files: SelectedFile[]) {
-  const resolvePath = createEntryPathResolver();
-  const reservedPaths = new Set<string>();
-  for (const file of files) {
-    for (const [depth, name] of file.directoryNames.entries()) {
-      const directoryNames = file.directoryNames.slice(0, depth);
-      const path = joinPath(...directoryNames, name);
-      if (!reservedPaths.has(path)) resolvePath({ ...file, name, directoryNames });
-      reservedPaths.add(path);
-    }
-  }
-  return resolvePath;
+/** Returns the case-folded path of each directory of `files`, which no file may get. */
+function getDirectoryPaths(files: SelectedFile[]): Set<string> {
+  return new Set(
+    files.flatMap(({ directoryNames }) =>
+      directoryNames.map((_, depth) => foldCase(joinPath(...directoryNames.slice(0, depth + 1)))),
+    ),
+  );
 }
 
 /** Returns `a.jpg` for `a.jpg.asc`, and `a.jpg.note.txt` for the note that is attached to it. */
@@ -40,7 +35,7 @@ export function listZipEntries(content: SendContent): { file: SelectedFile; path
     ...file,
     directoryNames: file.directoryNames.map(sanitizeDirectoryName).map(escapeDeviceName),
   }));
-  const resolvePath = createPlaintextPathResolver(files);
+  const resolvePath = createUniquePathResolver(getDirectoryPaths(files));
 
   // `a.jpg.asc` and `a.jpg.gpg` have one plaintext name, so a note finds its file by ID.
   return files.map((file) => ({

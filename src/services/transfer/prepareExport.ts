@@ -1,11 +1,11 @@
-import { AttachmentNameMap, sortTargetsFirst } from '@/services/files/attachments';
+import { sortTargetsFirst } from '@/services/files/attachments';
 import type { Services } from '@/services/Services';
-import { getAttachmentNames } from '@/utils/attachmentNames';
 import { throwIfCanceled } from '@/utils/errors';
-import { appendCopyNumber, parseFileName, replaceStem } from '@/utils/fileNames';
-import { getParentPath, joinPath } from '@/utils/paths';
+import { appendCopyNumber } from '@/utils/fileNames';
+import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
+import { createUniquePathResolver } from '../files/createUniquePathResolver';
 import type { ExportItem, ExportSource } from './exportFile';
 
 export interface ExportContent {
@@ -14,51 +14,20 @@ export interface ExportContent {
   directoryPaths: string[][];
 }
 
-/**
- * Numbers duplicates in one external directory. A provider would name a duplicate `a.jpg (1).asc`,
- * which hides its type and separates it from its notes and signatures.
- */
-class NameAllocator {
-  private readonly nameMapsBySourceDirectory = new Map<string, AttachmentNameMap>();
-  private readonly usedNames: Set<string>;
-
-  constructor(existingNames: string[]) {
-    this.usedNames = new Set(existingNames.map(foldCase));
-  }
-
-  allocateDirectoryName(name: string): string {
-    return this.allocateGroup((copyNumber) => [appendCopyNumber(name, copyNumber)]);
-  }
-
-  allocateFileName({ path, name: originalName }: ExportSource): string {
-    const sourceDirectory = getParentPath(path);
-    const nameMap = this.nameMapsBySourceDirectory.get(sourceDirectory) ?? new AttachmentNameMap();
-    this.nameMapsBySourceDirectory.set(sourceDirectory, nameMap);
-
-    const name = nameMap.resolveName(originalName);
-    const { stem } = parseFileName(name);
-    const allocatedName = this.allocateGroup((copyNumber) => {
-      const candidate = replaceStem(name, appendCopyNumber(stem, copyNumber));
-      return [candidate, ...getAttachmentNames(candidate)];
-    });
-    nameMap.recordStoredName(originalName, allocatedName);
-    return allocatedName;
-  }
-
-  /** Takes the first name of the first numbered group whose names are all unused. */
-  private allocateGroup(getGroupNames: (copyNumber: number) => [string, ...string[]]): string {
-    for (let copyNumber = 1; ; copyNumber += 1) {
-      const names = getGroupNames(copyNumber);
-      if (names.some((name) => this.usedNames.has(foldCase(name)))) continue;
-      this.usedNames.add(foldCase(names[0]));
-      return names[0];
-    }
+/** Returns `name`, or its first numbered variant, that `usedPaths` lacks, and adds it to them. */
+function reserveDirectoryName(usedPaths: Set<string>, name: string): string {
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const candidate = appendCopyNumber(name, copyNumber);
+    if (usedPaths.has(foldCase(candidate))) continue;
+    usedPaths.add(foldCase(candidate));
+    return candidate;
   }
 }
 
 /**
  * Creates the directories of `content` in `rootUri` and returns where each file goes. Nothing that
- * exists there is replaced or merged.
+ * exists there is replaced or merged. Duplicates are numbered here, because a provider's
+ * `a.jpg (1).asc` hides the type of a file and separates it from its notes and signatures.
  */
 export async function prepareExport(
   { documentStore }: Pick<Services, 'documentStore'>,
@@ -67,7 +36,7 @@ export async function prepareExport(
   signal?: AbortSignal,
 ): Promise<ExportItem[]> {
   const existingItems = await documentStore.listDirectory(rootUri);
-  const rootNames = new NameAllocator(existingItems.map(({ name }) => name));
+  const usedPaths = new Set(existingItems.map(({ name }) => foldCase(name)));
   const urisByPath = new Map<string, string>();
 
   async function ensureDirectory(directoryNames: string[]): Promise<string> {
@@ -79,21 +48,20 @@ export async function prepareExport(
     if (createdUri !== undefined) return createdUri;
 
     const parentUri = await ensureDirectory(directoryNames.slice(0, -1));
-    const unusedName = parentUri === rootUri ? rootNames.allocateDirectoryName(name) : name;
+    const unusedName = parentUri === rootUri ? reserveDirectoryName(usedPaths, name) : name;
     const uri = await documentStore.createDirectory(parentUri, unusedName);
     urisByPath.set(path, uri);
     return uri;
   }
 
   for (const directoryNames of directoryPaths) await ensureDirectory(directoryNames);
-  // Selected directories that have one name share their copy, so its files can collide too.
-  const allocatorsByUri = new Map([[rootUri, rootNames]]);
+  const resolvePath = createUniquePathResolver(usedPaths);
   const items: ExportItem[] = [];
   for (const file of sortTargetsFirst(files)) {
-    const directoryUri = await ensureDirectory(file.directoryNames ?? []);
-    const allocator = allocatorsByUri.get(directoryUri) ?? new NameAllocator([]);
-    allocatorsByUri.set(directoryUri, allocator);
-    items.push({ ...file, name: allocator.allocateFileName(file), directoryUri });
+    const { name, path, directoryNames = [] } = file;
+    const directoryUri = await ensureDirectory(directoryNames);
+    const exportPath = resolvePath({ name, directoryNames }, getParentPath(path));
+    items.push({ ...file, name: getBaseName(exportPath), directoryUri });
   }
   return items;
 }

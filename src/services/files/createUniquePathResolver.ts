@@ -3,19 +3,22 @@ import { appendCopyNumber, parseFileName, replaceStem } from '@/utils/fileNames'
 import { joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
-import { AttachmentNameMap } from '../files/attachments';
-import type { SelectedFile } from '../files/expandSelection';
+import { AttachmentNameMap } from './attachments';
+import type { SelectedFile } from './expandSelection';
+
+type NamedFile = Pick<SelectedFile, 'name' | 'directoryNames'>;
 
 /**
- * Returns a function that gives each file, in `sortTargetsFirst` order, a unique path in an archive.
- * Files from different directories can have one name; then a whole group gets a number. An
- * attachment follows only a file with the same `scopeId`.
+ * Returns a function that gives each file, in `sortTargetsFirst` order, a relative path that is not
+ * among the case-folded `usedPaths`, and adds it to them. Where names collide, a whole group gets a
+ * number. An attachment follows only a file with the same `scopeId`.
  */
-export function createEntryPathResolver(): (file: SelectedFile, scopeId?: string) => string {
-  const usedPaths = new Set<string>();
+export function createUniquePathResolver(
+  usedPaths = new Set<string>(),
+): (file: NamedFile, scopeId: string) => string {
   const nameMapsByScopeId = new Map<string, AttachmentNameMap>();
 
-  return ({ name, directoryId, directoryNames }, scopeId = directoryId) => {
+  return ({ name, directoryNames }, scopeId) => {
     const nameMap = nameMapsByScopeId.get(scopeId) ?? new AttachmentNameMap();
     nameMapsByScopeId.set(scopeId, nameMap);
     const getPath = (entryName: string) => joinPath(...directoryNames, entryName);
