@@ -48,7 +48,7 @@ export class EncryptedCache {
 
   /** Deletes the entries of files that were deleted or whose content changed. */
   async deleteOrphans(): Promise<void> {
-    // It follows a committed change, which a row that has to wait must not turn into a failure.
+    // The caller's change is committed already. On a full disk the rows wait for the next call.
     await ignoreErrorCodes(this.deleteOrphanPages(), 'diskFull');
   }
 

@@ -43,6 +43,7 @@ export async function recoverMoves(dependencies: Dependencies): Promise<void> {
     } catch (error) {
       if (hasErrorCode(error, 'diskFull')) continue;
     }
+    // A row that cannot be deleted now is resolved again by the next call.
     await ignoreFailure(database.runStatements(buildPendingMoveDelete(move)));
   }
 }

@@ -20,6 +20,7 @@ import { getExpiryCutoff } from './retention';
 import { getTrashPath, isEntryName, readTrashItem } from './trashLayout';
 
 type Dependencies = StorageDependencies & Pick<Services, 'device'>;
+
 function runSteps(steps: (() => Promise<void>)[]): Promise<void> {
   return runBatchOrThrow(steps, (runStep) => runStep());
 }
