@@ -3,11 +3,11 @@ import type { KeyRef, SignatureStatus } from '@/types/keys';
 import { isSignatureName } from '@/utils/attachmentNames';
 import { AppError, hasErrorCode } from '@/utils/errors';
 
+import { findSignedFile } from '../files/attachments';
 import { resolveKeyRef } from '../keys/keyLookup';
 import type { CryptoDependencies, Services } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
 import { acceptChangedFile, verifyFile } from '../verification/verifyFile';
-import { findSignedFile } from '../viewer/fileDetails';
 
 /**
  * The index records three of these as `invalid`: `damaged` does not decrypt, `invalid` has a bad

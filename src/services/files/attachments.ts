@@ -7,6 +7,7 @@ import {
   getSignatureNames,
   isSignatureName,
   mapAttachmentNames,
+  SIGNATURE_SUFFIX,
 } from '@/utils/attachmentNames';
 import { getEncryptedFileName, getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
@@ -38,6 +39,20 @@ export async function listUnsharedSignatures(
 
 export async function listAttachments(database: Database, file: FileEntry): Promise<FileEntry[]> {
   return [...(await listNotes(database, file)), ...(await listSignatures(database, file))];
+}
+
+/** Finds the file that the detached signature `<name>.sig` covers: `<name>` or its ciphertext. */
+export async function findSignedFile(
+  database: Database,
+  { directoryId, name }: FileEntry,
+): Promise<FileEntry | null> {
+  if (!isSignatureName(name)) return null;
+  const signedName = name.slice(0, -SIGNATURE_SUFFIX.length);
+  for (const extension of ['', '.asc', '.gpg', '.pgp']) {
+    const [file] = await findFilesByName(database, directoryId, [signedName + extension]);
+    if (file) return file;
+  }
+  return null;
 }
 
 /** Orders `items` so that every note and signature follows the file that it may belong to. */

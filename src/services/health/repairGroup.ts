@@ -9,8 +9,8 @@ import type { RepairableGroup } from '@/types/health';
 import { hasErrorCode } from '@/utils/errors';
 
 import type { BatchFailure } from '../batch/runBatch';
+import { findSignedFile } from '../files/attachments';
 import type { StorageDependencies } from '../Services';
-import { findSignedFile } from '../viewer/fileDetails';
 import { checkFileHealth } from './checkFileHealth';
 import { isTaskFailure, processFiles } from './processFiles';
 import { repairFile, type RepairDependencies } from './repairFile';

@@ -1,7 +1,4 @@
-import type { Database } from '@/database/Database';
-import { findFilesByName } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
-import { isSignatureName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 
 import { resolveRecipients } from '../fileCryptography/resolveRecipients';
 import { resolveKeyRef, type KeyDependencies } from '../keys/keyLookup';
@@ -16,18 +13,4 @@ export async function getFileKeys(dependencies: KeyDependencies, file: FileEntry
       ? await resolveKeyRef(dependencies, file.signerKeyId)
       : null;
   return { signer, ...(await resolveRecipients(dependencies, file.recipientKeyIds)) };
-}
-
-/** Finds the file that the detached signature `<name>.sig` covers: `<name>` or its ciphertext. */
-export async function findSignedFile(
-  database: Database,
-  { directoryId, name }: FileEntry,
-): Promise<FileEntry | null> {
-  if (!isSignatureName(name)) return null;
-  const signedName = name.slice(0, -SIGNATURE_SUFFIX.length);
-  for (const extension of ['', '.asc', '.gpg', '.pgp']) {
-    const [file] = await findFilesByName(database, directoryId, [signedName + extension]);
-    if (file) return file;
-  }
-  return null;
 }
