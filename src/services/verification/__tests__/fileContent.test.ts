@@ -9,6 +9,7 @@ import {
 } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes, signBytes, toKeyRef } from '@test/support/testKeys';
+import { addFileGroup } from '@test/support/testTrash';
 
 import { withFileContent } from '../fileContent';
 import { acceptChangedFile, verifyFile } from '../verifyFile';
@@ -100,4 +101,13 @@ test('a file for a former owner key still opens', async () => {
   await services.setupCheck.setOwnerKey(toKeyRef(keys.lawOffice));
 
   expect(await openFile(services, id)).toMatchObject({ sigStatus: 'valid' });
+});
+
+test('opens a file whose signature another app has deleted since the last scan', async () => {
+  const { services, fileStore } = await createTestServices();
+  const { file } = await addFileGroup(services);
+
+  await fileStore.deletePath(`${file.path}.sig`);
+
+  expect(await verifyFile(services, file.id)).toMatchObject({ file: { sigStatus: 'valid' } });
 });
