@@ -6,7 +6,7 @@ export const BACKGROUND_TIMEOUT_MS = 60_000;
 
 export const MIN_FREE_BYTES = 50_000_000;
 export const MAX_HEADER_BYTES = 64 * KIB;
-export const MAX_NOTE_BYTES = MIB;
+export const MAX_NOTE_BYTES = 1024 * KIB;
 
 export const MAX_NAME_LENGTH = 64;
 export const MAX_FILE_NAME_BYTES = 255;

@@ -56,6 +56,10 @@ export function showOverlay<Result>(
   });
 }
 
+export function cancelOverlays(): void {
+  useOverlayStore.getState().requests.forEach((request) => request.cancelRequest());
+}
+
 /** Gives overlays and the window the `media` theme until the returned function is called. */
 export function registerMediaScreen(): () => void {
   const changeCount = (delta: number) =>

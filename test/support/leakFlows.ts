@@ -36,7 +36,7 @@ import { concatBytes } from './testPackets';
 import { sendTestFiles } from './testSend';
 import { restoreAllEntries, trashEntry } from './testTrash';
 
-export type FlowFixture = Awaited<ReturnType<typeof createFlowFixture>>;
+type FlowFixture = Awaited<ReturnType<typeof createFlowFixture>>;
 
 export interface LeakFlow {
   name: string;

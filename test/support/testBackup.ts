@@ -20,7 +20,7 @@ import {
 } from './createTestServices';
 import { addTestFile, listFiles, listPathsBelow } from './testFiles';
 
-export const DRIVE_NAME = 'USB drive';
+const DRIVE_NAME = 'USB drive';
 /** The root of the backup in the `fileStore` of a test context. */
 export const BACKUP_PATH = joinPath(PROVIDER_STORAGE_PATH, DRIVE_NAME, BACKUP_DIRECTORY_NAME);
 

@@ -8,7 +8,11 @@ import { deleteDraft, listDrafts } from '@/services/notes/drafts';
 export function useNoteDrafts() {
   const services = useServices();
   const isFocused = useIsFocused();
-  const { data: drafts = [], refetch } = useQuery({
+  const {
+    data: drafts = [],
+    error,
+    refetch,
+  } = useQuery({
     // `isFocused` is in the key so that a draft saved meanwhile is not shown during the refetch.
     queryKey: ['noteDrafts', isFocused],
     queryFn: async () =>
@@ -21,5 +25,5 @@ export function useNoteDrafts() {
     await refetch();
   }
 
-  return { drafts, discardDraft };
+  return { drafts, error, refetch, discardDraft };
 }

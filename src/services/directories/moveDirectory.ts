@@ -14,7 +14,7 @@ import { getRelativeSegments, isPathWithin, joinPath } from '@/utils/paths';
 
 import { setFavorite } from '../favorites/setFavorite';
 import { listAttachments, sortTargetsFirst } from '../files/attachments';
-import { relocateFiles } from '../files/moveFile';
+import { relocateMembers } from '../files/moveFile';
 import { renameDirectoryPath } from '../files/moveJournal';
 import { findUnusedDirectoryName } from '../files/unusedNames';
 import { scanSubtree } from '../scan/scanDirectory';
@@ -58,8 +58,9 @@ async function moveToOtherLocation(
       const file = await findFile(database, id);
       // It has followed its target, or another operation has moved or deleted it.
       if (file?.directoryId !== source.id) return;
-      const group = [file, ...(await listAttachments(database, file))];
-      await relocateFiles(dependencies, group, await getDirectory(database, target.id));
+      const attachments = await listAttachments(database, file);
+      const directory = await getDirectory(database, target.id);
+      await relocateMembers(dependencies, file, attachments, directory, file.name);
     });
   }
   for (const child of await listChildDirectories(database, source.id)) {
