@@ -62,6 +62,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'screens',
       preset: 'jest-expo/android',
+      clearMocks: true,
       moduleNameMapper: {
         ...moduleNameMapper,
         // expo-router imports these for components that the app does not use, and they load slowly.
