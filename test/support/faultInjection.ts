@@ -9,7 +9,7 @@ import { FaultInjector, type FaultType } from './FaultInjector';
 export { FAULT_TYPES, type FaultType } from './FaultInjector';
 
 /** What the user was told. A crashed operation tells nothing. */
-export type FaultOutcome<Result> = PromiseSettledResult<Result> | { status: 'crashed' };
+type FaultOutcome<Result> = PromiseSettledResult<Result> | { status: 'crashed' };
 
 interface FaultScenario<State, Result> extends Omit<TestServiceOptions, 'fileStore'> {
   /** Runs without faults, on a new device each time. */
