@@ -12,6 +12,7 @@ import { restoreBackup } from '@/services/backup/restoreBackup';
 import type { Services } from '@/services/Services';
 import { getUserMessage, OperationCanceled } from '@/utils/errors';
 import { formatByteSize, formatCount, formatDateTime } from '@/utils/format';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import { nameFailures } from './manifestPaths';
 import { pickBackup } from './pickBackup';
@@ -19,7 +20,7 @@ import { pickBackup } from './pickBackup';
 function confirmRestore({ manifest }: OpenBackup): Promise<boolean> {
   const { createdAt, files, isSignedByOwner } = manifest;
   const countText = formatCount(files.length, 'file');
-  const sizeText = formatByteSize(files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+  const sizeText = formatByteSize(sumSizeBytes(files));
   if (!isSignedByOwner) {
     return showConfirmation({
       icon: TriangleAlert,

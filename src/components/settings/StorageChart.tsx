@@ -6,6 +6,7 @@ import { FILE_KIND_OPTIONS } from '@/constants/fileKinds';
 import { ROW_PADDING, SPACING } from '@/constants/layout';
 import type { FileKind, FileTotals } from '@/types/files';
 import { formatByteSize, formatCount } from '@/utils/format';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 interface StorageChartProps {
   totals: Record<FileKind, Pick<FileTotals, 'fileCount' | 'sizeBytes'>>;
@@ -14,7 +15,7 @@ interface StorageChartProps {
 /** One bar for each kind, as its share of the bytes of all files. */
 export function StorageChart({ totals }: StorageChartProps) {
   const bars = FILE_KIND_OPTIONS.map(({ label, value }) => ({ label, ...totals[value] }));
-  const totalBytes = bars.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const totalBytes = sumSizeBytes(bars);
   const totalCount = bars.reduce((sum, { fileCount }) => sum + fileCount, 0);
   return (
     <View style={styles.chart}>

@@ -14,6 +14,7 @@ import { INDEX_QUERY_KEY } from '@/hooks/useIndexQuery';
 import { useSetting } from '@/hooks/useSetting';
 import type { FileScope, FileSort } from '@/types/files';
 import { sortDirectories } from '@/utils/sortDirectories';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import { useListLayout } from './useListLayout';
 
@@ -22,10 +23,6 @@ const PAGE_SIZE = 120;
 const FIRST_PAGE: Pick<FilePageRequest, 'after'> = {};
 
 export type FileListing = ReturnType<typeof useFileListing>;
-
-export function sumSizes(entries: { sizeBytes: number }[]): number {
-  return entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-}
 
 function useFilePages(scope: FileScope, sort: FileSort) {
   const { database } = useServices();
@@ -74,7 +71,7 @@ export function useFileListing(scope: FileScope) {
 
   const files = useMemo(() => pages?.flat() ?? [], [pages]);
   const loadedTotals = useMemo(
-    () => ({ fileCount: files.length, sizeBytes: sumSizes(files) }),
+    () => ({ fileCount: files.length, sizeBytes: sumSizeBytes(files) }),
     [files],
   );
   const directories = useMemo(

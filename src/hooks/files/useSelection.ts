@@ -8,8 +8,9 @@ import type { TaskControl } from '@/services/batch/runBatch';
 import { endSelection, isEntrySelected, useSelectionStore } from '@/store/selectionStore';
 import type { FileSelection } from '@/types/files';
 import { throwIfCanceled } from '@/utils/errors';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
-import { sumSizes, type FileListing } from './useFileListing';
+import type { FileListing } from './useFileListing';
 
 /** Returns whether this screen is in selection mode, which ends on Back and when it loses focus. */
 export function useSelectionMode(): boolean {
@@ -31,7 +32,7 @@ export function useSelection(listing: FileListing) {
   const directories = listing.directories.filter(isSelected);
   const hasUnloadedFiles = state.isInverted && listing.hasNextPage;
   const unloadedCount = hasUnloadedFiles ? totals.fileCount - listing.files.length : 0;
-  const unloadedBytes = hasUnloadedFiles ? totals.sizeBytes - sumSizes(listing.files) : 0;
+  const unloadedBytes = hasUnloadedFiles ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
   const entryCount = files.length + directories.length + unloadedCount;
 
   /** Returns enough of the selection to tell which actions apply. A file may occur twice. */
@@ -51,7 +52,7 @@ export function useSelection(listing: FileListing) {
 
   return {
     entryCount,
-    sizeBytes: sumSizes(files) + sumSizes(directories) + unloadedBytes,
+    sizeBytes: sumSizeBytes(files) + sumSizeBytes(directories) + unloadedBytes,
     areAllSelected: entryCount === totals.fileCount + listing.directories.length,
     loadedEntries: { files, directories },
     hasUnloadedFiles,

@@ -3,6 +3,7 @@ import { getDirectory } from '@/database/directories';
 import { getNewAttachmentName } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import { runBatch, type BatchResult, type TaskControl } from '../batch/runBatch';
 import { yieldToEventLoop } from '../batch/yieldToEventLoop';
@@ -16,7 +17,6 @@ import { assertNotInvalid } from '../verification/fileContent';
 import { groupEntries, type GroupedEntry } from './groupEntries';
 import { withOpenArchive, type ArchiveEntry, type OpenArchive } from './openArchive';
 import { readEntryContent } from './zip/readEntryContent';
-import { sumSizeBytes } from './zip/zipLimits';
 
 export type ExtractionResult = BatchResult<ArchiveEntry, StoredContent>;
 

@@ -5,6 +5,7 @@ import { throwIfCanceled } from '@/utils/errors';
 import { getIsoTime } from '@/utils/getIsoTime';
 import { joinPath } from '@/utils/paths';
 import { getSelectionDirectoryId, getSingleDirectory, getSingleFile } from '@/utils/selection';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import { runBatch, type BatchFailure, type TaskControl } from '../batch/runBatch';
 import { sortTargetsFirst } from '../files/attachments';
@@ -16,7 +17,7 @@ import { assertFileFits } from '../storage/freeSpace';
 import { storeContent, type StoredContent } from '../transfer/storeContent';
 import { assertIntact } from '../verification/assertIntact';
 import { writeZip, type ZipInput } from './zip/writeZip';
-import { assertEntryCount, assertZipSize, sumSizeBytes } from './zip/zipLimits';
+import { assertEntryCount, assertZipSize } from './zip/zipLimits';
 
 interface ArchiveResult {
   /** Null if no file could be read. With `wasPlaintext`, the whole archive is encrypted. */

@@ -6,10 +6,11 @@ import { yieldToEventLoop } from '@/services/batch/yieldToEventLoop';
 import { openFileSource } from '@/services/files/byteSource';
 import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import { EntryStream } from './EntryStream';
 import { JSZip, type JSZipFileOptions } from './JSZip';
-import { assertEntryCount, assertZipSize, CHUNK_BYTES, sumSizeBytes } from './zipLimits';
+import { assertEntryCount, assertZipSize, CHUNK_BYTES } from './zipLimits';
 
 /**
  * jszip buffers one entry to put its size in front of it. The alternative, a data descriptor after a

@@ -5,10 +5,6 @@ import { AppError } from '@/utils/errors';
 /** A CRC over this many bytes takes about 25 ms without a JIT. */
 export const CHUNK_BYTES = 256 * KIB;
 
-export function sumSizeBytes(items: { sizeBytes: number }[]): number {
-  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-}
-
 export function assertZipSize(sizeBytes: number): void {
   if (sizeBytes > MAX_ZIP_BYTES) {
     throw new AppError('zipTooLarge', `sizeBytes=${sizeBytes} exceeds ${MAX_ZIP_BYTES}`);
