@@ -19,7 +19,6 @@ export class FakeDocumentStore implements DocumentStore {
   freeBytes = Infinity;
   private readonly fileStore: FileStore;
   private readonly rootPath: string;
-  private copyCount = 0;
 
   constructor(fileStore: FileStore, rootPath: string) {
     this.fileStore = fileStore;
@@ -54,7 +53,7 @@ export class FakeDocumentStore implements DocumentStore {
   }
 
   async copyToPath(uri: string, targetPath: string): Promise<void> {
-    await this.copyFile(await this.resolveDocument(uri), targetPath);
+    await this.fileStore.copyFile(await this.resolveDocument(uri), targetPath);
   }
 
   async copyFromPath(sourcePath: string, uri: string): Promise<void> {
@@ -70,7 +69,7 @@ export class FakeDocumentStore implements DocumentStore {
       );
     }
     this.freeBytes -= sizeBytes;
-    await this.copyFile(sourcePath, path);
+    await this.fileStore.copyFile(sourcePath, path);
   }
 
   async listDirectory(directoryUri: string): Promise<ExternalItem[]> {
@@ -125,15 +124,6 @@ export class FakeDocumentStore implements DocumentStore {
     if (access === 'available') return this.getPath(uri);
     const code = access === 'missing' ? 'fileNotFound' : 'storageFailed';
     throw new AppError(code, `The document is not available (uri=${uri}, access=${access})`);
-  }
-
-  private async copyFile(sourcePath: string, targetPath: string): Promise<void> {
-    this.copyCount += 1;
-    const temporaryPath = joinPath(getParentPath(targetPath), `.document-${this.copyCount}.tmp`);
-    await this.fileStore.copyFileAtomically(sourcePath, targetPath, {
-      temporaryPath,
-      overwrite: true,
-    });
   }
 
   /** Like Android's file system provider, it inserts " (1)" before the last extension. */

@@ -2,11 +2,11 @@ import { Buffer } from 'buffer';
 
 import type { Clock } from '@/types/adapters';
 import type {
-  AtomicCopyOptions,
   ByteRange,
   DirectoryItem,
   FileStat,
   FileStore,
+  RenameOptions,
 } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 import { getBaseName, getParentPath, isPathWithin } from '@/utils/paths';
@@ -111,27 +111,13 @@ export class MemoryFileStore implements FileStore {
     node.modifiedAtMs = this.recordChange();
   }
 
-  async copyFileAtomically(
-    sourcePath: string,
-    targetPath: string,
-    { temporaryPath, overwrite, modifiedAtMs }: AtomicCopyOptions,
-  ): Promise<FileStat> {
-    if (getParentPath(temporaryPath) !== getParentPath(targetPath)) {
-      throw new AppError(
-        'storageFailed',
-        `temporaryPath=${temporaryPath} must be beside targetPath=${targetPath}`,
-      );
-    }
-    const content = this.getContent(sourcePath);
-    if (!overwrite && this.findNode(targetPath)) {
-      throw new AppError('fileExists', `targetPath exists (targetPath=${targetPath})`);
-    }
-    const node = this.setContent(targetPath, content);
+  async copyFile(sourcePath: string, targetPath: string, modifiedAtMs?: number): Promise<FileStat> {
+    const node = this.setContent(targetPath, this.getContent(sourcePath));
     node.modifiedAtMs = modifiedAtMs ?? node.modifiedAtMs;
     return getNodeStat(node);
   }
 
-  async renamePath(sourcePath: string, targetPath: string): Promise<void> {
+  async renamePath(sourcePath: string, targetPath: string, options?: RenameOptions): Promise<void> {
     const node = this.getNode(sourcePath);
     if (
       getVolume(sourcePath) !== getVolume(targetPath) ||
@@ -145,7 +131,10 @@ export class MemoryFileStore implements FileStore {
     const targetParent = this.getDirectoryNode(getParentPath(targetPath));
     const existingNode = targetParent.children.get(getEntryKey(targetPath));
     if (existingNode && existingNode !== node) {
-      throw new AppError('fileExists', `targetPath exists (targetPath=${targetPath})`);
+      if (!options?.overwrite) {
+        throw new AppError('fileExists', `targetPath exists (targetPath=${targetPath})`);
+      }
+      this.allocateBytes(targetPath, -this.getFileNode(targetPath).sizeBytes);
     }
     this.unlinkNode(sourcePath);
     this.linkNode(targetPath, { ...node, name: getBaseName(targetPath) });

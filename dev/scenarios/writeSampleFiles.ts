@@ -39,11 +39,7 @@ async function copyBackdatedFile(
 ): Promise<void> {
   const targetPath = joinPath(storagePaths.appPublicDirectory, relativePath);
   await fileStore.createDirectory(getParentPath(targetPath));
-  await fileStore.copyFileAtomically(sourcePath, targetPath, {
-    temporaryPath: `${targetPath}.tmp`,
-    overwrite: true,
-    modifiedAtMs: clock.getTimeMs() - ageMs,
-  });
+  await fileStore.copyFile(sourcePath, targetPath, clock.getTimeMs() - ageMs);
 }
 
 /** Writes the files as a file manager would, without the app's services. */

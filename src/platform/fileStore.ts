@@ -62,18 +62,10 @@ export const fileStore: FileStore = {
     mapStorageErrors(() => writeFile(getOrCreateFile(path), FileMode.Truncate, bytes)),
   appendBytes: (path, bytes) =>
     mapStorageErrors(() => writeFile(getExistingFile(path), FileMode.Append, bytes)),
-  copyFileAtomically: (sourcePath, targetPath, { temporaryPath, overwrite, modifiedAtMs }) =>
-    mapStorageErrors(() =>
-      fileModule.copyFileAtomically(
-        sourcePath,
-        targetPath,
-        temporaryPath,
-        overwrite,
-        modifiedAtMs ?? null,
-      ),
-    ),
-  renamePath: (sourcePath, targetPath) =>
-    mapStorageErrors(() => fileModule.renamePath(sourcePath, targetPath)),
+  copyFile: (sourcePath, targetPath, modifiedAtMs) =>
+    mapStorageErrors(() => fileModule.copyFile(sourcePath, targetPath, modifiedAtMs ?? null)),
+  renamePath: (sourcePath, targetPath, { overwrite } = { overwrite: false }) =>
+    mapStorageErrors(() => fileModule.renamePath(sourcePath, targetPath, overwrite)),
   deletePath: (path) => mapStorageErrors(() => fileModule.deletePath(path)),
   computeSha256: (path) => mapStorageErrors(() => fileModule.computeSha256(path)),
   getFreeBytes: (path) => mapStorageErrors(() => fileModule.getUsableBytes(path)),

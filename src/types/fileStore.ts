@@ -14,13 +14,9 @@ export interface ByteRange {
   length: number;
 }
 
-export interface AtomicCopyOptions {
-  /** Written and synced first, then renamed. It must be in the directory of `targetPath`. */
-  temporaryPath: string;
-  /** When false, an existing `targetPath` rejects with `fileExists`. */
+export interface RenameOptions {
+  /** Replaces an existing file at `targetPath`. */
   overwrite: boolean;
-  /** Best effort: some volumes ignore or round it. The returned stat has the actual value. */
-  modifiedAtMs?: number;
 }
 
 /**
@@ -39,17 +35,16 @@ export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends to an existing file in internal storage. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Copies natively. `targetPath` is either unchanged or complete, also after a crash. */
-  copyFileAtomically(
-    sourcePath: string,
-    targetPath: string,
-    options: AtomicCopyOptions,
-  ): Promise<FileStat>;
   /**
-   * Renames a file or directory within one volume. An existing `targetPath` rejects with
-   * `fileExists`, unless it is `sourcePath` itself in another letter case.
+   * Creates or truncates `targetPath`, copies natively and syncs it. A crash leaves a partial file.
+   * Some volumes ignore or round `modifiedAtMs`, so the returned stat has the actual value.
    */
-  renamePath(sourcePath: string, targetPath: string): Promise<void>;
+  copyFile(sourcePath: string, targetPath: string, modifiedAtMs?: number): Promise<FileStat>;
+  /**
+   * Renames a file or directory within one volume, atomically and durably. By default an existing
+   * `targetPath` rejects with `fileExists`, unless it is `sourcePath` itself in another letter case.
+   */
+  renamePath(sourcePath: string, targetPath: string, options?: RenameOptions): Promise<void>;
   /** Deletes recursively. A missing `path` is not an error. */
   deletePath(path: string): Promise<void>;
   /** Returns 64 lowercase hex digits, computed natively. */

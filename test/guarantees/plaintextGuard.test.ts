@@ -37,11 +37,7 @@ describe('plaintext that the index lists as encrypted', () => {
   beforeEach(async () => {
     file = await addTestFile(context.services, 'a.jpg', { directoryId: 'private', sign: false });
     const source = await addDocument('a.jpg', Buffer.concat([createTestImage()], file.sizeBytes));
-    await context.fileStore.copyFileAtomically(source.path, file.path, {
-      temporaryPath: `${file.path}.tmp`,
-      overwrite: true,
-      modifiedAtMs: Date.parse(file.modifiedAt),
-    });
+    await context.fileStore.copyFile(source.path, file.path, Date.parse(file.modifiedAt));
     scanner.allowedPaths.push(file.path);
     context.systemPicker.queueSaveTarget();
   });

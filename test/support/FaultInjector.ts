@@ -105,10 +105,10 @@ export class FaultInjector {
         this.beginWrite(`appendBytes ${path}`, {
           writePartially: () => fileStore.appendBytes(path, getFirstHalf(bytes)),
         }),
-      copyFileAtomically: (sourcePath, targetPath, { temporaryPath }) =>
-        this.beginWrite(`copyFileAtomically ${targetPath}`, {
+      copyFile: (sourcePath, targetPath) =>
+        this.beginWrite(`copyFile ${targetPath}`, {
           writePartially: async () => {
-            if (this.hasCrashed) await this.copyPartially(sourcePath, temporaryPath);
+            if (this.hasCrashed) await this.copyPartially(sourcePath, targetPath);
           },
         }),
       renamePath: (sourcePath) => this.beginWrite(`renamePath ${sourcePath}`),

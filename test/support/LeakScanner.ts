@@ -1,5 +1,6 @@
 import { listFilePaths } from '@/services/files/listFilePaths';
-import { getParentPath, isPathWithin } from '@/utils/paths';
+import { isTemporaryName } from '@/services/files/writeToLocation';
+import { getBaseName, getParentPath, isPathWithin } from '@/utils/paths';
 
 import { createTestServices, type TestContext } from './createTestServices';
 import { ObservedFileStore } from './ObservedFileStore';
@@ -47,6 +48,10 @@ export class LeakScanner {
     const fileStore = new ObservedFileStore();
     const scanner = new LeakScanner(await createTestServices({ fileStore, settings }), fileStore);
     fileStore.onWritten = (path) => scanner.scanWrittenPath(path);
+    fileStore.onRenamed = (sourcePath) => {
+      // The temporary file of a completed write is reported under the path of its target.
+      if (isTemporaryName(getBaseName(sourcePath))) scanner.leakedPaths.delete(sourcePath);
+    };
     return scanner;
   }
 

@@ -8,11 +8,11 @@ import { pathToFileURL } from 'node:url';
 import type { ErrorCode } from '@/constants/errorMessages';
 import { MIB } from '@/constants/limits';
 import type {
-  AtomicCopyOptions,
   ByteRange,
   DirectoryItem,
   FileStat,
   FileStore,
+  RenameOptions,
 } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 import { getParentPath, joinPath } from '@/utils/paths';
@@ -101,34 +101,25 @@ export class NodeFileStore implements FileStore {
     return withFileHandle(path, flags, (handle) => handle.appendFile(bytes));
   }
 
-  async copyFileAtomically(
-    sourcePath: string,
-    targetPath: string,
-    { temporaryPath, overwrite, modifiedAtMs }: AtomicCopyOptions,
-  ): Promise<FileStat> {
-    try {
-      await fs.copyFile(sourcePath, temporaryPath).catch(throwAppError);
-      await withFileHandle(temporaryPath, 'r+', async (handle) => {
-        if (modifiedAtMs !== undefined) await handle.utimes(new Date(), new Date(modifiedAtMs));
-        await handle.sync();
-      });
-      if (overwrite) await fs.rename(temporaryPath, targetPath).catch(throwAppError);
-      else await this.renamePath(temporaryPath, targetPath);
-    } catch (error) {
-      await this.deletePath(temporaryPath);
-      throw error;
-    }
-    await withFileHandle(getParentPath(targetPath), 'r', (handle) => handle.sync());
-    return toFileStat(await fs.stat(targetPath).catch(throwAppError));
+  async copyFile(sourcePath: string, targetPath: string, modifiedAtMs?: number): Promise<FileStat> {
+    await fs.copyFile(sourcePath, targetPath).catch(throwAppError);
+    return withFileHandle(targetPath, 'r+', async (handle) => {
+      if (modifiedAtMs !== undefined) await handle.utimes(new Date(), new Date(modifiedAtMs));
+      await handle.sync();
+      return toFileStat(await handle.stat());
+    });
   }
 
-  async renamePath(sourcePath: string, targetPath: string): Promise<void> {
+  async renamePath(sourcePath: string, targetPath: string, options?: RenameOptions): Promise<void> {
     const sourceStats = await fs.stat(sourcePath).catch(throwAppError);
     const targetStats = await findStats(targetPath);
-    if (targetStats && targetStats.ino !== sourceStats.ino) {
+    if (!options?.overwrite && targetStats && targetStats.ino !== sourceStats.ino) {
       throw new AppError('fileExists', `targetPath exists (targetPath=${targetPath})`);
     }
     await fs.rename(sourcePath, targetPath).catch(throwAppError);
+    for (const directoryPath of new Set([targetPath, sourcePath].map(getParentPath))) {
+      await withFileHandle(directoryPath, 'r', (handle) => handle.sync());
+    }
   }
 
   deletePath(path: string): Promise<void> {

@@ -29,13 +29,13 @@ function mockFileModule({ fileStore }: HostAdapters): void {
   const mocks = jest.mocked(fileModule);
   mocks.getFileStat.mockImplementation((path) => fileStore.getFileStat(path));
   mocks.createDirectory.mockImplementation((path) => fileStore.createDirectory(path));
-  mocks.renamePath.mockImplementation((source, target) => fileStore.renamePath(source, target));
+  mocks.renamePath.mockImplementation((source, target, overwrite) =>
+    fileStore.renamePath(source, target, { overwrite }),
+  );
   mocks.deletePath.mockImplementation((path) => fileStore.deletePath(path));
   mocks.computeSha256.mockImplementation((path) => fileStore.computeSha256(path));
   mocks.getUsableBytes.mockImplementation((path) => fileStore.getFreeBytes(path));
-  mocks.copyFileAtomically.mockImplementation((source, target, temporaryPath, overwrite) =>
-    fileStore.copyFileAtomically(source, target, { temporaryPath, overwrite }),
-  );
+  mocks.copyFile.mockImplementation((source, target) => fileStore.copyFile(source, target));
   mocks.listDirectory.mockImplementation(async (path) => {
     const items = await fileStore.listDirectory(path);
     return items.map(({ name, ...stat }) => ({ ...stat, encodedName: encodeURIComponent(name) }));

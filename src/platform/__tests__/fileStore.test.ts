@@ -85,13 +85,18 @@ test.each([
   [1000, 1000],
   [undefined, null],
 ])('copies natively with the modification time %s', async (modifiedAtMs, expected) => {
-  await fileStore.copyFileAtomically('/a', '/b', {
-    temporaryPath: '/c',
-    overwrite: false,
-    modifiedAtMs,
-  });
+  await fileStore.copyFile('/a', '/b', modifiedAtMs);
 
-  expect(fileModule.copyFileAtomically).toHaveBeenLastCalledWith('/a', '/b', '/c', false, expected);
+  expect(fileModule.copyFile).toHaveBeenLastCalledWith('/a', '/b', expected);
+});
+
+test.each([
+  [{ overwrite: true }, true],
+  [undefined, false],
+])('renames natively with the options %j', async (options, expected) => {
+  await fileStore.renamePath('/a', '/b', options);
+
+  expect(fileModule.renamePath).toHaveBeenLastCalledWith('/a', '/b', expected);
 });
 
 test.each([

@@ -45,9 +45,7 @@ function addObject(
     // Recorded first, because a repeated restore does not read the object of a stored file again.
     const record = { ...object, verifiedModifiedAt: modifiedAt };
     await saveObjectRecord(context.database, context.repository.destination.id, record);
-    if (!isWrapped(object)) {
-      return addFile(context, { ...newFile, sourcePath: objectPath, sha256: object.sha256 });
-    }
+    if (!isWrapped(object)) return addFile(context, { ...newFile, sourcePath: objectPath });
     try {
       return await context.plaintextStore.withWorkingFile(async (sourcePath) => {
         await unwrapObject(context, object, objectPath, sourcePath);

@@ -25,9 +25,14 @@ function getFallbackLocation({ directoryId, location }: CaptureJob): StorageLoca
 async function commitCiphertext(
   dependencies: CaptureDependencies,
   job: CaptureJob,
-  ciphertext: Pick<NewFile, 'sourcePath' | 'sha256' | 'signature'>,
+  ciphertext: Pick<NewFile, 'sourcePath' | 'signature'>,
 ): Promise<StoredPhoto> {
-  await dependencies.captureJobStore.saveJob(job);
+  let hashedJob = job;
+  function recordSha256(ciphertextSha256: string): Promise<void> {
+    hashedJob = { ...job, ciphertextSha256 };
+    return dependencies.captureJobStore.saveJob(hashedJob);
+  }
+
   try {
     const file = await addFile(dependencies, {
       ...ciphertext,
@@ -36,11 +41,12 @@ async function commitCiphertext(
       name: getEncryptedFileName(job.innerFileName, job.armor),
       kind: 'photo',
       capturedAt: job.capturedAt,
+      recordSha256,
     });
-    return { file, job };
+    return { file, job: hashedJob };
   } catch (error) {
-    const file = await findStoredPhoto(dependencies, job);
-    if (file) return { file, job };
+    const file = await findStoredPhoto(dependencies, hashedJob);
+    if (file) return { file, job: hashedJob };
     const location = getFallbackLocation(job);
     if (!location) throw error;
     const redirectedJob = { ...job, directoryId: location, location, isRedirected: true };
@@ -62,17 +68,16 @@ export async function storePhoto(
 
   return withStagingFile(dependencies, async (sourcePath) => {
     const options = await encryptFrame(dependencies, job, sourcePath);
-    const sha256 = await fileStore.computeSha256(sourcePath);
     const encryptedJob: CaptureJob = {
       ...job,
       state: 'encrypting',
       recipientKeyIds: options.recipientKeyIds,
       isSigned: options.sign,
-      ciphertextSha256: sha256,
+      ciphertextSha256: null,
       hasSkippedRecipient:
         job.hasSkippedRecipient || options.recipientKeyIds.length < job.recipientKeyIds.length,
     };
     const signature = getWrittenSignatureState(options);
-    return commitCiphertext(dependencies, encryptedJob, { sourcePath, sha256, signature });
+    return commitCiphertext(dependencies, encryptedJob, { sourcePath, signature });
   });
 }

@@ -55,12 +55,13 @@ async function writeDraftFile(dependencies: DraftDependencies, draft: NoteDraft)
   const ciphertext = await draftCipher.encryptBytes(Buffer.from(JSON.stringify(draft)));
   const temporaryPath = getDraftPath(dependencies, TEMPORARY_NAME);
   await fileStore.createDirectory(getDraftDirectory(dependencies));
-  await fileStore.deletePath(temporaryPath);
   await withStagingFile(dependencies, async (stagingPath) => {
     await fileStore.writeBytes(stagingPath, ciphertext);
-    const path = getDraftPath(dependencies, draft.id);
-    await fileStore.copyFileAtomically(stagingPath, path, { temporaryPath, overwrite: true });
+    // Unlike `writeBytes`, a copy is synced.
+    await fileStore.copyFile(stagingPath, temporaryPath);
   });
+  const path = getDraftPath(dependencies, draft.id);
+  await fileStore.renamePath(temporaryPath, path, { overwrite: true });
 }
 
 export function findDraft(

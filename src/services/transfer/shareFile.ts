@@ -18,13 +18,8 @@ async function createShareDirectory(dependencies: Dependencies): Promise<string>
 }
 
 async function createStagedCopy(dependencies: Dependencies, file: FileEntry): Promise<string> {
-  const { fileStore } = dependencies;
-  const directoryPath = await createShareDirectory(dependencies);
-  const path = joinPath(directoryPath, file.name);
-  await fileStore.copyFileAtomically(file.path, path, {
-    temporaryPath: joinPath(directoryPath, '.partial'),
-    overwrite: false,
-  });
+  const path = joinPath(await createShareDirectory(dependencies), file.name);
+  await dependencies.fileStore.copyFile(file.path, path);
   return path;
 }
 

@@ -19,8 +19,7 @@ function retainNamedCopy(
 
   // `contentPath` is the stored file itself, which must stay where it is.
   return plaintextStore.withWorkingFile(async (workingPath) => {
-    const copyOptions = { temporaryPath: `${workingPath}.tmp`, overwrite: false };
-    await fileStore.copyFileAtomically(contentPath, workingPath, copyOptions);
+    await fileStore.copyFile(contentPath, workingPath);
     return retainFile(workingPath);
   });
 }

@@ -30,18 +30,18 @@ async function listRemainingFiles(
 }
 
 test.each([
-  ['crash', [['partial=12'], ['target=1234']]],
+  ['crash', [['target=12'], ['target=1234']]],
   ['diskFull', [[], ['target=1234']]],
-] as const)('an atomic copy never leaves a partial target after %s', async (type, expected) => {
-  const listings = await listRemainingFiles(type, ({ fileStore }) =>
-    fileStore.copyFileAtomically('/source', '/scratch/target', {
-      temporaryPath: '/scratch/partial',
-      overwrite: false,
-    }),
-  );
+] as const)(
+  'a partial copy remains only if the process does not survive %s',
+  async (type, expected) => {
+    const listings = await listRemainingFiles(type, ({ fileStore }) =>
+      fileStore.copyFile('/source', '/scratch/target'),
+    );
 
-  expect(listings).toEqual(expected);
-});
+    expect(listings).toEqual(expected);
+  },
+);
 
 test.each([
   ['crash', [['a=12'], ['a=1234'], []]],

@@ -42,7 +42,7 @@ const FAILURES: {
   {
     cause: 'a full disk during the commit',
     injectFailure: ({ fileStore }) =>
-      jest.spyOn(fileStore, 'copyFileAtomically').mockRejectedValue(DISK_FULL_ERROR),
+      jest.spyOn(fileStore, 'copyFile').mockRejectedValue(DISK_FULL_ERROR),
     message: ERROR_MESSAGES.diskFull,
   },
 ];

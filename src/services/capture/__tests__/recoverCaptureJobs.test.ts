@@ -19,12 +19,14 @@ async function interruptCapture(crashPoint: (typeof CRASH_POINTS)[number]) {
     return new Promise(() => undefined);
   }
 
-  const copyFile = fileStore.copyFileAtomically.bind(fileStore);
+  const renamePath = fileStore.renamePath.bind(fileStore);
   if (crashPoint === 'before the frame is deleted') {
     jest.spyOn(imageProcessor, 'transformImage').mockImplementationOnce(stopProcess);
+  } else if (crashPoint === 'before the write') {
+    jest.spyOn(fileStore, 'copyFile').mockImplementationOnce(stopProcess);
   } else {
-    jest.spyOn(fileStore, 'copyFileAtomically').mockImplementationOnce(async (...parameters) => {
-      if (crashPoint === 'before the row') await copyFile(...parameters);
+    jest.spyOn(fileStore, 'renamePath').mockImplementationOnce(async (...parameters) => {
+      await renamePath(...parameters);
       return stopProcess();
     });
   }

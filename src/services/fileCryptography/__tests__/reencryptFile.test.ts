@@ -232,7 +232,7 @@ describe('replacement', () => {
       'the disk is full',
       () =>
         jest
-          .spyOn(context.fileStore, 'copyFileAtomically')
+          .spyOn(context.fileStore, 'copyFile')
           .mockRejectedValueOnce(new AppError('diskFull', 'injected')),
     ],
     [

@@ -61,9 +61,9 @@ test('refuses the second of two replacements made from one version', async () =>
 
 test('a replacement that is interrupted after its rename is valid after a restart', async () => {
   const { services, adapters, fileStore, file } = await createTextFile();
-  const copyFile = fileStore.copyFileAtomically.bind(fileStore);
-  jest.spyOn(fileStore, 'copyFileAtomically').mockImplementationOnce(async (...parameters) => {
-    await copyFile(...parameters);
+  const renamePath = fileStore.renamePath.bind(fileStore);
+  jest.spyOn(fileStore, 'renamePath').mockImplementationOnce(async (...parameters) => {
+    await renamePath(...parameters);
     throw new Error('Injected crash');
   });
   await Promise.allSettled([replaceText(services, file, 'Second')]);

@@ -35,11 +35,8 @@ test('the cache does not hide an outside change that keeps the size and the time
   const { services, fileStore, file } = await createOpenedNote();
 
   await modifyByte(fileStore, file.path);
-  await fileStore.copyFileAtomically(file.path, file.path, {
-    temporaryPath: `${file.path}.tmp`,
-    overwrite: true,
-    modifiedAtMs: Date.parse(file.modifiedAt),
-  });
+  await fileStore.renamePath(file.path, `${file.path}.tmp`);
+  await fileStore.copyFile(`${file.path}.tmp`, file.path, Date.parse(file.modifiedAt));
 
   await expect(readNote(services, file.id)).rejects.toMatchObject({ code: 'fileDamaged' });
 });
