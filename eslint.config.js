@@ -57,6 +57,12 @@ const expoImageImport = {
   message: 'Use PrivateImage, which disables the disk cache.',
 };
 
+const literalSize = {
+  selector:
+    'Property[key.name=/^(margin|padding|fontSize|top|left|right|bottom)|([gG]ap|[wW]idth|[hH]eight|Radius)$/]:matches([value.raw=/^[1-9]/], [value.argument.raw=/^[1-9]/])',
+  message: 'Use a token from src/constants, or name the size in a constant.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['android', '**/dist', '**/.expo', '**/expo-env.d.ts', 'test-results']),
   expoConfig,
@@ -99,6 +105,11 @@ module.exports = defineConfig([
   {
     files: ['src/{services,database,security,utils}/**'],
     rules: { 'no-restricted-imports': ['error', ...restrictedImports, 'react', 'react-native'] },
+  },
+  {
+    files: ['src/{app,components}/**'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'no-restricted-syntax': ['error', literalSize] },
   },
   {
     files: ['test/benchmarks/**'],

@@ -13,6 +13,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   smallLabel: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  badge: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
   sectionLabel: {
     fontSize: 12,
     lineHeight: 16,

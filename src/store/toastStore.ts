@@ -29,11 +29,11 @@ export function isStatusToast({ tone, action }: ToastOptions): boolean {
   return tone !== 'error' && tone !== 'warning' && !action;
 }
 
-/** Replaces the visible toast of the same class, so that a status never hides an error or Undo. */
+/** Replaces the visible toasts, except that a status never hides an error or Undo. */
 export function showToast(options: ToastOptions): void {
   const { toasts, areStatusToastsEnabled } = useToastStore.getState();
   if (isStatusToast(options) && !areStatusToastsEnabled) return;
-  const retainedToasts = toasts.filter((toast) => isStatusToast(toast) !== isStatusToast(options));
+  const retainedToasts = toasts.filter((toast) => isStatusToast(options) && !isStatusToast(toast));
   useToastStore.setState({ toasts: [...retainedToasts, { ...options, id: nextToastId++ }] });
 }
 

@@ -29,3 +29,9 @@ export function getKeyName(keyRef: Pick<KeyRef, 'keyId' | 'userId' | 'isOwn'>): 
   if (name && foldCase(name) !== foldCase(OWNER_NAME)) return name;
   return getKeyEmail(keyRef) ?? `Key ${formatFingerprint(keyRef.keyId)}`;
 }
+
+/** Names a signer within a sentence. `keyRef` is null if the key manager lacks the key. */
+export function getSignerName(keyId: string, keyRef: KeyRef | null, ownKeyName = 'you'): string {
+  if (!keyRef) return `key ${formatFingerprint(keyId)}`;
+  return keyRef.isOwn ? ownKeyName : getKeyName(keyRef);
+}

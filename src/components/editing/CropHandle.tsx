@@ -11,6 +11,7 @@ import type { ImageSize } from '@/types/imaging';
 /** How far the touch target of a handle extends beyond the image. */
 export const HANDLE_INSET = SIZES.touchTarget / 2;
 
+const GRIP_SIZES = { corner: 20, length: 28, thickness: 10 };
 const STEP_LENGTH = 12;
 const HORIZONTAL_ACTIONS = [
   { name: 'moveLeft', label: 'Move left', translationX: -STEP_LENGTH, translationY: 0 },
@@ -90,13 +91,13 @@ const useStyles = createThemedStyles((colors) => ({
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   frame: { borderWidth: SIZES.border, borderColor: colors.text },
   grip: {
-    width: 20,
-    height: 20,
+    width: GRIP_SIZES.corner,
+    height: GRIP_SIZES.corner,
     borderRadius: RADII.full,
-    borderWidth: 2,
+    borderWidth: SIZES.thickBorder,
     borderColor: colors.text,
     backgroundColor: colors.primary,
   },
-  wideGrip: { width: 28, height: 10 },
-  tallGrip: { width: 10, height: 28 },
+  wideGrip: { width: GRIP_SIZES.length, height: GRIP_SIZES.thickness },
+  tallGrip: { width: GRIP_SIZES.thickness, height: GRIP_SIZES.length },
 }));

@@ -5,16 +5,12 @@ import type { Loss } from '@/services/fileCryptography/losses';
 import type { FileEntry } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { formatFingerprint } from '@/utils/format';
-import { getKeyName } from '@/utils/keyNames';
+import { getSignerName } from '@/utils/keyNames';
 
 function describeCopyLoss(loss: Loss): string {
   switch (loss.type) {
-    case 'signature': {
-      const { keyId, keyRef } = loss;
-      const signer =
-        keyRef && !keyRef.isOwn ? getKeyName(keyRef) : `key ${formatFingerprint(keyId)}`;
-      return `The copy will not have the signature of ${signer}.`;
-    }
+    case 'signature':
+      return `The copy will not have the signature of ${getSignerName(loss.keyId, loss.keyRef, 'your old key')}.`;
     case 'unknownRecipient':
       return `The unknown key ${formatFingerprint(loss.keyId)} will not open the copy.`;
     case 'hiddenRecipient':

@@ -11,10 +11,9 @@ import type { RowContentProps } from '@/components/primitives/RowContent';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SwitchRow } from '@/components/primitives/SwitchRow';
 import type { Loss } from '@/services/fileCryptography/losses';
-import type { KeyRef } from '@/types/keys';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { formatFingerprint } from '@/utils/format';
-import { getKeyName } from '@/utils/keyNames';
+import { getSignerName } from '@/utils/keyNames';
 
 export interface LossAnswer {
   isAccepted: boolean;
@@ -29,17 +28,12 @@ interface LossDialogProps {
   onClose: (answer: LossAnswer | null) => void;
 }
 
-function describeSignature(keyRef: KeyRef | null): string {
-  if (!keyRef) return 'The signature of an unknown key';
-  return `The signature of ${keyRef.isOwn ? 'your old key' : getKeyName(keyRef)}`;
-}
-
 function describeLoss(loss: Loss): RowContentProps {
   switch (loss.type) {
     case 'signature':
       return {
         icon: PenOff,
-        title: describeSignature(loss.keyRef),
+        title: `The signature of ${getSignerName(loss.keyId, loss.keyRef, 'your old key')}`,
         subtitle: 'The file will no longer prove that this key signed it.',
       };
     case 'unknownRecipient':

@@ -4,8 +4,8 @@ import { RowGroup } from '@/components/primitives/RowGroup';
 import { useVisibleItems } from '@/hooks/useVisibleItems';
 import type { VerificationResult } from '@/services/fileCryptography/verificationResults';
 import { getDisplayName } from '@/utils/attachmentNames';
-import { formatCount, formatFingerprint } from '@/utils/format';
-import { getKeyName } from '@/utils/keyNames';
+import { formatCount } from '@/utils/format';
+import { getSignerName } from '@/utils/keyNames';
 
 import type { VerificationGroup } from './verificationGroups';
 
@@ -18,8 +18,7 @@ interface VerificationGroupCardProps {
 
 function describeResult({ file, signer, status }: VerificationResult): string | undefined {
   const clauses: string[] = [];
-  if (signer) clauses.push(`Signed by ${signer.isOwn ? 'you' : getKeyName(signer)}`);
-  else if (file.signerKeyId) clauses.push(`Key ${formatFingerprint(file.signerKeyId)}`);
+  if (file.signerKeyId) clauses.push(`Signed by ${getSignerName(file.signerKeyId, signer)}`);
   else if (status === 'changed') clauses.push('Unsigned');
   if (file.containsPlaintext) clauses.push('Not encrypted');
   return status === 'damaged' ? undefined : clauses.join(' · ');

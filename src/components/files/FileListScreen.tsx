@@ -5,6 +5,7 @@ import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ErrorState } from '@/components/primitives/ErrorState';
 import { Screen } from '@/components/primitives/Screen';
 import type { PressHandler } from '@/components/primitives/types';
+import { SIZES } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { FileListing } from '@/hooks/files/useFileListing';
 import type { Scan } from '@/hooks/files/useScan';
@@ -108,5 +109,5 @@ export function FileListScreen({
 
 const styles = StyleSheet.create({
   // The height of `LargeHeader`, so that the list does not move when selection mode starts.
-  header: { minHeight: 73, justifyContent: 'center' },
+  header: { minHeight: SIZES.header, justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { Logo } from '@/components/primitives/Logo';
 import { Notice } from '@/components/primitives/Notice';
 import { Screen } from '@/components/primitives/Screen';
 import { Text } from '@/components/primitives/Text';
-import { SPACING } from '@/constants/layout';
+import { MAX_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import { useUnlock } from '@/hooks/lock/useUnlock';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import type { AuthenticationResult } from '@/types/adapters';
@@ -48,7 +48,7 @@ export function LockScreen() {
         </>
       }
     >
-      <Logo size={84} />
+      <Logo size={SIZES.logo} />
       <Text variant="title" role="heading" align="center" style={styles.title}>
         Sealfolio is locked
       </Text>
@@ -62,5 +62,5 @@ export function LockScreen() {
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: SPACING.xl },
-  message: { maxWidth: 280, marginTop: SPACING.md },
+  message: { maxWidth: MAX_WIDTHS.headline, marginTop: SPACING.md },
 });

@@ -1,13 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 
 import { BottomBar } from './BottomBar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { LabeledAction } from './types';
+
+const MAX_ACTION_WIDTH = 112;
+/** Five labels fit a 360 dp screen up to this font scale. */
+const MAX_FONT_SCALE = 1.3;
 
 interface ActionBarProps {
   actions: readonly (LabeledAction & { icon: LucideIcon; isDisabled?: boolean })[];
@@ -25,8 +29,13 @@ export function ActionBar({ actions }: ActionBarProps) {
           style={styles.action}
         >
           <Icon icon={icon} size="lg" />
-          {/* Five labels fit a 360 dp screen up to this font scale. */}
-          <Text variant="smallLabel" align="center" maxFontSizeMultiplier={1.2}>
+
+          <Text
+            variant="smallLabel"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </Text>
         </Touchable>
@@ -43,12 +52,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   action: {
-    flex: 1,
-    maxWidth: 102,
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: MAX_ACTION_WIDTH,
     alignItems: 'center',
-    gap: 5,
-    paddingTop: 9,
-    paddingBottom: 5,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
+  label: { minWidth: SIZES.actionLabel },
 });

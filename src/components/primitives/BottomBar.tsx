@@ -26,6 +26,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.screen,
-    paddingVertical: 10,
+    paddingVertical: SPACING.md,
   },
 }));

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { TONES, type Tone } from '@/constants/colors';
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { CompactTouchable } from './CompactTouchable';
@@ -76,9 +76,9 @@ const styles = StyleSheet.create({
   surface: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xs,
     minHeight: SIZES.chip,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.md - SIZES.border,
     borderWidth: SIZES.border,
     borderRadius: RADII.chip,
   },

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/constants/colors';
-import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { MAX_WIDTHS, RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useEnterProgress } from '@/hooks/useEnterProgress';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: MAX_WIDTHS.dialog,
     borderWidth: SIZES.border,
     borderColor: colors.border,
     borderRadius: RADII.sheet,

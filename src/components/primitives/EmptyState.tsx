@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { MAX_WIDTHS, SPACING } from '@/constants/layout';
 
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -37,7 +37,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
-  title: { maxWidth: 250, marginTop: 18 },
-  message: { maxWidth: 324, marginTop: 10 },
-  actions: { alignSelf: 'stretch', alignItems: 'center', gap: 10, marginTop: SPACING.xl },
+  title: { maxWidth: MAX_WIDTHS.headline, marginTop: SPACING.lg },
+  message: { maxWidth: MAX_WIDTHS.message, marginTop: SPACING.sm },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xl },
 });

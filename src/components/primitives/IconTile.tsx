@@ -9,10 +9,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TILE_SIZES = {
-  small: { width: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'md' },
-  header: { width: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'lg' },
-  medium: { width: 56, borderRadius: RADII.full, iconSize: 'xl' },
-  large: { width: 76, borderRadius: RADII.full, iconSize: 'xxl' },
+  small: { length: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'md' },
+  header: { length: SIZES.iconTile, borderRadius: RADII.tile, iconSize: 'lg' },
+  medium: { length: 56, borderRadius: RADII.full, iconSize: 'xl' },
+  large: { length: 76, borderRadius: RADII.full, iconSize: 'xxl' },
 } as const;
 
 interface IconTileProps {
@@ -25,11 +25,11 @@ interface IconTileProps {
 
 export function IconTile({ icon, initial, tone = 'primary', size = 'small' }: IconTileProps) {
   const backgroundColor = useTheme().colors[TONES[tone].container];
-  const { width, borderRadius, iconSize } = TILE_SIZES[size];
+  const { length, borderRadius, iconSize } = TILE_SIZES[size];
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width, height: width, borderRadius, backgroundColor }]}
+      style={[styles.tile, { width: length, height: length, borderRadius, backgroundColor }]}
     >
       {icon ? (
         <Icon icon={icon} size={iconSize} tone={tone} />

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.sm,
-    paddingTop: 9,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
   titles: { flex: 1 },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { RADII } from '@/constants/layout';
+import { RADII, SIZES } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
@@ -34,6 +34,11 @@ export function ProgressBar({ label, value, max = 1 }: ProgressBarProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { height: 8, borderRadius: RADII.full, backgroundColor: colors.fill, overflow: 'hidden' },
+  track: {
+    height: SIZES.track,
+    borderRadius: RADII.full,
+    backgroundColor: colors.fill,
+    overflow: 'hidden',
+  },
   indicator: { flex: 1, transformOrigin: 'left', backgroundColor: colors.primary },
 }));

@@ -47,7 +47,13 @@ export function ScreenHeader({
         </CompactTouchable>
       )}
       <View style={styles.titles}>
-        <TitleBlock title={title} subtitle={subtitle} numberOfLines={1} />
+        {/* Beside icon buttons the title is a name, whose length must not move the content. */}
+        <TitleBlock
+          title={title}
+          subtitle={subtitle}
+          titleLineCount={actions ? 1 : 2}
+          subtitleLineCount={2}
+        />
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
       {primaryAction && <Button isCompact {...primaryAction} />}
@@ -61,8 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.screen,
-    paddingTop: 6,
-    paddingBottom: 9,
+    paddingVertical: SPACING.sm,
   },
   titles: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },

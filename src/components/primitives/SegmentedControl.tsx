@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { CompactTouchable } from './CompactTouchable';
@@ -59,6 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   equalWidth: { flex: 1 },
-  segment: { paddingHorizontal: 11 },
+  segment: { paddingHorizontal: SPACING.md },
   selectedSegment: { backgroundColor: colors.primary },
 }));

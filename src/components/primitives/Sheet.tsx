@@ -4,13 +4,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { MAX_WIDTHS, RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 import { useSheetMotion } from '@/hooks/useSheetMotion';
 
 import { OverlayFrame } from './OverlayFrame';
 import { TitleBlock } from './TitleBlock';
+
+const HANDLE_WIDTH = 36;
 
 interface SheetProps {
   title: string;
@@ -70,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 640,
+    maxWidth: MAX_WIDTHS.sheet,
     outlineWidth: SIZES.border,
     outlineStyle: 'solid',
     outlineColor: colors.border,
@@ -81,9 +83,9 @@ const useStyles = createThemedStyles((colors) => ({
   header: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   handle: {
     alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: 9,
+    width: HANDLE_WIDTH,
+    height: SIZES.thinTrack,
+    marginTop: SPACING.sm,
     marginBottom: SPACING.md,
     borderRadius: RADII.full,
     backgroundColor: colors.border,

@@ -63,11 +63,10 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 18,
-    minHeight: 50,
+    gap: SPACING.lg,
     // Cancels the sheet's padding, so that the ripple spans its width.
     marginHorizontal: -SPACING.screen,
-    paddingHorizontal: 20,
+    paddingHorizontal: SPACING.screen + SPACING.xs,
     paddingVertical: ROW_PADDING.vertical,
   },
   divider: { borderTopWidth: SIZES.border, borderTopColor: colors.border },

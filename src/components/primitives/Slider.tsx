@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 const THUMB_SIZE = 20;
@@ -99,11 +99,10 @@ const useStyles = createThemedStyles((colors) => ({
   target: {
     height: SIZES.touchTarget,
     justifyContent: 'center',
-    marginTop: -10,
-    marginBottom: -14,
+    marginVertical: -SPACING.md,
   },
   track: {
-    height: 4,
+    height: SIZES.thinTrack,
     borderRadius: RADII.full,
     backgroundColor: colors.border,
     overflow: 'hidden',

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { IconButton } from './IconButton';
@@ -48,11 +48,12 @@ const useStyles = createThemedStyles((colors) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingHorizontal: SPACING.xxs,
     height: SIZES.compactControl,
     borderRadius: RADII.button,
     backgroundColor: colors.fill,
   },
   // The touch targets extend past the visible track.
-  button: { marginHorizontal: -6 },
-  value: { minWidth: 25 },
+  button: { marginHorizontal: -SPACING.sm },
+  value: { minWidth: SPACING.xxl },
 }));

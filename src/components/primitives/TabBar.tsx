@@ -10,6 +10,7 @@ import { BottomFade } from './BottomFade';
 import { IconButton } from './IconButton';
 import type { PressHandler } from './types';
 
+const TAB_RADIUS = 18;
 const MAX_TAB_WIDTH = 60;
 
 interface TabBarProps<Key extends string> {
@@ -71,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: SPACING.screen,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: 10,
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
   capsule: {
@@ -80,14 +81,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-around',
     height: SIZES.tabBar,
-    paddingHorizontal: 7,
+    paddingHorizontal: SPACING.sm,
     borderWidth: SIZES.border,
     borderColor: colors.border,
     borderRadius: RADII.full,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  tab: { borderRadius: 18 },
+  tab: { borderRadius: TAB_RADIUS },
   activeTab: { backgroundColor: colors.primary },
   cameraButton: {
     width: SIZES.tabBar,

@@ -71,7 +71,7 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { gap: 6 },
+  field: { gap: SPACING.xs },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,8 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
   focusedFrame: {
     borderColor: colors.primary,
     outlineStyle: 'solid',
-    outlineWidth: 2,
-    outlineOffset: -2,
+    outlineWidth: SIZES.thickBorder,
+    outlineOffset: -SIZES.thickBorder,
   },
   invalidFrame: { borderColor: colors.error, outlineColor: colors.error },
   input: {

@@ -4,22 +4,25 @@ interface TitleBlockProps {
   title: string;
   subtitle?: string;
   variant?: 'title' | 'heading';
-  numberOfLines?: number;
+  /** The maximum number of lines. The default is no limit. */
+  titleLineCount?: number;
+  subtitleLineCount?: number;
 }
 
 export function TitleBlock({
   title,
   subtitle,
   variant = 'heading',
-  numberOfLines,
+  titleLineCount,
+  subtitleLineCount,
 }: TitleBlockProps) {
   return (
     <>
-      <Text variant={variant} role="heading" numberOfLines={numberOfLines}>
+      <Text variant={variant} role="heading" numberOfLines={titleLineCount}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
+        <Text variant="caption" tone="muted" numberOfLines={subtitleLineCount}>
           {subtitle}
         </Text>
       ) : null}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,11 +20,13 @@ import { Text } from './Text';
 export function ToastStack() {
   const styles = useStyles();
   const toasts = useToastStore((state) => state.toasts);
-  const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // Below the header, whose height follows the font scale, so that its title and buttons stay visible.
+  const top = useSafeAreaInsets().top + SIZES.header * Math.max(1, fontScale);
 
   // The live region stays mounted, because screen readers announce only changes to its content.
   return (
-    <View collapsable={false} aria-live="polite" style={[styles.stack, { top: top + SPACING.xs }]}>
+    <View collapsable={false} aria-live="polite" style={[styles.stack, { top }]}>
       <ThemeProvider preference="dark">
         {toasts.map((toast) => (
           <Toast key={toast.id} toast={toast} />
@@ -71,7 +73,7 @@ function Toast({ toast }: { toast: ToastEntry }) {
   );
 }
 
-// Only the action receives touches, so the header below a toast stays usable.
+// Only the action receives touches, so the content below a toast still scrolls.
 const useStyles = createThemedStyles((colors) => ({
   stack: {
     position: 'absolute',
@@ -85,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
-    minHeight: SIZES.button + SPACING.xs,
+    minHeight: SIZES.touchTarget,
     padding: SPACING.xs,
     borderWidth: SIZES.border,
     borderColor: colors.border,
@@ -97,9 +99,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    padding: 10,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
     pointerEvents: 'none',
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingRight: SPACING.xs },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Logo } from '@/components/primitives/Logo';
 import { TitleBlock } from '@/components/primitives/TitleBlock';
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { SetupStep } from '@/services/setup/setupStep';
 
@@ -22,7 +22,7 @@ export function SetupHeader({ step }: { step: SetupStep }) {
   return (
     <View style={styles.header}>
       <View style={styles.brand}>
-        <Logo size={44} />
+        <Logo size={SIZES.smallLogo} />
         <View>
           <TitleBlock title="Sealfolio" subtitle="Encrypted camera" />
         </View>
@@ -50,7 +50,12 @@ export function SetupHeader({ step }: { step: SetupStep }) {
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: SPACING.xl },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stepBar: { flexDirection: 'row', gap: 6 },
-  segment: { flex: 1, height: 4, borderRadius: RADII.full, backgroundColor: colors.border },
+  stepBar: { flexDirection: 'row', gap: SPACING.sm },
+  segment: {
+    flex: 1,
+    height: SIZES.thinTrack,
+    borderRadius: RADII.full,
+    backgroundColor: colors.border,
+  },
   passedSegment: { backgroundColor: colors.primary },
 }));

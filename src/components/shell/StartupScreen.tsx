@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Logo } from '@/components/primitives/Logo';
 import { Screen } from '@/components/primitives/Screen';
 import { Spinner } from '@/components/primitives/Spinner';
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 
 export function StartupScreen() {
   return (
     <Screen contentStyle={styles.content}>
-      <Logo size={84} />
+      <Logo size={SIZES.logo} />
       <Spinner label="Starting Sealfolio" />
     </Screen>
   );

@@ -18,7 +18,6 @@ function formatSubtitle({ file, index, fileCount }: ViewerPosition): string {
     ? `Deleted ${formatDate(file.trashedAt)}`
     : formatDateTime(file.capturedAt ?? file.modifiedAt);
   if (fileCount <= 1) return date;
-  // The position comes first, because a narrow screen truncates the end.
   return `${(index + 1).toLocaleString()} of ${fileCount.toLocaleString()} · ${date}`;
 }
 
@@ -34,7 +33,7 @@ export function ViewerHeader({ position }: { position: ViewerPosition }) {
         label={file.isFavorite ? 'Unfavorite' : 'Favorite'}
         tone={file.isFavorite ? 'warning' : 'default'}
         isFilled={file.isFavorite}
-        // The toast of `favoriteAction` would cover this button.
+        // The filled star confirms the change, so the toast of `favoriteAction` is not needed.
         onPress={() => setFavorite(services, [file], !file.isFavorite)}
       />
       <IconButton icon={Info} label="Info" onPress={() => setIsInfoOpen(true)} />

@@ -10,8 +10,8 @@ import type { Tone } from '@/constants/colors';
 import type { FileKeys } from '@/services/viewer/fileDetails';
 import type { FileEntry } from '@/types/files';
 import type { SignatureStatus } from '@/types/keys';
-import { formatCount, formatFingerprint, formatList } from '@/utils/format';
-import { getKeyName } from '@/utils/keyNames';
+import { formatCount, formatList } from '@/utils/format';
+import { getKeyName, getSignerName } from '@/utils/keyNames';
 
 export interface SignatureDescription {
   icon: LucideIcon;
@@ -70,9 +70,7 @@ export const SIGNATURE_DESCRIPTIONS: Record<SignatureStatus | 'changed', Signatu
 };
 
 function describeSigner({ signerKeyId }: FileEntry, { signer }: FileKeys): string | null {
-  if (signerKeyId === null) return null;
-  if (!signer) return `signed by key ${formatFingerprint(signerKeyId)}`;
-  return `signed by ${signer.isOwn ? 'you' : getKeyName(signer)}`;
+  return signerKeyId && `signed by ${getSignerName(signerKeyId, signer)}`;
 }
 
 function describeRecipients(

@@ -1,4 +1,4 @@
-import { getKeyEmail, getKeyName } from '../keyNames';
+import { getKeyEmail, getKeyName, getSignerName } from '../keyNames';
 
 const KEY = { keyId: '7F3A91C20B4DE655', isOwn: false };
 
@@ -21,6 +21,14 @@ test.each(['You', 'you', 'You\u200b'])("does not present a key named %j as the o
   const userId = `${name} <unknown@example.com>`;
 
   expect(getKeyName({ ...KEY, userId })).toBe('unknown@example.com');
+});
+
+test.each([
+  [{ ...KEY, userId: 'Accountant' }, 'Accountant'],
+  [{ ...KEY, userId: 'Owner', isOwn: true }, 'you'],
+  [null, 'key 7F3A 91C2 0B4D E655'],
+])('names the signer %j as %j', (keyRef, expectedName) => {
+  expect(getSignerName(KEY.keyId, keyRef)).toBe(expectedName);
 });
 
 test('truncates an oversized user ID', () => {

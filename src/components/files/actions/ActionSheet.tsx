@@ -9,7 +9,7 @@ import { Sheet } from '@/components/primitives/Sheet';
 import { SheetRow } from '@/components/primitives/SheetRow';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
-import { RADII, ROW_PADDING, SPACING } from '@/constants/layout';
+import { RADII, ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { FileSelection } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
@@ -68,7 +68,7 @@ export function ActionSheet({
             style={styles.quickAction}
           >
             <Icon icon={action.icon} size="lg" tone="primary" />
-            <Text variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="label" align="center" style={styles.quickActionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -90,9 +90,9 @@ export function ActionSheet({
 
 const useStyles = createThemedStyles((colors) => ({
   header: { marginHorizontal: -ROW_PADDING.horizontal },
-  quickActions: { flexDirection: 'row', gap: SPACING.sm },
+  quickActions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   quickAction: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     marginTop: SPACING.xs,
@@ -101,4 +101,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.fill,
   },
+  quickActionLabel: { minWidth: SIZES.actionLabel, paddingHorizontal: SPACING.xs },
 }));

@@ -4,6 +4,7 @@ import type { FileBadge } from '@/components/files/fileBadges';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import type { Tone } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 
 interface BadgeRowProps {
   badges: FileBadge[];
@@ -23,7 +24,7 @@ export function BadgeRow({ badges, size, neutralTone = 'default', style }: Badge
         icon ? (
           <Icon key={label} icon={icon} size={size} tone={resolveTone(tone)} />
         ) : (
-          <Text key={label} tone={resolveTone(tone)} maxFontSizeMultiplier={1} style={styles.label}>
+          <Text key={label} variant="badge" tone={resolveTone(tone)} maxFontSizeMultiplier={1}>
             {label}
           </Text>
         ),
@@ -33,6 +34,5 @@ export function BadgeRow({ badges, size, neutralTone = 'default', style }: Badge
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  label: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FAVORITE_BADGE, NOTE_BADGE } from '@/components/files/fileBadges';
 import { Card } from '@/components/primitives/Card';
 import { IconTile } from '@/components/primitives/IconTile';
-import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { RADII, ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useDaysLeftLabel } from '@/hooks/files/useDaysLeftLabel';
 import type { DirectorySummary, FileScope } from '@/types/files';
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    paddingVertical: ROW_PADDING.vertical - SIZES.border,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   mark: {

@@ -28,7 +28,7 @@ export function EntryText({ name, scope, caption, isError, children }: EntryText
           style={styles.column}
           variant="caption"
           tone={isError ? 'error' : 'muted'}
-          numberOfLines={isError ? 2 : 1}
+          numberOfLines={isError ? undefined : 2}
         >
           {caption}
         </Text>

@@ -15,6 +15,9 @@ import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
 import { useFileContext } from './useFileContext';
 
+const SELECTED_BORDER_WIDTH = 3;
+const BADGE_INSET = 2 * SELECTED_BORDER_WIDTH;
+
 // Without a line break after the date, a photo's name wraps at a hyphen inside its time.
 const CAPTURE_DATE_PATTERN = /^(\d{4}-\d\d-\d\d) (?=\d\d-)/;
 
@@ -68,18 +71,18 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedFrame: {
     ...StyleSheet.absoluteFill,
-    borderWidth: 3,
+    borderWidth: SELECTED_BORDER_WIDTH,
     borderColor: colors.primary,
     borderRadius: RADII.tile,
     backgroundColor: colors.selectionOverlay,
   },
   badges: {
     position: 'absolute',
-    left: 6,
-    bottom: 6,
-    paddingHorizontal: 6,
+    left: BADGE_INSET,
+    bottom: BADGE_INSET,
+    paddingHorizontal: BADGE_INSET,
     paddingVertical: SPACING.xs,
-    borderRadius: SPACING.sm,
+    borderRadius: RADII.badge,
     backgroundColor: colors.imageOverlay,
   },
   text: { paddingTop: 6, paddingBottom: SPACING.xs },

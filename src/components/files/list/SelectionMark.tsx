@@ -2,8 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/primitives/Icon';
-import { RADII } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+
+const MARK_SIZE = 24;
 
 interface SelectionMarkProps {
   isSelected: boolean;
@@ -29,18 +31,18 @@ export function SelectionMark({ isSelected, isOverImage }: SelectionMarkProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   mark: {
-    width: 24,
-    height: 24,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
+    borderWidth: SIZES.thickBorder,
     borderColor: colors.mutedText,
     borderRadius: RADII.full,
   },
   overImage: {
     position: 'absolute',
-    top: 6,
-    right: 6,
+    top: SPACING.sm,
+    right: SPACING.sm,
     borderColor: colors.onPrimary,
     backgroundColor: colors.scrim,
   },

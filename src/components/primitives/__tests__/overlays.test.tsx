@@ -196,6 +196,15 @@ describe('toasts', () => {
     expect(screen.getByText('Storage is full')).toBeOnTheScreen();
   });
 
+  test('replaces a status toast with a later warning', () => {
+    render(<OverlayHost>{null}</OverlayHost>);
+    act(() => showToast({ message: 'Backup finished' }));
+
+    act(() => showToast({ message: '1 file is damaged', tone: 'warning' }));
+
+    expect(screen.queryByText('Backup finished')).toBeNull();
+  });
+
   test('keeps an error that arrives in the background until the app returns', () => {
     jest.useFakeTimers();
     render(<OverlayHost>{null}</OverlayHost>);
