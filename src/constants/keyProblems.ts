@@ -11,4 +11,6 @@ export const OWNER_KEY_PROBLEMS = {
   expired: 'This key has expired. Extend it in OpenKeychain, or choose another key.',
   revoked: 'This key was revoked. Choose another key.',
   unusable: 'This key cannot encrypt. Choose a key that can both sign and encrypt.',
+  secretMissing:
+    'This key could not open your photos, because part of it is missing. Import the whole secret key in OpenKeychain, or choose another key.',
 };

@@ -81,6 +81,8 @@ export interface KeyService {
   getKeyRef(keyId: string): Promise<KeyRef | null>;
   /** Never prompts. Encrypts one byte to the key. */
   getKeyUsability(keyId: string): Promise<KeyUsability>;
+  /** Never prompts. False if the app could not decrypt what it encrypts to the key now. */
+  hasSecretKey(keyId: string): Promise<boolean>;
   /** Never prompts. Returns the armored public key, or rejects with `keyMissing`. */
   exportPublicKey(keyId: string): Promise<Uint8Array>;
   encryptData(request: EncryptRequest): Promise<void>;

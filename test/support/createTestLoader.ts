@@ -29,7 +29,7 @@ export async function createTestLoader(settings: Partial<Settings> = {}) {
   const listDecryptedPaths = () =>
     openKeychain.requestLog
       .filter(({ action }) => action === 'DECRYPT_VERIFY')
-      .map(({ inputPath }) => inputPath);
+      .flatMap(({ inputPath }) => inputPath ?? []);
 
   return { ...context, loader, firstFile, secondFile, waitForResult, viewFile, listDecryptedPaths };
 }

@@ -46,6 +46,17 @@ export async function revokeKeyPair({ privateKey }: KeyPair): Promise<KeyPair> {
   return toKeyPair(await copy.revoke());
 }
 
+/** Returns a copy in which one key has no secret part, as `gpg --export-secret-subkeys` writes. */
+export async function stripKeyPair(
+  { privateKey }: KeyPair,
+  strippedKey: 'signing' | 'encryption',
+): Promise<KeyPair> {
+  const copy = await openpgp.readPrivateKey({ binaryKey: privateKey.write() });
+  const { keyPacket } = strippedKey === 'signing' ? copy : await copy.getEncryptionKey();
+  if ('makeDummy' in keyPacket) keyPacket.makeDummy();
+  return toKeyPair(copy);
+}
+
 interface EncryptBytesOptions {
   recipients: KeyPair[];
   signer?: KeyPair;

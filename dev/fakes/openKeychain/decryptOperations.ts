@@ -3,7 +3,7 @@ import * as openpgp from 'openpgp';
 import type { OpenKeychainRequest } from '@/types/openKeychain';
 
 import type { KeychainState } from './KeychainState';
-import { getKeyId, isInsecure } from './keyProperties';
+import { canDecrypt, getKeyId, isInsecure } from './keyProperties';
 import { parseMessage, parseSignature, toBytes, type OpenPgpMessage } from './openPgpData';
 import {
   createFailure,
@@ -73,6 +73,15 @@ async function decryptWithKey(
   );
 }
 
+async function findSecretKey(state: KeychainState, message: OpenPgpMessage) {
+  for (const subkeyId of message.getEncryptionKeyIDs()) {
+    const key = state.findKeyBySubkeyId(subkeyId);
+    if (!key?.isPrivate() || !state.allowedKeyIds.has(getKeyId(key))) continue;
+    if (await canDecrypt(key, subkeyId)) return key;
+  }
+  return null;
+}
+
 async function decryptInput(state: KeychainState, input: Uint8Array): Promise<OperationResult> {
   const message = await parseMessage(input);
   const [dataPacket] = message.packets.filterByTag(
@@ -84,15 +93,13 @@ async function decryptInput(state: KeychainState, input: Uint8Array): Promise<Op
   const isSeipdV2 = 'version' in dataPacket && dataPacket.version === 2;
   if (isSeipdV2) return createFailure(NO_KEY_MESSAGE);
 
-  const recipientKeys = message
-    .getEncryptionKeyIDs()
-    .flatMap((keyId) => state.findKeyBySubkeyId(keyId) ?? []);
-  const isAllowed = (key: openpgp.Key) => state.allowedKeyIds.has(getKeyId(key));
-  const secretKey = recipientKeys.filter(isAllowed).find((key) => key.isPrivate());
+  const secretKey = await findSecretKey(state, message);
   if (!secretKey) {
     // The permission is checked before the secret part, so a public key also causes the prompt.
-    const candidateKeys = recipientKeys
-      .filter((key) => !isAllowed(key))
+    const candidateKeys = message
+      .getEncryptionKeyIDs()
+      .flatMap((keyId) => state.findKeyBySubkeyId(keyId) ?? [])
+      .filter((key) => !state.allowedKeyIds.has(getKeyId(key)))
       .map((key) => toCandidateKey(key, key.isPrivate()));
     if (candidateKeys.length === 0) return createFailure(NO_KEY_MESSAGE);
     return requirePrompt('allowKey', candidateKeys);

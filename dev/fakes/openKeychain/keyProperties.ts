@@ -1,4 +1,4 @@
-import type { Key, Subkey } from 'openpgp';
+import type { Key, KeyID, PrivateKey, Subkey } from 'openpgp';
 
 import { formatKeyId, isFulfilled } from './openPgpData';
 
@@ -33,6 +33,11 @@ export function isInsecure(key: Key | Subkey): boolean {
 
 export function canEncrypt(key: Key): Promise<boolean> {
   return isFulfilled(key.getEncryptionKey());
+}
+
+/** True if the subkey `subkeyId` has a secret part and may encrypt. It may be expired or revoked. */
+export function canDecrypt(key: PrivateKey, subkeyId: KeyID): Promise<boolean> {
+  return isFulfilled(key.getDecryptionKeys(subkeyId, null));
 }
 
 export function canSign(key: Key): Promise<boolean> {

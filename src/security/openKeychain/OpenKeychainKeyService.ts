@@ -15,7 +15,7 @@ import { decryptData } from './decryptData';
 import { createDetachedSignature, verifyDetachedSignature } from './detachedSignatures';
 import { encryptData } from './encryptData';
 import { exportKey, getKeyRef } from './keyLookup';
-import { getKeyUsability } from './keyProbes';
+import { getKeyUsability, hasSecretKey } from './keyProbes';
 import { selectPublicKeys, selectSecretKey } from './keySelection';
 import type { OperationContext } from './operationContext';
 import { isUnavailableError, RequestQueue } from './RequestQueue';
@@ -87,6 +87,10 @@ export class OpenKeychainKeyService implements KeyService {
 
   getKeyUsability(keyId: string): Promise<KeyUsability> {
     return getKeyUsability(this.context, keyId);
+  }
+
+  hasSecretKey(keyId: string): Promise<boolean> {
+    return hasSecretKey(this.context, keyId);
   }
 
   exportPublicKey(keyId: string): Promise<Uint8Array> {

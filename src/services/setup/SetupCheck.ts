@@ -10,7 +10,7 @@ import type { Services } from '../Services';
 
 export interface SetupStatus {
   connectionStatus: ConnectionStatus | 'checking';
-  /** Null until a key is chosen, and while the key manager does not supply it. */
+  /** Null until a key is chosen, and while the key manager cannot decrypt with it. */
   ownerKey: KeyRef | null;
 }
 
@@ -71,7 +71,7 @@ export class SetupCheck {
     const { database, keyService, settingsStore } = this.dependencies;
     const { ownKeyId } = settingsStore.getSettings();
     const keyRef = ownKeyId ? await keyService.getKeyRef(ownKeyId) : null;
-    if (!keyRef) return null;
+    if (!keyRef || !(await keyService.hasSecretKey(ownKeyId))) return null;
     const ownerKey = { ...keyRef, isOwn: true };
     // The row is only a cache, and a full disk must not keep the user from deleting files.
     await ignoreFailure(saveKeyRef(database, ownerKey));

@@ -1,3 +1,4 @@
+import { chooseOwnerKey } from '@/services/setup/chooseOwnerKey';
 import { Hold } from '@dev/fakes/openKeychain/Hold';
 import {
   createTestServices,
@@ -64,8 +65,7 @@ test('keeps the frame until Setup check passes, and lets its prompt open', async
   const { services } = await startTestServices(adapters);
   expect(services.captureJobStore.getJobs()).toMatchObject([{ state: 'captured' }]);
 
-  await services.keyService.requestConnection();
-  await services.setupCheck.refreshStatus();
+  await chooseOwnerKey(services, 'existing');
   await waitForCaptureJobs(services);
 
   expect(await listFiles(services)).toHaveLength(1);

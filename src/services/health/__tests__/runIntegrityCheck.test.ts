@@ -123,7 +123,9 @@ describe('interruption', () => {
     const context = await createTestServices();
     for (const name of ['A.jpg', 'B.jpg', 'C.jpg']) await addTestFile(context.services, name);
     const countDecryptions = () =>
-      context.openKeychain.requestLog.filter(({ action }) => action === 'DECRYPT_VERIFY').length;
+      context.openKeychain.requestLog.filter(
+        ({ action, inputPath }) => action === 'DECRYPT_VERIFY' && inputPath,
+      ).length;
     return { ...context, countDecryptions };
   }
 
