@@ -21,7 +21,7 @@ import { checkFileHealth, type HealthDependencies } from './checkFileHealth';
 
 export type RepairDependencies = HealthDependencies & Pick<Services, 'documentStore'>;
 
-interface Repair {
+export interface Repair {
   file: FileEntry;
   /** True if the replaced version may be intact, so that it was kept under a numbered name. */
   hasKeptCopy: boolean;

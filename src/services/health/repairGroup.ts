@@ -1,3 +1,5 @@
+import { markFilesBackedUp } from '@/database/backup/coverage';
+import { listOwnManifestNames } from '@/database/backup/manifests';
 import {
   countGroupFiles,
   deleteMissingRows,
@@ -6,14 +8,16 @@ import {
 } from '@/database/health/healthGroups';
 import type { FileEntry } from '@/types/files';
 import type { RepairableGroup } from '@/types/health';
-import { hasErrorCode } from '@/utils/errors';
+import { hasErrorCode, ignoreFailure } from '@/utils/errors';
 
+import { openBackupContext } from '../backup/backupContext';
+import { readManifest } from '../backup/manifestFiles';
 import type { BatchFailure } from '../batch/runBatch';
 import { findSignedFile } from '../files/attachments';
 import type { StorageDependencies } from '../Services';
 import { checkFileHealth } from './checkFileHealth';
 import { isTaskFailure, processFiles } from './processFiles';
-import { repairFile, type RepairDependencies } from './repairFile';
+import { repairFile, type Repair, type RepairDependencies } from './repairFile';
 import { assertAccessible, scanAllFiles } from './scanAllFiles';
 
 export interface RepairReport {
@@ -40,6 +44,20 @@ function affectsEveryRepair(error: unknown): boolean {
   );
 }
 
+/** A copy on the drive is not enough: an interrupted backup leaves copies that no manifest names. */
+async function markRepairsBackedUp(dependencies: RepairDependencies, files: FileEntry[]) {
+  if (files.length === 0) return;
+  const context = await openBackupContext(dependencies);
+  const [name] = await listOwnManifestNames(context.database, context.repository.destination.id);
+  if (!name) return;
+  const manifest = await readManifest(context, name);
+  const hashes = new Set(manifest.files.map(({ sha256 }) => sha256));
+  await markFilesBackedUp(
+    context.database,
+    files.filter(({ sha256 }) => sha256 !== null && hashes.has(sha256)),
+  );
+}
+
 /** Repairs each file of `group` that the backup holds, and continues past those that fail. */
 export function repairGroup(
   dependencies: RepairDependencies,
@@ -51,25 +69,28 @@ export function repairGroup(
     await scanAllFiles(dependencies, control.signal);
 
     const filter: GroupFilter = { group, subset: 'repairable' };
-    const report: RepairReport = { repairedCount: 0, keptCopyCount: 0, failures: [] };
+    const repairs: Repair[] = [];
+    const failures: RepairReport['failures'] = [];
     await processFiles(
       {
         initialProgress: { completedCount: 0, totalCount: await countGroupFiles(database, filter) },
         listPage: (page) => listGroupFiles(database, filter, page),
         async processFile(file) {
           try {
-            const { hasKeptCopy } = await repairAndCheckFile(dependencies, file);
-            report.repairedCount += 1;
-            if (hasKeptCopy) report.keptCopyCount += 1;
+            repairs.push(await repairAndCheckFile(dependencies, file));
           } catch (error) {
             if (affectsEveryRepair(error)) throw error;
-            report.failures.push({ item: { name: file.name }, error });
+            failures.push({ item: { name: file.name }, error });
           }
         },
       },
       control,
     );
-    return report;
+    const repairedFiles = repairs.map(({ file }) => file);
+    // The files are repaired even if this fails, and the next backup marks them.
+    await ignoreFailure(markRepairsBackedUp(dependencies, repairedFiles));
+    const keptCopyCount = repairs.filter(({ hasKeptCopy }) => hasKeptCopy).length;
+    return { repairedCount: repairs.length, keptCopyCount, failures };
   });
 }
 

@@ -3,11 +3,12 @@ import { setFavorite } from '@/services/favorites/setFavorite';
 import { dismissMissingFiles, repairGroup } from '@/services/health/repairGroup';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
 import type { Services } from '@/services/Services';
+import type { RepairableGroup } from '@/types/health';
 import { PROVIDER_STORAGE_PATH } from '@dev/fakes/storagePaths';
-import { createTestServices } from '@test/support/createTestServices';
+import { createTestServices, type TestContext } from '@test/support/createTestServices';
 import { FAULT_TYPES, injectFaults } from '@test/support/faultInjection';
 import { addDetachedSignature } from '@test/support/fileCryptography';
-import { backUpToDrive } from '@test/support/testBackup';
+import { backUpToDrive, countPendingFiles } from '@test/support/testBackup';
 import { addTestFile, listFiles, listPathsBelow, modifyByte } from '@test/support/testFiles';
 import { getGroupNames, listGroup } from '@test/support/testHealth';
 import { encryptBytes } from '@test/support/testKeys';
@@ -135,6 +136,36 @@ describe('a missing file', () => {
 
     expect(await getGroupNames(services)).toEqual({ missing: ['B.jpg.asc'] });
     expect(await listFiles(services)).toEqual([]);
+  });
+});
+
+describe.each<[RepairableGroup, (context: TestContext, path: string) => Promise<void>]>([
+  ['damaged', ({ fileStore }, path) => fileStore.writeBytes(path, new Uint8Array(8))],
+  ['missing', ({ fileStore }, path) => fileStore.deletePath(path)],
+])('a %s file, after its repair,', (group, destroyFile) => {
+  async function destroyAndRepair(context: TestContext, path: string): Promise<void> {
+    await destroyFile(context, path);
+    await runIntegrityCheck(context.services);
+    expect(await repairGroup(context.services, group)).toMatchObject({ repairedCount: 1 });
+  }
+
+  test('counts as backed up', async () => {
+    const context = await createBackedUpPhoto();
+
+    await destroyAndRepair(context, context.file.path);
+
+    expect(await countPendingFiles(context)).toBe(0);
+  });
+
+  test('does not count as backed up if its backup stopped before the manifest', async () => {
+    const context = await createBackedUpPhoto();
+    const file = await addTestFile(context.services, 'B.jpg');
+    context.openKeychain.failNextRequest('SIGN_AND_ENCRYPT');
+    await expect(backUpToDrive(context)).rejects.toMatchObject({ code: 'encryptionFailed' });
+
+    await destroyAndRepair(context, file.path);
+
+    expect(await countPendingFiles(context)).toBe(1);
   });
 });
 
