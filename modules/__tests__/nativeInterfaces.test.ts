@@ -85,3 +85,8 @@ test.each(PACKAGE_NAMES)('%s has no Coroutine lambda without an arrow', (package
 
   expect(ambiguousDeclarations).toEqual([]);
 });
+
+// Expo drops the callback of a contract when the activity is destroyed, so the call never settles.
+test.each(PACKAGE_NAMES)('%s registers no activity contract', (packageName) => {
+  expect(readKotlinSources(packageName).join('\n')).not.toContain('RegisterActivityContracts');
+});
