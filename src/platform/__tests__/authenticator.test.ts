@@ -1,9 +1,15 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
 
 import { authenticator } from '../authenticator';
 
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
   SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
 }));
@@ -40,4 +46,13 @@ test.each([
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
 
   expect(await authenticator.authenticateUser('Unlock')).toBe(expected);
+});
+
+test('prompts again when an earlier prompt never reported its result', async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'app_cancel' });
+  jest.mocked(cancelAuthenticate).mockImplementationOnce(async () => {
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+  });
+
+  expect(await authenticator.authenticateUser('Unlock')).toBe('success');
 });
