@@ -1,3 +1,4 @@
+import { PARTIAL_EXPORT_NAME } from '@/services/transfer/exportFile';
 import type { ExternalDirectory, ExternalFile, SystemPicker } from '@/types/documents';
 import type { FileStore } from '@/types/fileStore';
 import { getBaseName, isPathWithin, joinPath } from '@/utils/paths';
@@ -43,9 +44,20 @@ export class BrowserDocumentStore extends FakeDocumentStore implements SystemPic
 
   override async copyFromPath(sourcePath: string, uri: string): Promise<void> {
     await super.copyFromPath(sourcePath, uri);
+    await this.downloadDocument(uri);
+  }
+
+  override async renameDocument(uri: string, name: string): Promise<string> {
+    const renamedUri = await super.renameDocument(uri, name);
+    await this.downloadDocument(renamedUri);
+    return renamedUri;
+  }
+
+  private async downloadDocument(uri: string): Promise<void> {
     const path = this.getPath(uri);
-    if (isPathWithin(path, TRANSFER_PATH)) {
-      downloadFile(getBaseName(path), await this.readDocument(uri));
+    const name = getBaseName(path);
+    if (isPathWithin(path, TRANSFER_PATH) && name !== PARTIAL_EXPORT_NAME) {
+      downloadFile(name, await this.readDocument(uri));
     }
   }
 }

@@ -21,6 +21,18 @@ async function listChildren(directoryUri: string): Promise<ExternalItem[]> {
   }));
 }
 
+/** Android's storage provider can throw FileNotFoundException after a rename that succeeded. */
+async function renameChild(uri: string, name: string, directoryUri: string): Promise<string> {
+  try {
+    return await documentModule.renameDocument(uri, name);
+  } catch (error) {
+    if (await findMetadata(uri)) throw error;
+    const renamedChild = (await listChildren(directoryUri)).find((child) => child.name === name);
+    if (!renamedChild) throw error;
+    return renamedChild.uri;
+  }
+}
+
 async function checkAccess(directoryUri: string): Promise<DirectoryAccess> {
   if (!(await documentModule.hasPersistedGrant(directoryUri))) return 'revoked';
   return (await findMetadata(directoryUri)) ? 'available' : 'missing';
@@ -35,8 +47,8 @@ export const documentStore: DocumentStore = {
   createFile: (uri, name) => accessDocument(uri, () => documentModule.createFile(uri, name)),
   createDirectory: (uri, name) =>
     accessDocument(uri, () => documentModule.createDirectory(uri, name)),
-  renameDocument: (uri, name) =>
-    accessDocument(uri, () => documentModule.renameDocument(uri, name)),
+  renameDocument: (uri, name, directoryUri) =>
+    accessDocument(uri, () => renameChild(uri, name, directoryUri)),
   deleteDocument: (uri) => accessDocument(uri, () => documentModule.deleteDocument(uri)),
   computeSha256: (uri) => accessDocument(uri, () => documentModule.computeSha256(uri)),
   getDirectoryAccess: (uri) => accessDocument(uri, () => checkAccess(uri)),

@@ -37,8 +37,8 @@ export interface DocumentStore {
   createFile(directoryUri: string, name: string): Promise<string>;
   /** Returns the URI of the directory. The provider picks another name if `name` is taken. */
   createDirectory(directoryUri: string, name: string): Promise<string>;
-  /** Returns the URI after the rename. */
-  renameDocument(uri: string, name: string): Promise<string>;
+  /** Renames a child of `directoryUri` and returns its new URI. Some providers cannot rename. */
+  renameDocument(uri: string, name: string, directoryUri: string): Promise<string>;
   deleteDocument(uri: string): Promise<void>;
   computeSha256(uri: string): Promise<string>;
   /** Checks a directory that was picked with `persistAccess`. */

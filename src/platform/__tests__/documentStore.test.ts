@@ -6,6 +6,11 @@ jest.mock('../../../modules/app-storage');
 
 const nativeModule = jest.mocked(documentModule);
 const URI = 'content://drive/tree/1/document/1';
+const PARENT_URI = 'content://drive/tree/1/document/0';
+
+beforeEach(() => {
+  nativeModule.getMetadata.mockResolvedValue({ encodedName: 'old', sizeBytes: 1 });
+});
 
 describe.each([
   ['copyToPath', (uri: string) => documentStore.copyToPath(uri, '/a'), [URI, '/a']],
@@ -13,7 +18,11 @@ describe.each([
   ['listDirectory', documentStore.listDirectory, [URI]],
   ['createFile', (uri: string) => documentStore.createFile(uri, 'a'), [URI, 'a']],
   ['createDirectory', (uri: string) => documentStore.createDirectory(uri, 'a'), [URI, 'a']],
-  ['renameDocument', (uri: string) => documentStore.renameDocument(uri, 'a'), [URI, 'a']],
+  [
+    'renameDocument',
+    (uri: string) => documentStore.renameDocument(uri, 'a', PARENT_URI),
+    [URI, 'a'],
+  ],
   ['deleteDocument', documentStore.deleteDocument, [URI]],
   ['computeSha256', documentStore.computeSha256, [URI]],
 ] as const)('%s', (method, runOperation, expectedArguments) => {
@@ -62,4 +71,24 @@ test.each([
   nativeModule.getMetadata.mockImplementation(getMetadata);
 
   expect(await documentStore.getDirectoryAccess(URI)).toBe(expected);
+});
+
+describe('a rename that throws although its source is gone', () => {
+  const child = { uri: `${URI}0`, isDirectory: false, encodedName: 'new', sizeBytes: 1 };
+
+  beforeEach(() => {
+    nativeModule.renameDocument.mockRejectedValue({ code: 'fileNotFound', message: 'failed' });
+    nativeModule.getMetadata.mockResolvedValue(null);
+    nativeModule.listDirectory.mockResolvedValue([child]);
+  });
+
+  test('succeeds if the directory has the new name', async () => {
+    expect(await documentStore.renameDocument(URI, 'new', PARENT_URI)).toBe(child.uri);
+  });
+
+  test('fails if it does not', async () => {
+    const renaming = documentStore.renameDocument(URI, 'other', PARENT_URI);
+
+    await expect(renaming).rejects.toMatchObject({ code: 'fileNotFound' });
+  });
 });

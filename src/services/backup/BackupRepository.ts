@@ -114,9 +114,11 @@ export class BackupRepository {
       }
       // A backup deletes nothing, not even a copy that failed its check.
       const damagedItem = listing.get(foldCase(name));
-      if (damagedItem) await documentStore.renameDocument(damagedItem.uri, `${name}.damaged`);
+      if (damagedItem) {
+        await documentStore.renameDocument(damagedItem.uri, `${name}.damaged`, directoryUri);
+      }
       listing.delete(foldCase(name));
-      const uri = await documentStore.renameDocument(temporaryUri, name);
+      const uri = await documentStore.renameDocument(temporaryUri, name, directoryUri);
       listing.set(foldCase(name), { uri, name, isDirectory: false, sizeBytes: null });
     } catch (error) {
       // If this fails too, the next write to the directory deletes the file.

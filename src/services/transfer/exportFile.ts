@@ -5,6 +5,8 @@ import { ignoreFailure, OperationCanceled } from '@/utils/errors';
 
 type Dependencies = Pick<Services, 'documentStore' | 'fileStore'>;
 
+export const PARTIAL_EXPORT_NAME = 'Unfinished copy.partial';
+
 /** The caller has the user confirm the export of each source with `containsPlaintext`. */
 export interface ExportSource extends Pick<FileEntry, 'path' | 'name' | 'containsPlaintext'> {
   /** The directories between the picked directory and the file. */
@@ -32,7 +34,10 @@ async function writeDocument(
   }
 }
 
-/** Copies the stored bytes to a document that the user creates in the system picker. */
+/**
+ * Copies the stored bytes to a document that the user creates in the system picker. It is written
+ * in place, because the grant does not cover its directory.
+ */
 export async function exportToSaveTarget(
   dependencies: Dependencies & Pick<Services, 'systemPicker'>,
   source: ExportSource,
@@ -42,10 +47,19 @@ export async function exportToSaveTarget(
   await writeDocument(dependencies, source, uri);
 }
 
+/** The copy gets its name only when it is complete, unless the provider cannot rename. */
 export async function exportToDirectory(
   dependencies: Dependencies,
   item: ExportItem,
 ): Promise<void> {
-  const uri = await dependencies.documentStore.createFile(item.directoryUri, item.name);
-  await writeDocument(dependencies, item, uri);
+  const { documentStore } = dependencies;
+  const { directoryUri, name } = item;
+  const temporaryUri = await documentStore.createFile(directoryUri, PARTIAL_EXPORT_NAME);
+  await writeDocument(dependencies, item, temporaryUri);
+  try {
+    await documentStore.renameDocument(temporaryUri, name, directoryUri);
+  } catch {
+    await ignoreFailure(documentStore.deleteDocument(temporaryUri));
+    await writeDocument(dependencies, item, await documentStore.createFile(directoryUri, name));
+  }
 }

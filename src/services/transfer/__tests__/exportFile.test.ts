@@ -6,7 +6,7 @@ import { exportToDirectory, exportToSaveTarget } from '@/services/transfer/expor
 import { prepareExport } from '@/services/transfer/prepareExport';
 import { shareFile } from '@/services/transfer/shareFile';
 import type { FileSelection } from '@/types/files';
-import { OperationCanceled } from '@/utils/errors';
+import { AppError, OperationCanceled } from '@/utils/errors';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
 import {
   addExternalFile,
@@ -122,6 +122,31 @@ describe('exportToDirectory', () => {
     await exportSelection({ files: [], directories: [directory] });
 
     expect(await listDrivePaths()).toEqual(['Tax (2)/a.jpg.asc']);
+  });
+
+  test('does not use the final name while a file is incomplete', async () => {
+    const file = await addTestFile(context.services, 'a.jpg');
+    let pathsDuringCopy: string[] = [];
+    jest.spyOn(context.documentStore, 'copyFromPath').mockImplementation(async () => {
+      pathsDuringCopy = await listDrivePaths();
+    });
+
+    await exportSelection({ files: [file], directories: [] });
+
+    expect(pathsDuringCopy).toEqual(['Unfinished copy.partial']);
+  });
+
+  test('writes in place if the provider cannot rename', async () => {
+    const { services, documentStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    const error = new AppError('storageFailed', 'Rename not supported');
+    jest.spyOn(documentStore, 'renameDocument').mockRejectedValue(error);
+
+    await exportSelection({ files: [file], directories: [] });
+
+    expect(await documentStore.listDirectory(driveUri)).toMatchObject([
+      { name: 'a.jpg.asc', sizeBytes: file.sizeBytes },
+    ]);
   });
 
   test('keeps only complete files when the drive fills up', async () => {
