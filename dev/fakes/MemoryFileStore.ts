@@ -152,6 +152,11 @@ export class MemoryFileStore implements FileStore {
     return Buffer.from(digest).toString('hex');
   }
 
+  async findText(path: string, text: string, range: ByteRange): Promise<number | null> {
+    const index = Buffer.from((await this.readBytes(path, range)).buffer).indexOf(text);
+    return index < 0 ? null : range.offset + index;
+  }
+
   async getFreeBytes(path: string): Promise<number> {
     return this.freeBytes[getVolume(path)];
   }

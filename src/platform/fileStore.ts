@@ -68,6 +68,8 @@ export const fileStore: FileStore = {
     mapStorageErrors(() => fileModule.renamePath(sourcePath, targetPath, overwrite)),
   deletePath: (path) => mapStorageErrors(() => fileModule.deletePath(path)),
   computeSha256: (path) => mapStorageErrors(() => fileModule.computeSha256(path)),
+  findText: (path, text, { offset, length }) =>
+    mapStorageErrors(() => fileModule.findText(path, text, offset, length)),
   getFreeBytes: (path) => mapStorageErrors(() => fileModule.getUsableBytes(path)),
   getImageUri: convertPathToUri,
 };

@@ -49,6 +49,8 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
   /** Returns 64 lowercase hex digits, computed natively. */
   computeSha256(path: string): Promise<string>;
+  /** Returns the file offset of the first ASCII `text` within `range`, searched natively. */
+  findText(path: string, text: string, range: ByteRange): Promise<number | null>;
   /** Returns the bytes that the app can still write to the volume of the existing `path`. */
   getFreeBytes(path: string): Promise<number>;
   /** Returns a URI from which an image view loads `path`. */

@@ -8,7 +8,7 @@ import type { TestContext } from '@test/support/createTestServices';
 import { LeakScanner } from '@test/support/LeakScanner';
 import { buildZip } from '@test/support/testArchives';
 import { backUpToDrive } from '@test/support/testBackup';
-import { addTestFile } from '@test/support/testFiles';
+import { addExternalFile, addTestFile } from '@test/support/testFiles';
 import { createTestImage, PLAINTEXT_MARKER } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
 import { concatBytes } from '@test/support/testPackets';
@@ -31,19 +31,50 @@ async function addDocument(name: string, bytes: Uint8Array) {
   return { ...externalFile, path };
 }
 
-describe('plaintext that the index lists as encrypted', () => {
+async function replaceUnnoticed(): Promise<FileEntry> {
+  const file = await addTestFile(context.services, 'a.jpg', {
+    directoryId: 'private',
+    sign: false,
+  });
+  const source = await addDocument('a.jpg', Buffer.concat([createTestImage()], file.sizeBytes));
+  await context.fileStore.copyFile(source.path, file.path, Date.parse(file.modifiedAt));
+  return file;
+}
+
+/** Returns content that has a message at its start, and one at its end too if it is armored. */
+async function createMixedContent(armor: boolean): Promise<Uint8Array> {
+  const message = await encryptBytes(createTestImage(), {
+    recipients: [context.keys.owner],
+    armor,
+  });
+  return concatBytes(message, PLAINTEXT_MARKER, armor ? message : []);
+}
+
+async function scanMixedFile(armor: boolean): Promise<FileEntry> {
+  const { services, storagePaths } = context;
+  scanner.allowedPaths.push(`${storagePaths.appPublicDirectory}/a.gpg`);
+  return addExternalFile(services, 'a.gpg', await createMixedContent(armor));
+}
+
+describe.each([
+  ['that the index lists as encrypted', replaceUnnoticed],
+  ['after a binary message', () => scanMixedFile(false)],
+  ['between two armored messages', () => scanMixedFile(true)],
+])('plaintext %s', (_, createFile) => {
   let file: FileEntry;
 
   beforeEach(async () => {
-    file = await addTestFile(context.services, 'a.jpg', { directoryId: 'private', sign: false });
-    const source = await addDocument('a.jpg', Buffer.concat([createTestImage()], file.sizeBytes));
-    await context.fileStore.copyFile(source.path, file.path, Date.parse(file.modifiedAt));
+    file = await createFile();
     scanner.allowedPaths.push(file.path);
     context.systemPicker.queueSaveTarget();
   });
 
   test.each<[string, (context: TestContext) => Promise<unknown>]>([
-    ['a move to a shared location', ({ services }) => moveFile(services, file.id, 'appPublic')],
+    [
+      'a copy in a shared location',
+      ({ services }) =>
+        addFile(services, { sourcePath: file.path, name: 'b.gpg', directoryId: 'appPublic' }),
+    ],
     ['Share', ({ services }) => shareFile(services, file)],
     ['Copy out to a file', ({ services }) => exportToSaveTarget(services, file)],
     [
@@ -59,12 +90,30 @@ describe('plaintext that the index lists as encrypted', () => {
   });
 
   test('never reaches the backup drive', async () => {
-    const { failures } = await backUpToDrive(context);
+    await backUpToDrive(context);
 
-    expect(failures).toMatchObject([{ error: { code: 'backupSourceDamaged' } }]);
     expect(await scanner.findLeaks()).toEqual([]);
   });
 });
+
+test('plaintext that the index lists as encrypted cannot move to a shared location', async () => {
+  const { id } = await replaceUnnoticed();
+
+  const move = moveFile(context.services, id, 'appPublic');
+
+  await expect(move).rejects.toMatchObject({ code: 'plaintextNotAllowed' });
+});
+
+test.each([false, true])(
+  'Copy in encrypts a message with armor=%s and plaintext',
+  async (armor) => {
+    const externalFile = await addDocument('a.jpg.gpg', await createMixedContent(armor));
+
+    await importFile(context.services, externalFile, 'appPublic');
+
+    expect(await scanner.findLeaks()).toEqual([]);
+  },
+);
 
 describe('an armored message that is longer than its header read', () => {
   let message: Uint8Array;

@@ -133,6 +133,19 @@ export class NodeFileStore implements FileStore {
     return hash.digest('hex');
   }
 
+  findText(path: string, text: string, { offset, length }: ByteRange): Promise<number | null> {
+    return withFileHandle(path, 'r', async (handle) => {
+      const buffer = Buffer.allocUnsafe(MIB + text.length);
+      for (let position = offset; position < offset + length; position += MIB) {
+        const readLength = Math.min(buffer.length, offset + length - position);
+        const { bytesRead } = await handle.read(buffer, 0, readLength, position);
+        const index = buffer.subarray(0, bytesRead).indexOf(text);
+        if (index >= 0) return position + index;
+      }
+      return null;
+    });
+  }
+
   async getFreeBytes(path: string): Promise<number> {
     const { bavail, bsize } = await fs.statfs(path).catch(throwAppError);
     return bavail * bsize;

@@ -1,16 +1,35 @@
+import { randomBytes } from 'node:crypto';
 import { deflateRawSync, gzipSync } from 'node:zlib';
 
 import { DEFAULT_LOCATION } from '@/constants/locations';
+import { PacketTag } from '@/security/packets/packet';
 import { ArchiveExtraction } from '@/services/archive/ArchiveExtraction';
 import { createDirectory } from '@/services/directories/createDirectory';
 import type { Services } from '@/services/Services';
 import { getErrorCode } from '@/utils/errors';
 
 import { addExternalFile, listPathsBelow } from './testFiles';
-import { createSyntheticMessage } from './testPackets';
+import {
+  concatBytes,
+  createPacket,
+  createSessionKeyPacket,
+  createSyntheticMessage,
+} from './testPackets';
 
 /** Has the header of an encrypted message, which is all that zipping and unzipping read of it. */
 export const CIPHERTEXT = createSyntheticMessage(['0123456789ABCDEF']);
+
+/** Returns a message of `sizeBytes` with random data, which does not compress. */
+export function createCiphertext(sizeBytes: number): Buffer {
+  const createMessage = (data: Uint8Array) =>
+    concatBytes(
+      createSessionKeyPacket('0123456789ABCDEF'),
+      createPacket(PacketTag.protectedData, [1], data),
+    );
+  return Buffer.from(
+    createMessage(randomBytes(sizeBytes - createMessage(new Uint8Array()).length)),
+  );
+}
 
 /** Each optional field overrides what a correct writer would record. */
 export interface TestZipEntry {

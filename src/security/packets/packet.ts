@@ -58,7 +58,7 @@ export function readDefiniteLength(bytes: Uint8Array, offset: number): BodyLengt
   return { fieldBytes: 5, bodyBytes: readUint(bytes, offset + 1, 4), isDefinite: true };
 }
 
-function readCurrentFormatLength(bytes: Uint8Array, offset: number): BodyLength {
+export function readCurrentFormatLength(bytes: Uint8Array, offset: number): BodyLength {
   const firstByte = readUint(bytes, offset);
   const isPartial = firstByte >= 224 && firstByte < 255;
   return isPartial
@@ -72,6 +72,14 @@ function readLegacyFormatLength(bytes: Uint8Array, offset: number, lengthType: n
   return { fieldBytes, bodyBytes: readUint(bytes, offset, fieldBytes), isDefinite: true };
 }
 
+/** Reads the tag byte at `offset` and the length field after it. */
+export function readPacketHeader(bytes: Uint8Array, offset: number): BodyLength & { tag: number } {
+  const tagByte = readUint(bytes, offset);
+  return (tagByte & 0x40) === 0
+    ? { tag: (tagByte >> 2) & 0x0f, ...readLegacyFormatLength(bytes, offset + 1, tagByte & 0x03) }
+    : { tag: tagByte & 0x3f, ...readCurrentFormatLength(bytes, offset + 1) };
+}
+
 /**
  * Yields the packets of `bytes` without copying (RFC 9580, section 4.2). It stops after an
  * incomplete packet. A byte that starts no packet yields an incomplete one with the reserved tag 0.
@@ -79,16 +87,11 @@ function readLegacyFormatLength(bytes: Uint8Array, offset: number, lengthType: n
 export function* readPackets(bytes: Uint8Array): Generator<Packet> {
   let offset = 0;
   while (offset < bytes.length) {
-    const tagByte = readUint(bytes, offset);
-    if ((tagByte & 0x80) === 0) {
+    if ((readUint(bytes, offset) & 0x80) === 0) {
       yield { tag: 0, body: bytes.subarray(offset), isComplete: false };
       return;
     }
-    const isCurrentFormat = (tagByte & 0x40) !== 0;
-    const tag = isCurrentFormat ? tagByte & 0x3f : (tagByte >> 2) & 0x0f;
-    const { fieldBytes, bodyBytes, isDefinite } = isCurrentFormat
-      ? readCurrentFormatLength(bytes, offset + 1)
-      : readLegacyFormatLength(bytes, offset + 1, tagByte & 0x03);
+    const { tag, fieldBytes, bodyBytes, isDefinite } = readPacketHeader(bytes, offset);
     const bodyOffset = offset + 1 + fieldBytes;
     offset = bodyOffset + bodyBytes;
     const isComplete = isDefinite && offset <= bytes.length;

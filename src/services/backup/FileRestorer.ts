@@ -45,7 +45,9 @@ function addObject(
     // Recorded first, because a repeated restore does not read the object of a stored file again.
     const record = { ...object, verifiedModifiedAt: modifiedAt };
     await saveObjectRecord(context.database, context.repository.destination.id, record);
-    if (!isWrapped(object)) return addFile(context, { ...newFile, sourcePath: objectPath });
+    if (!isWrapped(object)) {
+      return addFile(context, { ...newFile, sourcePath: objectPath, inspectionDepth: 'ends' });
+    }
     try {
       return await context.plaintextStore.withWorkingFile(async (sourcePath) => {
         await unwrapObject(context, object, objectPath, sourcePath);

@@ -86,8 +86,12 @@ function writeWrappedObject(context: BackupContext, file: HashedFile): Promise<B
 /** Copies `file` to the destination, and encrypts it on the way unless it is encrypted. */
 export async function writeObject(context: BackupContext, file: HashedFile): Promise<BackupObject> {
   // The row is not trusted: an outside change can keep the size and the modification time.
-  const { encrypted } = await inspectFile(context.fileStore, file.path, file.name);
-  if (!encrypted) return writeWrappedObject(context, file);
+  const { encrypted, containsPlaintext } = await inspectFile(
+    context.fileStore,
+    file.path,
+    file.name,
+  );
+  if (!encrypted || containsPlaintext) return writeWrappedObject(context, file);
   try {
     // A copy that reads back with the recorded hash also proves that the source is intact.
     await context.repository.writeFile(getObjectPath(file.sha256), file.path, file.sha256);

@@ -41,6 +41,7 @@ async function commitCiphertext(
       name: getEncryptedFileName(job.innerFileName, job.armor),
       kind: 'photo',
       capturedAt: job.capturedAt,
+      inspectionDepth: 'ends',
       recordSha256,
     });
     return { file, job: hashedJob };

@@ -46,6 +46,7 @@ export async function addEncryptedFile(
       sourcePath: outputPath,
       name: getEncryptedFileName(innerFileName, encryptOptions.armor),
       kind,
+      inspectionDepth: 'ends',
       signature: getWrittenSignatureState(encryptOptions),
     });
   });

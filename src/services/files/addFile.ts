@@ -15,7 +15,7 @@ import { writeToLocation, type LocationWrite } from './writeToLocation';
 
 export interface NewFile extends Pick<
   LocationWrite,
-  'modifiedAt' | 'isPlaintextConfirmed' | 'recordSha256'
+  'modifiedAt' | 'isPlaintextConfirmed' | 'inspectionDepth' | 'recordSha256'
 > {
   /** A private file, which stays the caller's to delete. */
   sourcePath: string;

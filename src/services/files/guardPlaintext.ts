@@ -3,6 +3,7 @@ import type { FileProperties } from '@/types/files';
 import { AppError } from '@/utils/errors';
 
 import { inspectFile } from './inspectFile';
+import type { InspectionDepth } from './inspectOpenPgpContent';
 
 /**
  * Precedes each write of a file to where other apps can read it. It classifies the bytes at `path`
@@ -11,9 +12,9 @@ import { inspectFile } from './inspectFile';
 export async function guardPlaintext(
   fileStore: FileStore,
   { path, name }: { path: string; name: string },
-  { isPlaintextAllowed }: { isPlaintextAllowed: boolean },
+  { isPlaintextAllowed, depth }: { isPlaintextAllowed: boolean; depth?: InspectionDepth },
 ): Promise<FileProperties> {
-  const properties = await inspectFile(fileStore, path, name);
+  const properties = await inspectFile(fileStore, path, name, isPlaintextAllowed ? 'ends' : depth);
   if (properties.containsPlaintext && !isPlaintextAllowed) {
     throw new AppError('plaintextNotAllowed', `file holds plaintext (path=${path}, name=${name})`);
   }

@@ -9,7 +9,7 @@ import {
 
 import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
 import { openFileSource } from './byteSource';
-import { inspectOpenPgpContent } from './inspectOpenPgpContent';
+import { inspectOpenPgpContent, type InspectionDepth } from './inspectOpenPgpContent';
 
 export async function readContentType(
   fileStore: FileStore,
@@ -20,10 +20,15 @@ export async function readContentType(
   return detectContentType(await fileStore.readBytes(plaintextPath, range), fileName);
 }
 
-export function inspectOpenPgpFile(fileStore: FileStore, path: string) {
+export function inspectOpenPgpFile(
+  fileStore: FileStore,
+  path: string,
+  depth: InspectionDepth = 'ends',
+) {
   return inspectOpenPgpContent(
     (length) => fileStore.readBytes(path, { offset: 0, length }),
     () => openFileSource(fileStore, path),
+    depth,
   );
 }
 
@@ -32,10 +37,12 @@ export async function inspectFile(
   fileStore: FileStore,
   path: string,
   fileName: string,
+  depth: InspectionDepth = 'whole',
 ): Promise<FileProperties> {
   const { type, armor, recipientKeyIds, isPlaintextFree } = await inspectOpenPgpFile(
     fileStore,
     path,
+    depth,
   );
   const encrypted = type === 'encrypted';
   const properties = { armor, recipientKeyIds, encrypted, containsPlaintext: !isPlaintextFree };
@@ -52,7 +59,8 @@ export async function inspectFile(
       return { ...properties, kind: 'document' };
     case 'notOpenPgp': {
       const { kind } = await readContentType(fileStore, path, fileName);
-      const containsPlaintext = kind !== 'zip' || !(await isPlaintextFreeZip(fileStore, path));
+      const containsPlaintext =
+        kind !== 'zip' || !(await isPlaintextFreeZip(fileStore, path, depth));
       return { ...properties, kind, containsPlaintext };
     }
   }

@@ -10,6 +10,7 @@ import {
 import { PacketTag, readPackets } from '@/security/packets/packet';
 
 import type { ByteSource } from './byteSource';
+import { hasContentAfterMessage } from './messageEnd';
 
 const FIRST_READ_BYTES = 4 * KIB;
 const LAST_READ_BYTES = 256;
@@ -28,8 +29,17 @@ const PUBLIC_TAGS = new Set<number>([
   USER_ATTRIBUTE_TAG,
 ]);
 
+/**
+ * `whole` also finds where an encrypted message ends. `ends` costs the same at any size. It is for
+ * scans, the output of `encryptData`, a repeated inspection, and bytes that return to where they were.
+ */
+export type InspectionDepth = 'ends' | 'whole';
+
 /** Returns the first `length` bytes of some content, or all of a shorter one. */
 export type ReadLeadingBytes = (length: number) => Promise<Uint8Array>;
+
+type OpenSource = () => Promise<ByteSource>;
+type InspectedHeader = MessageHeader & { isPlaintextFree: boolean };
 
 function hasOnlyPublicBlocks(bytes: Uint8Array): boolean {
   // Each block splits into the text before it, its begin line, its body and its end line.
@@ -51,6 +61,21 @@ async function hasContentAfterArmor(source: ByteSource): Promise<boolean> {
   return !isArmoredMessageEnding(await source.readRange(offset, LAST_READ_BYTES));
 }
 
+async function inspectMessage(
+  header: MessageHeader,
+  openSource: OpenSource | null,
+  depth: InspectionDepth,
+): Promise<InspectedHeader> {
+  const isWhole = depth === 'whole';
+  const source = isWhole || header.armor ? await openSource?.() : null;
+  if (!source) return { ...header, isPlaintextFree: !isWhole };
+  if (header.armor && (await hasContentAfterArmor(source))) {
+    return { ...createHeader('notOpenPgp', false), isPlaintextFree: false };
+  }
+  const hasOtherContent = isWhole && (await hasContentAfterMessage(source, header.armor));
+  return { ...header, isPlaintextFree: !hasOtherContent };
+}
+
 /**
  * Reads the OpenPGP header of some content. `isPlaintextFree` is true for ciphertext, signatures,
  * public keys and empty content. A `damaged` header proves nothing about the bytes after it.
@@ -58,17 +83,15 @@ async function hasContentAfterArmor(source: ByteSource): Promise<boolean> {
  */
 export async function inspectOpenPgpContent(
   readLeadingBytes: ReadLeadingBytes,
-  openSource: (() => Promise<ByteSource>) | null,
-): Promise<MessageHeader & { isPlaintextFree: boolean }> {
+  openSource: OpenSource | null,
+  depth: InspectionDepth,
+): Promise<InspectedHeader> {
   let header = parseMessageHeader(await readLeadingBytes(FIRST_READ_BYTES));
   if (header.type === 'damaged')
     header = parseMessageHeader(await readLeadingBytes(MAX_HEADER_BYTES));
-  const isArmoredMessage = header.type === 'encrypted' && header.armor;
-  if (isArmoredMessage && openSource && (await hasContentAfterArmor(await openSource()))) {
-    header = createHeader('notOpenPgp', false);
-  }
+  if (header.type === 'encrypted') return inspectMessage(header, openSource, depth);
   if (header.type !== 'publicKey' && header.type !== 'detachedSignature') {
-    return { ...header, isPlaintextFree: header.type === 'encrypted' || header.type === 'empty' };
+    return { ...header, isPlaintextFree: header.type === 'empty' };
   }
 
   // Read to the end, because an exported key pair has its secret key after the public one.

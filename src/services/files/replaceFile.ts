@@ -22,6 +22,7 @@ interface Replacement {
 }
 
 interface FileReplacement extends Replacement {
+  /** The output of `encryptData`, or an earlier version of the file. */
   sourcePath: string;
   signature?: SignatureState;
   /** ISO time to give the file, instead of the one that `hasSameContent` implies. */
@@ -68,6 +69,7 @@ export async function replaceFile(
         location: current.location,
         overwrite: true,
         modifiedAt: modifiedAt ?? (hasSameContent ? current.modifiedAt : undefined),
+        inspectionDepth: 'ends',
         recordSha256,
       });
       await database.runStatements(
@@ -119,7 +121,7 @@ export function recoverReplacements({
 
       const statements = [buildFileUpdate(id, { pendingSha256: null })];
       if ((await fileStore.computeSha256(file.path)) === pendingSha256) {
-        const properties = await inspectFile(fileStore, file.path, file.name);
+        const properties = await inspectFile(fileStore, file.path, file.name, 'ends');
         const changes = { ...properties, ...getStatFields(stat), sha256: pendingSha256 };
         statements.push(
           buildFileUpdate(id, { ...changes, ...getInitialSignatureState(properties) }),

@@ -5,6 +5,7 @@ import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 
 import type { Services } from '../Services';
 import { guardPlaintext } from './guardPlaintext';
+import type { InspectionDepth } from './inspectOpenPgpContent';
 
 export interface LocationWrite {
   sourcePath: string;
@@ -15,6 +16,8 @@ export interface LocationWrite {
   modifiedAt?: string;
   /** True only after the user confirmed a dialog that says plaintext will be in shared storage. */
   isPlaintextConfirmed?: boolean;
+  /** The default is `whole`. */
+  inspectionDepth?: InspectionDepth;
   /** Completes before the rename, so that recovery from a crash can recognize the new bytes. */
   recordSha256?: (sha256: string) => Promise<void>;
 }
@@ -64,7 +67,10 @@ export async function writeToLocation(
   const properties = await guardPlaintext(
     fileStore,
     { path: sourcePath, name: getBaseName(targetPath) },
-    { isPlaintextAllowed: location === 'private' || isPlaintextConfirmed === true },
+    {
+      isPlaintextAllowed: location === 'private' || isPlaintextConfirmed === true,
+      depth: write.inspectionDepth,
+    },
   );
 
   const directoryPath = getParentPath(targetPath);

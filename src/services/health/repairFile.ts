@@ -83,6 +83,7 @@ async function restoreMissingFile(
       kind,
       capturedAt,
       modifiedAt,
+      inspectionDepth: 'ends',
       attachmentNames: getAttachmentNames(name),
     }),
   );
@@ -97,7 +98,7 @@ async function hasOtherRecipients(
   file: FileEntry,
   backupCopyPath: string,
 ): Promise<boolean> {
-  const { recipientKeyIds } = await inspectFile(fileStore, backupCopyPath, file.name);
+  const { recipientKeyIds } = await inspectFile(fileStore, backupCopyPath, file.name, 'ends');
   return file.encrypted && file.recipientKeyIds.join() !== recipientKeyIds.join();
 }
 
@@ -121,7 +122,9 @@ async function replaceDamagedFile(
     const hasKeptCopy =
       (errorCode === 'hashMismatch' && !isSignatureName(name)) ||
       (await hasOtherRecipients(dependencies, file, sourcePath));
-    if (hasKeptCopy) await addFile(dependencies, { sourcePath: path, directoryId, name });
+    if (hasKeptCopy) {
+      await addFile(dependencies, { sourcePath: path, directoryId, name, inspectionDepth: 'ends' });
+    }
     const replacement = await replaceFile(dependencies, file, {
       sourcePath,
       hasSameContent: true,

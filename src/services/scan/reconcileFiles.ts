@@ -38,7 +38,7 @@ async function buildReconciliation(
   }
   if (visibleFile && matchesStat(visibleFile, stat)) return {};
 
-  const fields = { ...(await inspectFile(fileStore, path, name)), ...getStatFields(stat) };
+  const fields = { ...(await inspectFile(fileStore, path, name, 'ends')), ...getStatFields(stat) };
   const file = visibleFile ?? missingFiles.find((row) => matchesStat(row, stat)) ?? missingFiles[0];
   if (file) {
     // `sha256` stays as recorded, so that the next verification notices a change.

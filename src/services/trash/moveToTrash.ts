@@ -91,7 +91,7 @@ async function classifyMembers({ fileStore }: StorageDependencies, members: File
     }
     const { containsPlaintext } = matchesStat(member, stat)
       ? member
-      : await inspectFile(fileStore, member.path, member.name);
+      : await inspectFile(fileStore, member.path, member.name, 'ends');
     groups[containsPlaintext ? 'plaintext' : 'trashable'].push(member);
   }
   return groups;

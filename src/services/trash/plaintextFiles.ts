@@ -23,7 +23,7 @@ export async function listPlaintextFiles(
     const items = await fileStore.listDirectory(directory.path);
     for (const { name } of items.filter((item) => isHiddenName(item.name))) {
       for (const path of await listFilePaths(fileStore, joinPath(directory.path, name))) {
-        const { containsPlaintext } = await inspectFile(fileStore, path, getBaseName(path));
+        const { containsPlaintext } = await inspectFile(fileStore, path, getBaseName(path), 'ends');
         if (containsPlaintext) files.push({ path });
       }
     }

@@ -51,6 +51,7 @@ describe.each([
     ['copyFile', (path) => store.copyFile(path, `${root}/target`)],
     ['renamePath', (path) => store.renamePath(path, `${root}/target`)],
     ['computeSha256', (path) => store.computeSha256(path)],
+    ['findText', (path) => store.findText(path, 'a', { offset: 0, length: 1 })],
   ])('%s rejects a missing path with fileNotFound', async (_, runOperation) => {
     await expect(runOperation(`${root}/missing`)).rejects.toMatchObject({ code: 'fileNotFound' });
   });
@@ -134,6 +135,14 @@ describe.each([
     expect(await store.computeSha256(`${root}/file`)).toBe(
       'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
     );
+  });
+
+  test.each([
+    [{ offset: 1, length: 9 }, 1],
+    [{ offset: 2, length: 9 }, null],
+    [{ offset: 0, length: 2 }, null],
+  ])('finds text in the range %j at %s', async (range, expectedOffset) => {
+    expect(await store.findText(`${root}/file`, 'bc', range)).toBe(expectedOffset);
   });
 
   test('reports free space', async () => {

@@ -2,7 +2,7 @@ import { KIB, MIB } from '@/constants/limits';
 import { createTestAdapters, type TestAdapters } from '@test/support/createTestAdapters';
 import { buildZip, CIPHERTEXT } from '@test/support/testArchives';
 import { createTestImage } from '@test/support/testImages';
-import { getTestKeys, signBytes, type TestKeys } from '@test/support/testKeys';
+import { encryptBytes, getTestKeys, signBytes, type TestKeys } from '@test/support/testKeys';
 import { concatBytes, createSessionKeyPacket } from '@test/support/testPackets';
 
 import { inspectFile } from '../inspectFile';
@@ -85,7 +85,7 @@ test.each([
 });
 
 test('reads only small ranges of a large ZIP', async () => {
-  const content = Buffer.concat([CIPHERTEXT], 4 * MIB);
+  const content = await encryptBytes(new Uint8Array(4 * MIB), { recipients: [owner] });
   const readBytes = jest.spyOn(adapters.fileStore, 'readBytes');
 
   expect(await containsPlaintext(buildZip({ name: 'a.gpg', content, method: 0 }))).toBe(false);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { sliceSource } from '@/services/files/byteSource';
+import { createBufferSource } from '@/services/files/byteSource';
 import { getErrorCode } from '@/utils/errors';
 import { buildZip, CIPHERTEXT } from '@test/support/testArchives';
 
@@ -12,9 +12,7 @@ const SAMPLE_ZIP = buildZip('a.gpg', { name: 'Tax/b.gpg', method: 0 });
 const offsets = fc.nat(SAMPLE_ZIP.length - 1);
 
 async function readArchive(bytes: Buffer) {
-  const readRange = async (offset: number, length: number) =>
-    bytes.subarray(offset, offset + length);
-  const source = sliceSource({ sizeBytes: bytes.length, readRange }, 0, bytes.length);
+  const source = createBufferSource(bytes);
   const files = [];
   for (const entry of (await readZipDirectory(source)).entries) {
     const chunks = [];
