@@ -35,7 +35,10 @@ export async function createBrowserAdapters({ isCameraDenied, isOlderDevice }: S
   return {
     authenticator: new FakeAuthenticator(),
     camera: createSampleCamera(imageProcessor, cameraPermission),
-    clock: { getTimeMs: () => Date.now() },
+    clock: {
+      getTimeMs: () => Date.now(),
+      getUptime: async () => ({ bootCount: 0, uptimeMs: Date.now() }),
+    },
     cryptoProvider: new WebCryptoProvider(),
     device: new FakeDevice(),
     documentStore,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/types/adapters';
 
 import { authenticator } from './authenticator';
 import { camera } from './camera';
+import { clock } from './clock';
 import { cryptoProvider } from './cryptoProvider';
 import { device } from './device';
 import { documentStore } from './documentStore';
@@ -22,7 +23,7 @@ export async function createAndroidAdapters(): Promise<Adapters> {
   return {
     authenticator,
     camera,
-    clock: { getTimeMs: () => Date.now() },
+    clock,
     cryptoProvider,
     device,
     documentStore,

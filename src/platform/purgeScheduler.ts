@@ -1,10 +1,15 @@
 import type { PurgeScheduler } from '@/types/adapters';
 
 import { purgeModule } from '../../modules/app-storage';
-import { mapNativeErrors } from './nativeErrors';
+import { mapNativeErrors, mapStorageErrors } from './nativeErrors';
 
 export const purgeScheduler: PurgeScheduler = {
-  schedulePurge: (directoryPaths, delayMs) =>
-    mapNativeErrors(() => purgeModule.schedulePurge(directoryPaths, delayMs), 'unexpected'),
+  schedulePurge: ({ directoryPaths, frameDirectory, encryptedDirectory, delayMs }) =>
+    mapNativeErrors(
+      () => purgeModule.schedulePurge(directoryPaths, frameDirectory, encryptedDirectory, delayMs),
+      'unexpected',
+    ),
   cancelPurge: () => mapNativeErrors(() => purgeModule.cancelPurge(), 'unexpected'),
+  decryptFrame: (encryptedPath, framePath) =>
+    mapStorageErrors(() => purgeModule.decryptFrame(encryptedPath, framePath)),
 };

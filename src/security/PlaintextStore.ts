@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { BACKGROUND_TIMEOUT_MS } from '@/constants/limits';
 import type { Adapters } from '@/types/adapters';
 import { AppError, hasErrorCode, throwFirstRejection } from '@/utils/errors';
-import { getParentPath, joinPath } from '@/utils/paths';
+import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 import { waitForState } from '@/utils/waitForState';
 
 /**
@@ -44,6 +44,25 @@ export class PlaintextStore {
   /** `frames` holds photos that await encryption. The capture queue deletes each of them. */
   getAreaPath(area: RetainedArea | 'working' | 'frames'): string {
     return joinPath(this.dependencies.storagePaths.cacheDirectory, 'plaintext', area);
+  }
+
+  /** Where the purge job moves frames. It is not in the cache, which Android may clear. */
+  getEncryptedFrameDirectory(): string {
+    return joinPath(this.dependencies.storagePaths.filesDirectory, 'encryptedFrames');
+  }
+
+  getEncryptedFramePath(framePath: string): string {
+    return joinPath(this.getEncryptedFrameDirectory(), getBaseName(framePath));
+  }
+
+  /** Returns false unless the purge job has moved the frame. Otherwise it waits for the foreground. */
+  async restoreFrame(framePath: string): Promise<boolean> {
+    const { fileStore, purgeScheduler } = this.dependencies;
+    const encryptedPath = this.getEncryptedFramePath(framePath);
+    if (!(await fileStore.getFileStat(encryptedPath))) return false;
+    await waitForState(this.state, ({ backgroundSinceMs }) => backgroundSinceMs === null);
+    await purgeScheduler.decryptFrame(encryptedPath, framePath);
+    return true;
   }
 
   /**
@@ -129,17 +148,19 @@ export class PlaintextStore {
     for (const path of this.getLibraryPaths()) await this.dependencies.fileStore.deletePath(path);
   }
 
+  schedulePurge(): Promise<void> {
+    const areaPaths = PURGED_AREAS.map((area) => this.getAreaPath(area));
+    return this.dependencies.purgeScheduler.schedulePurge({
+      directoryPaths: [...areaPaths, ...this.getLibraryPaths()],
+      frameDirectory: this.getAreaPath('frames'),
+      encryptedDirectory: this.getEncryptedFrameDirectory(),
+      delayMs: BACKGROUND_TIMEOUT_MS,
+    });
+  }
+
   async handleBackground(): Promise<void> {
-    const { clock, purgeScheduler } = this.dependencies;
-    this.state.setState({ backgroundSinceMs: clock.getTimeMs() });
-    const areaPaths = [...PURGED_AREAS, 'frames' as const].map((area) => this.getAreaPath(area));
-    await Promise.all([
-      purgeScheduler.schedulePurge(
-        [...areaPaths, ...this.getLibraryPaths()],
-        BACKGROUND_TIMEOUT_MS,
-      ),
-      this.purgeArea('viewer'),
-    ]);
+    this.state.setState({ backgroundSinceMs: this.dependencies.clock.getTimeMs() });
+    await Promise.all([this.schedulePurge(), this.purgeArea('viewer')]);
   }
 
   async handleForeground(): Promise<void> {

@@ -30,11 +30,22 @@ export interface CryptoProvider {
   decryptAesGcm(keyHex: string, ciphertext: Uint8Array): Promise<Uint8Array | null>;
 }
 
+export interface PurgeRequest {
+  /** Each of these is emptied. */
+  directoryPaths: string[];
+  /** Its files move to `encryptedDirectory`, encrypted under a device key. */
+  frameDirectory: string;
+  encryptedDirectory: string;
+  delayMs: number;
+}
+
 /** A native job, which runs while JS timers are stopped and after the process has died. */
 export interface PurgeScheduler {
-  /** Empties each of `directoryPaths` after `delayMs`. It replaces a pending purge. */
-  schedulePurge(directoryPaths: string[], delayMs: number): Promise<void>;
+  /** Replaces a pending purge. */
+  schedulePurge(request: PurgeRequest): Promise<void>;
   cancelPurge(): Promise<void>;
+  /** Replaces a frame that the job has encrypted with its plaintext at `framePath`. */
+  decryptFrame(encryptedPath: string, framePath: string): Promise<void>;
 }
 
 export interface WindowTheme {
@@ -64,9 +75,17 @@ export interface Authenticator {
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
 }
 
+export interface Uptime {
+  /** Changes with each start of the device. */
+  bootCount: number;
+  /** The time since that start, sleep included. Setting the date does not change it. */
+  uptimeMs: number;
+}
+
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTimeMs(): number;
+  getUptime(): Promise<Uptime>;
 }
 
 /** Everything that the app needs from the device. An entry point creates it. */

@@ -1,16 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { readClockHistory } from '@/services/trash/clockHistory';
 import { countDaysLeft } from '@/services/trash/retention';
 import { formatCount } from '@/utils/format';
 
 /** Returns "12 days left", or null outside the trash. It updates when the app resumes. */
 export function useDaysLeftLabel(trashedAt: string | null): string | null {
-  const { clock } = useServices();
-  const { data: timeMs = clock.getTimeMs() } = useQuery({
-    queryKey: ['currentTime', trashedAt],
-    queryFn: () => clock.getTimeMs(),
+  const services = useServices();
+  const { data: history = { timeMs: services.clock.getTimeMs(), jumps: [] } } = useQuery({
+    queryKey: ['clockHistory'],
+    queryFn: () => readClockHistory(services),
     enabled: trashedAt !== null,
   });
-  return trashedAt === null ? null : `${formatCount(countDaysLeft(trashedAt, timeMs), 'day')} left`;
+  if (trashedAt === null) return null;
+  return `${formatCount(countDaysLeft(trashedAt, history), 'day')} left`;
 }

@@ -34,7 +34,10 @@ export class CaptureQueue {
    * Queues `job`, whose frame is at `job.tempPath` once `frameSaved` resolves. Returns the stored
    * file, or null if the job failed. No prompt opens until then.
    */
-  addJob(job: CaptureJob, frameSaved = Promise.resolve()): Promise<FileEntry | null> {
+  addJob(
+    job: CaptureJob,
+    frameSaved: Promise<unknown> = Promise.resolve(),
+  ): Promise<FileEntry | null> {
     const { captureJobStore, keyService } = this.dependencies;
     const resumePrompts = keyService.suspendPrompts();
     const pendingFrame: Promise<unknown> = ignoreFailure(frameSaved).then(() =>
@@ -77,10 +80,10 @@ export class CaptureQueue {
     }
   }
 
-  private async runJob(job: CaptureJob, frameSaved: Promise<void>): Promise<FileEntry | null> {
+  private async runJob(job: CaptureJob, frameSaved: Promise<unknown>): Promise<FileEntry | null> {
     try {
       await frameSaved;
-      const { file, job: storedJob } = await storePhoto(this.dependencies, job);
+      const { file, job: storedJob } = await this.storeFrame(job);
       // The photo is committed, so no later step may fail the job.
       const fileWithThumbnail = await this.addThumbnail(file, job.tempPath).catch(() => file);
       const state = isSignatureMissing(storedJob) ? 'signing' : 'written';
@@ -92,6 +95,15 @@ export class CaptureQueue {
     }
   }
 
+  private async storeFrame(job: CaptureJob): ReturnType<typeof storePhoto> {
+    try {
+      return await storePhoto(this.dependencies, job);
+    } catch (error) {
+      if (!(await this.dependencies.plaintextStore.restoreFrame(job.tempPath))) throw error;
+      return this.storeFrame(job);
+    }
+  }
+
   private async addThumbnail(file: FileEntry, framePath: string): Promise<FileEntry> {
     const { database, thumbnailCache } = this.dependencies;
     await thumbnailCache.ensureThumbnail(file, framePath);
@@ -99,8 +111,13 @@ export class CaptureQueue {
   }
 
   private async finishJob(job: CaptureJob): Promise<void> {
+    const { captureJobStore, fileStore, plaintextStore } = this.dependencies;
     // A frame that cannot be deleted now is left to the background purge and to startup recovery.
-    await ignoreFailure(this.dependencies.fileStore.deletePath(job.tempPath));
-    await this.dependencies.captureJobStore.saveJob(job);
+    await ignoreFailure(fileStore.deletePath(job.tempPath));
+    // A job that could not restore its frame is repeated at the next start.
+    if (job.state !== 'failed') {
+      await ignoreFailure(fileStore.deletePath(plaintextStore.getEncryptedFramePath(job.tempPath)));
+    }
+    await captureJobStore.saveJob(job);
   }
 }

@@ -1,7 +1,7 @@
 import { MIN_FREE_BYTES } from '@/constants/limits';
 import type { FileEntry, StorageLocation } from '@/types/files';
 import type { CameraFrame, CameraSession, ImageFormat } from '@/types/imaging';
-import { AppError, ignoreFailure } from '@/utils/errors';
+import { AppError, ignoreErrorCodes, ignoreFailure } from '@/utils/errors';
 import { getParentPath } from '@/utils/paths';
 
 import { getLocationPath } from '../directories/locationRoots';
@@ -44,7 +44,7 @@ async function assertFreeSpace(
 }
 
 async function saveFrame(
-  { fileStore }: Dependencies,
+  { fileStore, plaintextStore }: Dependencies,
   frame: CameraFrame,
   outputPath: string,
   { imageFormat, jpegQuality, aspectRatio }: Settings,
@@ -52,7 +52,11 @@ async function saveFrame(
   try {
     await fileStore.createDirectory(getParentPath(outputPath));
     const crop = getFrameCrop(frame, aspectRatio);
-    await frame.saveImage({ outputPath, format: imageFormat, quality: jpegQuality, crop });
+    const transform = { outputPath, format: imageFormat, quality: jpegQuality, crop };
+    // Android can freeze the encoder until the purge job runs, which deletes its output.
+    const savedSize = await ignoreErrorCodes(frame.saveImage(transform), 'fileNotFound');
+    if (plaintextStore.hasTimedOut()) await ignoreFailure(plaintextStore.schedulePurge());
+    if (!savedSize) await frame.saveImage(transform);
   } finally {
     frame.releaseBitmap();
   }

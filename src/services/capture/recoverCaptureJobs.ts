@@ -5,6 +5,7 @@ import { parseFileName } from '@/utils/fileNames';
 import { getBaseName } from '@/utils/paths';
 import { waitForState } from '@/utils/waitForState';
 
+import { isHiddenName } from '../files/hiddenNames';
 import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { CaptureDependencies, Services } from '../Services';
 import { isAwaitingEncryption } from './CaptureJobStore';
@@ -27,10 +28,15 @@ function createOrphanJob(dependencies: Dependencies, frame: DirectoryItem): Capt
   return { ...job, isRedirected: true };
 }
 
-async function completeJobs({ captureQueue, setupCheck }: Dependencies, jobs: CaptureJob[]) {
+async function completeJobs(
+  { captureQueue, plaintextStore, setupCheck }: Dependencies,
+  jobs: CaptureJob[],
+) {
   // Prompts are not suspended before this point, because passing Setup check may need them.
   await waitForState(setupCheck.state, ({ ownerKey }) => ownerKey !== null);
-  await Promise.all(jobs.map((job) => captureQueue.addJob(job)));
+  await Promise.all(
+    jobs.map((job) => captureQueue.addJob(job, plaintextStore.restoreFrame(job.tempPath))),
+  );
   // A prompt at launch would have no visible reason, so the notice offers signing instead.
   await captureQueue.signPendingPhotos(0);
 }
@@ -41,7 +47,10 @@ async function completeJobs({ captureQueue, setupCheck }: Dependencies, jobs: Ca
  */
 export async function recoverCaptureJobs(dependencies: Dependencies): Promise<void> {
   const { captureJobStore, captureQueue, fileStore, plaintextStore } = dependencies;
-  const frames = await listDirectoryIfPresent(fileStore, plaintextStore.getAreaPath('frames'));
+  const frames = [
+    ...(await listDirectoryIfPresent(fileStore, plaintextStore.getAreaPath('frames'))),
+    ...(await listDirectoryIfPresent(fileStore, plaintextStore.getEncryptedFrameDirectory())),
+  ].filter(({ name }) => !isHiddenName(name));
   const orphanFramesByName = new Map(frames.map((frame) => [frame.name, frame]));
 
   const resumableJobs: CaptureJob[] = [];

@@ -12,7 +12,7 @@ import { isTaskFailure } from './processFiles';
 import { assertAccessible } from './scanAllFiles';
 
 export type HealthDependencies = CryptoDependencies &
-  Pick<Services, 'device' | 'maintenanceRunner'>;
+  Pick<Services, 'device' | 'maintenanceRunner' | 'preferenceStore'>;
 
 /** Only a photo that lacks its thumbnail is decrypted to disk. */
 function verifyWithThumbnail(

@@ -9,7 +9,7 @@ import type { Services, StorageDependencies } from '../Services';
 import { scanTrash } from '../trash/scanTrash';
 import { isTaskFailure } from './processFiles';
 
-type Dependencies = StorageDependencies & Pick<Services, 'device'>;
+type Dependencies = StorageDependencies & Pick<Services, 'device' | 'preferenceStore'>;
 
 /** Without the storage permission, a file that exists would look as if it had vanished. */
 export async function assertAccessible(

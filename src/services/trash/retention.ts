@@ -1,14 +1,27 @@
 import { TRASH_RETENTION_DAYS } from '@/constants/trash';
 
+import type { ClockHistory } from './clockHistory';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Returns the latest deletion time, in ISO 8601, that has expired at `timeMs`. */
-export function getExpiryCutoff(timeMs: number): string {
-  return new Date(timeMs - TRASH_RETENTION_DAYS * DAY_MS).toISOString();
+/** Returns the latest deletion time that has expired. Dates that the clock skipped do not count. */
+export function getExpiryCutoffMs({ timeMs, jumps }: ClockHistory): number {
+  let cutoffMs = timeMs - TRASH_RETENTION_DAYS * DAY_MS;
+  for (const { startMs, endMs } of jumps) {
+    if (endMs > cutoffMs) cutoffMs -= endMs - startMs;
+  }
+  return cutoffMs;
 }
 
 /** A day that has begun counts, so the result is 0 only for an expired item. */
-export function countDaysLeft(trashedAt: string, timeMs: number): number {
-  const elapsedDays = Math.floor(Math.max(0, timeMs - Date.parse(trashedAt)) / DAY_MS);
-  return Math.max(0, TRASH_RETENTION_DAYS - elapsedDays);
+export function countDaysLeft(
+  trashedAt: string,
+  { timeMs, jumps }: Pick<ClockHistory, 'timeMs' | 'jumps'>,
+): number {
+  const trashedAtMs = Date.parse(trashedAt);
+  let elapsedMs = timeMs - trashedAtMs;
+  for (const { startMs, endMs } of jumps) {
+    if (endMs > trashedAtMs) elapsedMs -= endMs - Math.max(startMs, trashedAtMs);
+  }
+  return Math.max(0, TRASH_RETENTION_DAYS - Math.floor(Math.max(0, elapsedMs) / DAY_MS));
 }

@@ -8,18 +8,20 @@ import {
   type TrashItem,
 } from '@/database/trashItems';
 import type { StorageLocation } from '@/types/files';
+import { ignoreFailure } from '@/utils/errors';
 import { getRelativeSegments, joinPath } from '@/utils/paths';
 
 import { runBatchOrThrow } from '../batch/runBatch';
 import { listAccessibleLocations } from '../locations/locationAccess';
 import { deleteTemporaryFiles } from '../scan/scanDirectory';
 import type { Services, StorageDependencies } from '../Services';
+import { readClockHistory, saveClockHistory } from './clockHistory';
 import { deleteTrashItem } from './deleteForever';
 import { deleteEmptyEntry, reconcileTrashItem } from './reconcileTrashItem';
-import { getExpiryCutoff } from './retention';
+import { getExpiryCutoffMs } from './retention';
 import { getTrashPath, isEntryName, readTrashItem } from './trashLayout';
 
-type Dependencies = StorageDependencies & Pick<Services, 'device'>;
+type Dependencies = StorageDependencies & Pick<Services, 'device' | 'preferenceStore'>;
 
 function runSteps(steps: (() => Promise<void>)[]): Promise<void> {
   return runBatchOrThrow(steps, (runStep) => runStep());
@@ -81,7 +83,7 @@ export async function scanTrash(
   dependencies: Dependencies,
   { isForced = false } = {},
 ): Promise<void> {
-  const { clock, database } = dependencies;
+  const { database } = dependencies;
   // Without the storage permission a legacy trash would look empty, and its rows would be dropped.
   const locations = await listAccessibleLocations(dependencies);
 
@@ -100,7 +102,11 @@ export async function scanTrash(
     }),
     async () => processItems(await listPendingTrashItems(database), reconcileTrashItem),
     async () => {
-      const cutoff = getExpiryCutoff(clock.getTimeMs());
+      const history = await readClockHistory(dependencies);
+      const cutoffMs = getExpiryCutoffMs(history);
+      // The next reading finds the same jumps, and expiry must free space on a full disk.
+      await ignoreFailure(saveClockHistory(dependencies, history, cutoffMs));
+      const cutoff = new Date(cutoffMs).toISOString();
       await processItems(await listItemsTrashedUntil(database, cutoff), deleteTrashItem);
     },
   ]);

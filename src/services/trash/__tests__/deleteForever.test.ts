@@ -86,7 +86,9 @@ test.each([
   [30 * DAY_MS - 1, 1],
   [31 * DAY_MS, 0],
 ])('%i ms after its deletion an item has %i days left', (elapsedMs, expectedCount) => {
-  expect(countDaysLeft(new Date(0).toISOString(), elapsedMs)).toBe(expectedCount);
+  expect(countDaysLeft(new Date(0).toISOString(), { timeMs: elapsedMs, jumps: [] })).toBe(
+    expectedCount,
+  );
 });
 
 test('Delete forever spares a file that Undo is restoring', async () => {
