@@ -19,6 +19,14 @@ async function shareFile(context: TestContext, name: string, bytes = createTestI
   await act(async () => context.incomingFileSource.sendFiles([file]));
 }
 
+async function shareFileIntoSubdirectory(context: TestContext) {
+  await ensureDirectoryPath(context.services, DEFAULT_LOCATION, ['Tax']);
+  await renderApp(context.services);
+  await shareFile(context, 'a.jpg');
+  for (const name of [/^Copy into/, /^Tax/, 'Choose this folder']) await pressButton(name);
+  await screen.findByRole('button', { name: /^Copy into Tax/ });
+}
+
 function querySheetTitle() {
   return screen.queryByText(SHEET_TITLE, { includeHiddenElements: true });
 }
@@ -80,11 +88,29 @@ test('holds a file while the app is locked', async () => {
   expect(await screen.findByText('Copy in 1 file')).toBeOnTheScreen();
 });
 
+test('keeps the chosen directory across a lock', async () => {
+  const context = await createUnlockedServices();
+  await shareFileIntoSubdirectory(context);
+
+  await act(() => context.services.appLock.lockApp());
+  await act(() => context.services.appLock.requestUnlock());
+
+  expect(await screen.findByRole('button', { name: /^Copy into Tax/ })).toBeOnTheScreen();
+});
+
+test('does not offer the chosen directory for the next file after Cancel', async () => {
+  const context = await createTestServices();
+  await shareFileIntoSubdirectory(context);
+  await pressButton('Cancel');
+
+  await shareFile(context, 'b.jpg');
+
+  expect(await screen.findByRole('button', { name: /^Copy into App folder/ })).toBeOnTheScreen();
+});
+
 test('offers a failed file and a later one again after Setup check', async () => {
   const context = await createTestServices();
-  await renderApp(context.services);
-  await shareFile(context, 'a.jpg');
-  await screen.findByRole('button', { name: /^Copy into/ });
+  await shareFileIntoSubdirectory(context);
   const availability = context.openKeychain.getAvailability();
   context.openKeychain.setAvailability('notInstalled');
   await pressButton('Copy in');
@@ -96,6 +122,7 @@ test('offers a failed file and a later one again after Setup check', async () =>
   await setAppState('active');
 
   expect(await screen.findByText('Copy in 2 files')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Copy into Tax/ })).toBeOnTheScreen();
 });
 
 test('returns from a received photo to the unsaved note below it', async () => {

@@ -14,7 +14,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useOpenDirectoryId } from '@/hooks/directories/useOpenDirectoryId';
 import { useTargetDirectory } from '@/hooks/directories/useTargetDirectory';
 import { useIncomingFiles } from '@/hooks/receive/useIncomingFiles';
-import { removePendingFiles } from '@/store/incomingFileStore';
+import {
+  removePendingFiles,
+  setIncomingDirectoryId,
+  useIncomingFileStore,
+} from '@/store/incomingFileStore';
 import type { ExternalFile } from '@/types/documents';
 import type { DirectoryEntry } from '@/types/files';
 import { formatCount } from '@/utils/format';
@@ -49,7 +53,9 @@ function TargetRow({ directory: { id, name, location, parentId }, onChange }: Ta
 
 function ConfirmationSheet({ files }: { files: ExternalFile[] }) {
   const services = useServices();
-  const { directory, setDirectoryId } = useTargetDirectory(useOpenDirectoryId());
+  const chosenDirectoryId = useIncomingFileStore(({ directoryId }) => directoryId);
+  const openDirectoryId = useOpenDirectoryId();
+  const directory = useTargetDirectory(chosenDirectoryId ?? openDirectoryId);
   const discardFiles = () => removePendingFiles(files);
 
   return (
@@ -71,7 +77,7 @@ function ConfirmationSheet({ files }: { files: ExternalFile[] }) {
     >
       <SectionHeader title="Copy into" />
       {directory ? (
-        <TargetRow directory={directory} onChange={setDirectoryId} />
+        <TargetRow directory={directory} onChange={setIncomingDirectoryId} />
       ) : (
         <Skeleton height={SIZES.row} borderRadius={RADII.card} />
       )}

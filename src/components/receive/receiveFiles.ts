@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 import {
   addPendingFiles,
   removePendingFiles,
+  setIncomingDirectoryId,
   useIncomingFileStore,
 } from '@/store/incomingFileStore';
 import type { ExternalFile } from '@/types/documents';
@@ -26,6 +27,7 @@ export async function receiveFiles(
       hasErrorCode(error, 'keyManagerUnavailable', 'keyManagerTimeout'),
     );
     addPendingFiles(deferredFailures.map(({ item }) => item));
+    if (deferredFailures.length > 0) setIncomingDirectoryId(directoryId);
     const [result] = results;
     // `openFile` would replace a top screen of the same kind, such as an unsaved note.
     if (files.length === 1 && result?.type === 'file') router.push(getFileHref(result.file));

@@ -8,7 +8,8 @@ export function useCaptureTarget(initialDirectoryId: string | undefined) {
   const [sign] = useSetting('signByDefault');
   const [defaultRecipientKeyIds] = useSetting('defaultRecipientKeyIds');
   const [recipientKeyIds, setRecipientKeyIds] = useState(defaultRecipientKeyIds);
-  const { directory, setDirectoryId } = useTargetDirectory(initialDirectoryId);
+  const [directoryId, setDirectoryId] = useState(initialDirectoryId);
+  const directory = useTargetDirectory(directoryId);
   const target = directory ? { directory, recipientKeyIds, sign } : null;
   return { target, recipientKeyIds, setRecipientKeyIds, setDirectoryId };
 }
