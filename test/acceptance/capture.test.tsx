@@ -1,12 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDirectory } from '@/services/directories/createDirectory';
 import { holdFrames, openCamera, takePhoto, waitForEncryption } from '@test/support/cameraActions';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
-import { findPlaintextPaths, listFiles } from '@test/support/testFiles';
+import { findPlaintextPaths, listFileNames, listFiles } from '@test/support/testFiles';
 import { getTestKeys } from '@test/support/testKeys';
-import { pressButton } from '@test/support/userActions';
+import { pressButton, typeText } from '@test/support/userActions';
 
 test('shows a failed photo with its cause while toasts are off', async () => {
   const { camera } = await openCamera({ toasts: false });
@@ -145,4 +145,33 @@ test('replaces the last photo on Retake and leaves no plaintext of its review', 
   );
   expect(screen.getByLabelText('Review last photo, 1 photo taken')).toBeOnTheScreen();
   expect(await findPlaintextPaths(services)).toEqual([]);
+});
+
+test('names and numbers the photos that were just taken', async () => {
+  const context = await openCamera({ burstCount: 2 });
+  await takePhoto(context);
+
+  await pressButton('Name 2 photos');
+  await typeText('Name', 'Contract');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Name 2 photos', { includeHiddenElements: true })).toBeNull(),
+  );
+  expect(await listFileNames(context.services)).toEqual([
+    'Contract 1.jpg.asc',
+    'Contract 2.jpg.asc',
+  ]);
+});
+
+test('offers to move the photo that was just taken to a directory chosen afterwards', async () => {
+  const context = await openCamera();
+  await takePhoto(context);
+  const directory = await act(() => createDirectory(context.services, 'appPublic', 'Tax'));
+
+  for (const name of [/^Save photos in/, /^Tax/, 'Save here']) await pressButton(name);
+  await pressButton('Move 1 photo to Tax');
+
+  await screen.findByText(/moved to Tax$/);
+  expect(await listFiles(context.services, directory.id)).toHaveLength(1);
 });

@@ -1,12 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Buffer } from 'buffer';
 
-import { createDirectory } from '@/services/directories/createDirectory';
+import { createDirectory, ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
 import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
-import { pressButton, pressControl, runEntryAction } from '@test/support/userActions';
+import {
+  pressButton,
+  pressControl,
+  runEntryAction,
+  selectEntry,
+  typeText,
+} from '@test/support/userActions';
 
 async function renderOlderDevice(requestResult: 'granted' | 'blocked') {
   const context = await createTestServices({ isOlderDevice: true });
@@ -95,4 +101,21 @@ test('offers a public key that is copied in to the key manager', async () => {
   await waitFor(async () =>
     expect(await services.keyService.getKeyRef(keys.unknown.keyId)).not.toBeNull(),
   );
+});
+
+test('Move finds a nested directory by name, but none within the moved directory', async () => {
+  const { services } = await createTestServices();
+  await ensureDirectoryPath(services, 'appPublic', ['House', 'Old receipts']);
+  await ensureDirectoryPath(services, 'private', ['Tax', 'Receipts']);
+  await renderApp(services);
+  await selectEntry(/^House,/);
+  await pressButton('Move');
+
+  await pressButton('Find a folder');
+  await typeText('Folder name', 'rec');
+  await pressButton(/receipts/i);
+  await screen.findByText('In Private folder › Tax');
+  await pressButton('Move here');
+
+  expect(await screen.findByText('“House” moved to Receipts')).toBeOnTheScreen();
 });

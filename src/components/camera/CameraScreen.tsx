@@ -9,6 +9,7 @@ import { CaptureView } from './CaptureView';
 import { DirectoryChip } from './DirectoryChip';
 import { RecipientKeyNotice } from './KeyNotices';
 import { LastPhotoButton } from './LastPhotoButton';
+import { SeriesChips } from './SeriesChips';
 
 interface CameraScreenProps {
   /** The default is the root of the current location. */
@@ -33,6 +34,7 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
         }
         recipientControl={<RecipientChips {...recipientProps} canSaveAsDefault isCentered />}
         lastPhotoControl={<LastPhotoButton capture={capture} />}
+        idleControl={target && <SeriesChips capture={capture} directory={target.directory} />}
         notices={
           <>
             <CaptureNotice />

@@ -13,6 +13,8 @@ import { formatCount } from '@/utils/format';
 
 interface CaptureStatusProps {
   burst: BurstProgress | null;
+  /** Replaces the progress chip once every photo is stored. */
+  idleControl?: ReactNode;
   /** Notices. */
   children: ReactNode;
 }
@@ -25,7 +27,7 @@ function getProgressLabel(jobs: CaptureJob[]): string | null {
 }
 
 /** Drawn over the preview, so that a notice never changes the framing. */
-export function CaptureStatus({ burst, children }: CaptureStatusProps) {
+export function CaptureStatus({ burst, idleControl, children }: CaptureStatusProps) {
   const styles = useStyles();
   const progressLabel = getProgressLabel(useCaptureJobs());
 
@@ -42,7 +44,9 @@ export function CaptureStatus({ burst, children }: CaptureStatusProps) {
           <Spinner size="xs" />
           <Text variant="label">{progressLabel}</Text>
         </View>
-      ) : null}
+      ) : (
+        !burst && idleControl
+      )}
     </View>
   );
 }

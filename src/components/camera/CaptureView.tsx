@@ -35,6 +35,7 @@ interface CaptureViewProps {
   directoryControl?: ReactNode;
   recipientControl?: ReactNode;
   lastPhotoControl?: ReactNode;
+  idleControl?: ReactNode;
   notices?: ReactNode;
 }
 
@@ -105,7 +106,7 @@ export function CaptureView({
         {permission && !isSuspended && (
           <Viewfinder {...previewProps} startedFrameCount={capture.startedFrameCount} />
         )}
-        <CaptureStatus burst={capture.burst}>
+        <CaptureStatus burst={capture.burst} idleControl={slots.idleControl}>
           {isOwnerKeyUnusable && <OwnerKeyNotice />}
           {slots.notices}
         </CaptureStatus>

@@ -1,5 +1,6 @@
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
+import { IconButton } from '@/components/primitives/IconButton';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
@@ -18,6 +20,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useDirectoryLevel } from '@/hooks/directories/useDirectoryLevel';
 import type { DirectoryEntry } from '@/types/files';
 
+import { DirectorySearch } from './DirectorySearch';
 import { promptNewDirectory } from './promptNewDirectory';
 import { SubdirectoryList } from './SubdirectoryList';
 
@@ -27,7 +30,7 @@ export interface DirectoryPickerOptions {
   confirmLabel: string;
   initialDirectoryId: string;
   /** Directories that are not listed, so that nothing within them can be picked. */
-  excludedIds?: string[];
+  excludedPaths?: string[];
   /** A directory that can be browsed but not picked. */
   disabledId?: string;
 }
@@ -41,12 +44,13 @@ export function DirectoryPicker({
   subtitle,
   confirmLabel,
   initialDirectoryId,
-  excludedIds = [],
+  excludedPaths = [],
   disabledId,
   onClose,
 }: DirectoryPickerProps) {
   const services = useServices();
   const [directoryId, setDirectoryId] = useState(initialDirectoryId);
+  const [isSearching, setIsSearching] = useState(false);
   const { level, error, reloadLevel } = useDirectoryLevel(directoryId);
   const parentId = level?.directory.parentId;
 
@@ -60,10 +64,39 @@ export function DirectoryPicker({
     if (directory) setDirectoryId(directory.id);
   }
 
+  function openSearchResult(resultId: string) {
+    setDirectoryId(resultId);
+    setIsSearching(false);
+  }
+
+  if (isSearching) {
+    const endSearch = () => setIsSearching(false);
+    return (
+      <FullScreenLayer label={title} onBack={endSearch}>
+        <Screen header={<ScreenHeader title={title} subtitle={subtitle} onBack={endSearch} />}>
+          <DirectorySearch excludedPaths={excludedPaths} onOpen={openSearchResult} />
+        </Screen>
+      </FullScreenLayer>
+    );
+  }
+
   return (
     <FullScreenLayer label={title} onBack={upAction?.onPress ?? cancelPicker}>
       <Screen
-        header={<ScreenHeader title={title} subtitle={subtitle} onClose={cancelPicker} />}
+        header={
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            onClose={cancelPicker}
+            actions={
+              <IconButton
+                icon={Search}
+                label="Find a folder"
+                onPress={() => setIsSearching(true)}
+              />
+            }
+          />
+        }
         footer={
           <Button
             label={confirmLabel}
@@ -96,7 +129,8 @@ export function DirectoryPicker({
               action={{ label: 'New folder', onPress: openNewDirectory }}
             />
             <SubdirectoryList
-              directories={level.children.filter(({ id }) => !excludedIds.includes(id))}
+              directories={level.children}
+              excludedPaths={excludedPaths}
               onOpen={setDirectoryId}
             />
           </>

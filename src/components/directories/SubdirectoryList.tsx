@@ -7,23 +7,34 @@ import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
 import type { DirectorySummary } from '@/types/files';
 import { formatCount } from '@/utils/format';
+import { isPathWithin } from '@/utils/paths';
 
 interface SubdirectoryListProps {
   directories: DirectorySummary[];
+  excludedPaths: string[];
+  isSearchResult?: boolean;
   onOpen: (directoryId: string) => void;
 }
 
-export function SubdirectoryList({ directories, onOpen }: SubdirectoryListProps) {
+export function SubdirectoryList({
+  directories,
+  excludedPaths,
+  isSearchResult,
+  onOpen,
+}: SubdirectoryListProps) {
+  const isListed = ({ path }: DirectorySummary) =>
+    !excludedPaths.some((excludedPath) => isPathWithin(path, excludedPath));
   return (
     <FlatList
-      data={directories}
+      data={directories.filter(isListed)}
+      keyboardShouldPersistTaps="handled"
       keyExtractor={({ id }) => id}
-      renderItem={({ item: { id, name, fileCount } }) => (
+      renderItem={({ item: { id, name, parentName, fileCount } }) => (
         <Card isPadded={false} style={styles.row}>
           <ListRow
             icon={Folder}
             title={name}
-            subtitle={formatCount(fileCount, 'file')}
+            subtitle={isSearchResult ? `In ${parentName}` : formatCount(fileCount, 'file')}
             numberOfLines={1}
             onPress={() => onOpen(id)}
           />
@@ -31,7 +42,7 @@ export function SubdirectoryList({ directories, onOpen }: SubdirectoryListProps)
       )}
       ListEmptyComponent={
         <Text tone="muted" align="center" style={styles.emptyText}>
-          No other folders here.
+          {isSearchResult ? 'No folder has this name.' : 'No other folders here.'}
         </Text>
       }
     />

@@ -7,6 +7,7 @@ import { getNameError } from '@/utils/nameRules';
 interface NamePrompt<Result> {
   icon: LucideIcon;
   title: string;
+  message?: string;
   confirmLabel: string;
   initialValue?: string;
   applyName: (name: string) => Promise<Result>;

@@ -1,15 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/primitives/Chip';
-import { IconButton } from '@/components/primitives/IconButton';
-import { TextField } from '@/components/primitives/TextField';
 import { FILE_KIND_OPTIONS } from '@/constants/fileKinds';
 import { SPACING } from '@/constants/layout';
-import { MAX_FILE_NAME_BYTES } from '@/constants/limits';
 import type { SearchFilter } from '@/types/files';
+
+import { SearchField } from './SearchField';
 
 const FILTER_OPTIONS: { label: string; value: SearchFilter }[] = [
   { label: 'All', value: 'all' },
@@ -33,29 +30,7 @@ export function SearchControls({
   return (
     <View>
       <View style={styles.field}>
-        <TextField
-          autoFocus
-          isLabelHidden
-          label="Search files"
-          placeholder="Search files"
-          icon={Search}
-          value={text}
-          onChangeText={onChangeText}
-          maxLength={MAX_FILE_NAME_BYTES}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          trailing={
-            text !== '' && (
-              <IconButton
-                icon={X}
-                label="Clear search"
-                size="md"
-                tone="muted"
-                onPress={() => onChangeText('')}
-              />
-            )
-          }
-        />
+        <SearchField label="Search files" text={text} onChangeText={onChangeText} />
       </View>
       <ScrollView
         horizontal

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { findFile } from '@/database/files/fileLookups';
 import { captureBurst } from '@/services/capture/captureBurst';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
 import { createCameraStore } from '@/store/cameraStore';
@@ -80,5 +81,15 @@ export function useCapture({ hasToasts = true } = {}) {
     store.setState({ retakeFileId });
   }
 
-  return { ...useStore(store), startBurst, stopBurst, setRetakeFileId };
+  /** Reads the entries of `files` again, after a rename or a move. */
+  async function reloadFiles(): Promise<void> {
+    const entries = await Promise.all(
+      store.getState().files.map(({ id }) => findFile(services.database, id)),
+    );
+    store.setState(({ files }) => ({
+      files: files.map((file) => entries.find((entry) => entry?.id === file.id) ?? file),
+    }));
+  }
+
+  return { ...useStore(store), startBurst, stopBurst, setRetakeFileId, reloadFiles };
 }

@@ -4,12 +4,14 @@ import { runBatchAction } from '@/components/batch/runBatchAction';
 import { pickDirectory } from '@/components/directories/pickDirectory';
 import { describeItems } from '@/components/transfer/describeItems';
 import { DEFAULT_LOCATION } from '@/constants/locations';
+import type { Services } from '@/services/Services';
 import {
   isDirectoryItem,
   listSelectionItems,
   moveItem,
   type SelectionItem,
 } from '@/services/transfer/selectionItems';
+import type { DirectoryEntry } from '@/types/files';
 
 import type { FileAction } from './FileAction';
 
@@ -18,6 +20,20 @@ function findCommonParentId(items: SelectionItem[]): string | undefined {
     items.map((item) => (isDirectoryItem(item) ? item.parentId : item.directoryId)),
   );
   return parentId && otherParentIds.length === 0 ? parentId : undefined;
+}
+
+export async function runMove(
+  services: Services,
+  items: SelectionItem[],
+  directory: DirectoryEntry,
+): Promise<void> {
+  await runBatchAction({
+    progressTitle: 'Moving',
+    pastParticiple: 'moved',
+    items,
+    operation: (item, signal) => moveItem(services, item, directory.id, signal),
+    describeResults: (movedItems) => `${describeItems(movedItems)} moved to ${directory.name}`,
+  });
 }
 
 export const moveAction: FileAction = {
@@ -34,18 +50,12 @@ export const moveAction: FileAction = {
       subtitle: describeItems(items),
       confirmLabel: 'Move here',
       initialDirectoryId: parentId ?? DEFAULT_LOCATION,
-      excludedIds: selection.directories.map(({ id }) => id),
+      excludedPaths: selection.directories.map(({ path }) => path),
       disabledId: parentId,
     });
     if (!directory) return false;
 
-    await runBatchAction({
-      progressTitle: 'Moving',
-      pastParticiple: 'moved',
-      items,
-      operation: (item, signal) => moveItem(services, item, directory.id, signal),
-      describeResults: (movedItems) => `${describeItems(movedItems)} moved to ${directory.name}`,
-    });
+    await runMove(services, items, directory);
     return true;
   },
 };

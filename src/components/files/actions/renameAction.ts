@@ -1,44 +1,53 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { promptName } from '@/components/directories/promptName';
+import { promptFileNames } from '@/components/files/promptFileNames';
 import { renameDirectory } from '@/services/directories/moveDirectory';
-import { renameFile } from '@/services/files/moveFile';
-import { isDirectoryItem, type SelectionItem } from '@/services/transfer/selectionItems';
-import type { FileSelection } from '@/types/files';
-import { getDisplayName, getNoteTargetName } from '@/utils/attachmentNames';
+import type { FileEntry, FileSelection } from '@/types/files';
+import { getDisplayName, getNoteTargetName, isSignatureName } from '@/utils/attachmentNames';
 import { parseFileName } from '@/utils/fileNames';
-import { getSingleDirectory, getSingleFile } from '@/utils/selection';
+import { formatCount } from '@/utils/format';
+import { getSingleDirectory } from '@/utils/selection';
 
 import type { FileAction } from './FileAction';
 
-/** An attached note is not renamed alone, because its name is what attaches it. */
-function findRenamableItem(selection: FileSelection): SelectionItem | null {
-  const file = getSingleFile(selection);
-  return file?.noteTargetId === null ? file : getSingleDirectory(selection);
+/** Notes and signatures attach by name, so they follow their files and get no page number. */
+function listRenamableFiles({ directories, files }: FileSelection): FileEntry[] {
+  if (directories.length > 0) return [];
+  return files.filter(
+    ({ name, noteTargetId }) =>
+      noteTargetId === null && (files.length === 1 || !isSignatureName(name)),
+  );
 }
 
-function getEditableName(item: SelectionItem): string {
-  if (isDirectoryItem(item)) return item.name;
-  const isOrphanedNote = getNoteTargetName(item.name) !== null;
-  return isOrphanedNote ? getDisplayName(item.name) : parseFileName(item.name).stem;
+function getPromptContent(files: FileEntry[]) {
+  const [file] = files;
+  if (!file || files.length > 1) return { title: `Rename ${formatCount(files.length, 'file')}` };
+  const isOrphanedNote = getNoteTargetName(file.name) !== null;
+  const initialValue = isOrphanedNote ? getDisplayName(file.name) : parseFileName(file.name).stem;
+  return { title: 'Rename file', initialValue };
 }
 
 export const renameAction: FileAction = {
   label: 'Rename',
   icon: Pencil,
-  isAvailable: (selection) => findRenamableItem(selection) !== null,
+  isAvailable: (selection) =>
+    getSingleDirectory(selection) !== null || listRenamableFiles(selection).length > 0,
 
   async runAction(services, selection) {
-    const item = findRenamableItem(selection);
-    if (!item) return false;
-    const renameItem = isDirectoryItem(item) ? renameDirectory : renameFile;
-    const renamedItem = await promptName<SelectionItem>({
+    const confirmLabel = 'Rename';
+    const directory = getSingleDirectory(selection);
+    if (!directory) {
+      const files = listRenamableFiles(selection);
+      return promptFileNames(services, files, { ...getPromptContent(files), confirmLabel });
+    }
+    const renamedDirectory = await promptName({
       icon: Pencil,
-      title: isDirectoryItem(item) ? 'Rename folder' : 'Rename file',
-      confirmLabel: 'Rename',
-      initialValue: getEditableName(item),
-      applyName: (name) => renameItem(services, item.id, name),
+      title: 'Rename folder',
+      confirmLabel,
+      initialValue: directory.name,
+      applyName: (name) => renameDirectory(services, directory.id, name),
     });
-    return renamedItem !== null;
+    return renamedDirectory !== null;
   },
 };
