@@ -4,6 +4,7 @@ import { deleteOriginal } from '@/services/fileCryptography/deleteOriginal';
 import { encryptFile } from '@/services/fileCryptography/encryptFile';
 import { reencryptFile } from '@/services/fileCryptography/reencryptFile';
 import { signFile } from '@/services/fileCryptography/signFile';
+import { duplicateFile } from '@/services/files/duplicateFile';
 import { loadNote } from '@/services/notes/loadNote';
 import { importFile } from '@/services/transfer/importFile';
 import type { TestContext } from '@test/support/createTestServices';
@@ -95,6 +96,11 @@ const SCENARIOS = [
     prepareState: ({ adapters }) => adapters.documentStore.addFile('a.jpg', PHOTO_BYTES),
     runOperation: ({ services }, externalFile) => importFile(services, externalFile, 'appPublic'),
     finalContents: { 'appPublic/a.jpg.gpg': PHOTO },
+  }),
+  defineScenario('duplicating a file', {
+    prepareState: addPhoto,
+    runOperation: ({ services }, { id }) => duplicateFile(services, id, 'private'),
+    finalContents: { 'appPublic/a.jpg.gpg': PHOTO, 'private/a.jpg.gpg': PHOTO },
   }),
   defineScenario('unzip', {
     async prepareState({ services, keys }) {

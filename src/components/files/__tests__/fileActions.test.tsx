@@ -17,7 +17,7 @@ test.each<[string, FileSelection, string[], string[]]>([
   [
     'an encrypted photo',
     selectFile(photo),
-    ['Add note', 'Rename', 'Sign', 'Verify', 'Decrypt'],
+    ['Add note', 'Rename', 'Duplicate', 'Sign', 'Verify', 'Decrypt'],
     ['Encrypt', 'Unzip'],
   ],
   ['a plain photo', selectFile(plainPhoto), ['Encrypt', 'Sign'], ['Decrypt']],
@@ -37,8 +37,14 @@ test.each<[string, FileSelection, string[], string[]]>([
   [
     'two files',
     { files: [photo, plainPhoto], directories: [] },
-    ['Zip', 'Encrypt', 'Decrypt'],
-    ['Add note', 'Rename', 'Info'],
+    ['Zip', 'Rename', 'Encrypt', 'Decrypt'],
+    ['Add note', 'Duplicate', 'Info'],
+  ],
+  [
+    'a file and a directory',
+    { files: [photo], directories: [buildDirectorySummary('Tax')] },
+    ['Zip'],
+    ['Rename', 'Duplicate'],
   ],
 ])('offers the actions that apply to %s', (_subject, selection, expectedLabels, absentLabels) => {
   const labels = listLabels(selection);

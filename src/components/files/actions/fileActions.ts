@@ -2,6 +2,7 @@ import { copyOutAction } from './copyOutAction';
 import { decryptAction } from './decryptAction';
 import { deleteAction } from './deleteAction';
 import { deleteForeverAction } from './deleteForeverAction';
+import { duplicateAction } from './duplicateAction';
 import { editAction } from './editAction';
 import { encryptAction } from './encryptAction';
 import { favoriteAction, unfavoriteAction } from './favoriteAction';
@@ -41,6 +42,7 @@ export const FILE_ACTIONS: FileActionSet = {
     editAction,
     renameAction,
     moveAction,
+    requireValidFile(duplicateAction),
     copyOutAction,
     shareAction,
     zipAction,
