@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { LockGate } from '@/components/lock/LockGate';
 import { OverlayHost } from '@/components/primitives/OverlayHost';
+import { DoubleTapGuard } from '@/components/shell/DoubleTapGuard';
 import { StartupScreen } from '@/components/shell/StartupScreen';
 import { ThemedStack } from '@/components/shell/ThemedStack';
 import { ThemedWindow } from '@/components/shell/ThemedWindow';
@@ -24,20 +25,22 @@ export default function RootLayout() {
     <ThemeProvider preference={theme}>
       <ThemedWindow />
       <LockGate>
-        <OverlayHost areStatusToastsEnabled={toasts}>
-          {connectionStatus === 'checking' ? (
-            <StartupScreen />
-          ) : (
-            <ThemedStack>
-              <Stack.Protected guard={isReady}>
-                <Stack.Screen name="(main)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isReady}>
-                <Stack.Screen name="(setup)/setup" />
-              </Stack.Protected>
-            </ThemedStack>
-          )}
-        </OverlayHost>
+        <DoubleTapGuard>
+          <OverlayHost areStatusToastsEnabled={toasts}>
+            {connectionStatus === 'checking' ? (
+              <StartupScreen />
+            ) : (
+              <ThemedStack>
+                <Stack.Protected guard={isReady}>
+                  <Stack.Screen name="(main)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isReady}>
+                  <Stack.Screen name="(setup)/setup" />
+                </Stack.Protected>
+              </ThemedStack>
+            )}
+          </OverlayHost>
+        </DoubleTapGuard>
       </LockGate>
     </ThemeProvider>
   );
