@@ -48,6 +48,7 @@ export function Dialog({ icon, tone, title, message, children, actions, onClose 
 
   return (
     <OverlayFrame
+      label={title}
       scrimOpacity={progress}
       scrimLabel="Dismiss dialog"
       onDismiss={requestClose}

@@ -17,7 +17,7 @@ export function FullScreenLayer({ label, onBack, children }: FullScreenLayerProp
   const progress = useEnterProgress();
   const enterStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <Portal onBack={onBack}>
+    <Portal label={label} onBack={onBack}>
       <Animated.View role="dialog" aria-label={label} style={[styles.layer, enterStyle]}>
         {children}
       </Animated.View>

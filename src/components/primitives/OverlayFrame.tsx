@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { Portal } from './Portal';
 
 interface OverlayFrameProps {
+  label: string;
   scrimOpacity: SharedValue<number>;
   scrimLabel: string;
   /** Called for Back and for a press on the scrim. */
@@ -19,6 +20,7 @@ interface OverlayFrameProps {
 
 /** The portal, scrim and keyboard avoidance that `Sheet` and `Dialog` share. */
 export function OverlayFrame({
+  label,
   scrimOpacity,
   scrimLabel,
   onDismiss,
@@ -35,7 +37,7 @@ export function OverlayFrame({
   }
 
   return (
-    <Portal onBack={onDismiss}>
+    <Portal label={label} onBack={onDismiss}>
       <Animated.View style={[styles.scrim, opacityStyle]}>
         <Pressable
           role="button"

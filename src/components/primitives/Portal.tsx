@@ -1,10 +1,12 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { useIsHidden } from '@/contexts/HiddenContext';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { removeLayer, upsertLayer } from '@/store/overlayStore';
 
 interface PortalProps {
+  label: string;
   /** Called for the system Back action while this layer is the topmost. */
   onBack: () => void;
   children: ReactNode;
@@ -14,9 +16,15 @@ interface PortalProps {
  * Renders `children` in `OverlayHost`. They keep the caller's theme; every other context comes from
  * the host's ancestors.
  */
-export function Portal({ onBack, children }: PortalProps) {
+export function Portal({ label, onBack, children }: PortalProps) {
   const id = useId();
   const themeName = useTheme().name;
+  const isHidden = useIsHidden();
+
+  useEffect(() => {
+    // TalkBack announces a new window, and a layer is not one.
+    if (!isHidden) AccessibilityInfo.announceForAccessibility(label);
+  }, [label, isHidden]);
 
   useLayoutEffect(() => {
     // A field below the layer must not keep receiving key presses.

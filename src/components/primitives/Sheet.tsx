@@ -37,6 +37,7 @@ export function Sheet({ title, subtitle, header, footer, onClose, children }: Sh
 
   return (
     <OverlayFrame
+      label={title}
       scrimOpacity={progress}
       scrimLabel="Dismiss sheet"
       onDismiss={requestClose}

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { focusManager } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -13,6 +14,7 @@ import { Text } from '@/components/primitives/Text';
 import { THEME_COLORS } from '@/constants/colors';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { TOAST_DURATIONS_MS } from '@/constants/motion';
+import { HiddenContext } from '@/contexts/HiddenContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import { OperationCanceled } from '@/utils/errors';
@@ -39,6 +41,21 @@ describe('OverlayHost', () => {
     expect(screen.getByText('Backup finished')).toBeOnTheScreen();
     expect(screen.queryByText('Sort by')).toBeNull();
     expect(screen.queryByText('Screen content')).toBeNull();
+  });
+
+  test.each([
+    { isHidden: false, expected: [['Sort by']] },
+    { isHidden: true, expected: [] },
+  ])('announces a title only while visible (isHidden=$isHidden)', ({ isHidden, expected }) => {
+    render(
+      <HiddenContext value={isHidden}>
+        <OverlayHost>{null}</OverlayHost>
+      </HiddenContext>,
+    );
+
+    act(() => void showSortSheet());
+
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(expected);
   });
 
   test('closes only the topmost overlay on Back', async () => {
