@@ -215,6 +215,14 @@ describe('capture while locked', () => {
 });
 
 describe('Settings', () => {
+  test('the lock button on Home locks in one tap', async () => {
+    await renderUnlocked();
+
+    await pressButton('Lock Sealfolio');
+
+    expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
   test('Lock now locks without a prompt', async () => {
     const { authenticator } = await renderUnlocked();
     const authenticateUser = jest.spyOn(authenticator, 'authenticateUser');

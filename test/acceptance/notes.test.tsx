@@ -118,7 +118,7 @@ test('a photo that is named like a note opens in Viewer', async () => {
 });
 
 describe('changing the owner key in Settings', () => {
-  async function startKeyChange() {
+  async function openKeyActions() {
     const context = await createTestServices();
     const { services, openKeychain, keys } = context;
     await addTestFile(services, 'Questions.txt', { content: 'Old' });
@@ -128,14 +128,13 @@ describe('changing the owner key in Settings', () => {
     await renderApp(services);
     fireEvent.press(await screen.findByLabelText('Settings'));
     await pressButton(/^Your key/);
-    await pressButton('Change my key');
     return context;
   }
 
   test('keeps a note of the previous key readable', async () => {
-    const { services, keys } = await startKeyChange();
+    const { services, keys } = await openKeyActions();
 
-    await pressButton('Choose key');
+    await pressButton('Change my key');
     await pressButton('Later');
     fireEvent.press(screen.getByLabelText('Home'));
     await pressButton(/^Questions, /);
@@ -145,9 +144,9 @@ describe('changing the owner key in Settings', () => {
   });
 
   test('offers the rotation and reports what still needs the previous key', async () => {
-    await startKeyChange();
+    await openKeyActions();
 
-    await pressButton('Choose key');
+    await pressButton('Change my key');
     await pressButton('Move now');
 
     expect(await screen.findByText('1 file moved to your current key')).toBeOnTheScreen();
@@ -155,10 +154,10 @@ describe('changing the owner key in Settings', () => {
   });
 
   test('refuses a key that cannot encrypt', async () => {
-    const { services, openKeychain, keys } = await startKeyChange();
+    const { services, openKeychain, keys } = await openKeyActions();
     openKeychain.failNextRequest('ENCRYPT');
 
-    await pressButton('Choose key');
+    await pressButton('Change my key');
 
     expect(await screen.findByText('Your key was not changed')).toBeOnTheScreen();
     expect(services.settingsStore.getSettings().ownKeyId).toBe(keys.owner.keyId);

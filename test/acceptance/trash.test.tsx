@@ -36,7 +36,7 @@ test('Delete moves a file to the trash, and Undo brings it back', async () => {
   expect(await listTrashNames(services)).toEqual(['Lease.jpg.asc']);
   await pressButton('Undo');
 
-  await screen.findByText('1 item restored');
+  await screen.findByText('“Lease” restored');
   expect(await listFileNames(services)).toEqual(['Lease.jpg.asc']);
 });
 

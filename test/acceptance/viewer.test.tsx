@@ -35,7 +35,7 @@ function listImages() {
 
 test.each([
   { imageCache: false, buttonNames: ['Back'] },
-  { imageCache: true, buttonNames: ['More', 'Delete plain copy', 'Delete copy'] },
+  { imageCache: true, buttonNames: ['More', 'Delete plain copy'] },
 ])('leaves no plaintext after $buttonNames', async ({ imageCache, buttonNames }) => {
   const { services } = await createTestServices({ settings: { imageCache } });
   await renderViewer(services, await addTestFile(services, 'Policy.jpg'));

@@ -7,11 +7,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/primitives/Icon';
 import { PrivateImage } from '@/components/primitives/PrivateImage';
+import { Text } from '@/components/primitives/Text';
 import { TONES, type Tone } from '@/constants/colors';
 import { RADII, SIZES } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useThumbnailUri } from '@/hooks/files/useThumbnailUri';
 import type { FileEntry, FileKind } from '@/types/files';
+import { parseFileName } from '@/utils/fileNames';
 
 export const KIND_APPEARANCES: Record<FileKind, { icon: LucideIcon; tone: Tone }> = {
   photo: { icon: Image, tone: 'muted' },
@@ -31,6 +33,9 @@ export function FileThumbnail({ file, size = SIZES.rowThumbnail }: FileThumbnail
   const uri = useThumbnailUri(file);
   const { icon, tone } = KIND_APPEARANCES[file.kind];
   const backgroundColor = useTheme().colors[TONES[tone].container];
+  // The display name has no extension, so nothing else tells a PDF from a spreadsheet.
+  const typeLabel =
+    file.kind === 'document' ? parseFileName(file.name).innerExtension.slice(1) : '';
   return (
     <View aria-hidden style={[styles.frame, { width: size, backgroundColor }]}>
       {uri ? (
@@ -42,6 +47,11 @@ export function FileThumbnail({ file, size = SIZES.rowThumbnail }: FileThumbnail
         />
       ) : (
         <Icon icon={icon} tone={tone} size={size === '100%' ? 'xxl' : 'lg'} />
+      )}
+      {!uri && typeLabel !== '' && (
+        <Text variant="badge" maxFontSizeMultiplier={1}>
+          {typeLabel.toUpperCase()}
+        </Text>
       )}
     </View>
   );

@@ -39,7 +39,10 @@ export function RecipientLists({ picker }: { picker: RecipientPickerState }) {
       <RecipientRow
         key={recipient.keyId}
         recipient={recipient}
-        iconAction={recipient.usability === 'usable' ? action : undefined}
+        {...(recipient.usability === 'usable' && {
+          iconAction: action,
+          dialogAction: { ...action, label: 'Add' },
+        })}
       />
     );
   }

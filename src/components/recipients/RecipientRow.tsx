@@ -6,6 +6,7 @@ import type { ComponentProps } from 'react';
 import { Icon } from '@/components/primitives/Icon';
 import { IconTile } from '@/components/primitives/IconTile';
 import { ListRow } from '@/components/primitives/ListRow';
+import type { LabeledAction } from '@/components/primitives/types';
 import { OWNER_KEY_PROBLEMS, RECIPIENT_KEY_PROBLEMS } from '@/constants/keyProblems';
 import type { Recipient } from '@/services/keys/recipients';
 import { formatFingerprint } from '@/utils/format';
@@ -19,6 +20,8 @@ const AVATAR_TONES = ['success', 'warning', 'primary'] as const;
 interface RecipientRowProps extends Pick<ComponentProps<typeof ListRow>, 'iconAction'> {
   recipient: Recipient;
   isOwner?: boolean;
+  /** Offered in the dialog that shows the fingerprint. */
+  dialogAction?: LabeledAction;
 }
 
 function RecipientAvatar({ recipient }: { recipient: Recipient }) {
@@ -29,7 +32,7 @@ function RecipientAvatar({ recipient }: { recipient: Recipient }) {
   return <IconTile initial={initial} tone={AVATAR_TONES[toneIndex]} />;
 }
 
-export function RecipientRow({ recipient, isOwner, iconAction }: RecipientRowProps) {
+export function RecipientRow({ recipient, isOwner, iconAction, dialogAction }: RecipientRowProps) {
   const { keyId, keyRef, usability } = recipient;
   const name = isOwner ? OWNER_NAME : getRecipientName(recipient);
   const email = keyRef ? getKeyEmail(keyRef) : undefined;
@@ -46,7 +49,7 @@ export function RecipientRow({ recipient, isOwner, iconAction }: RecipientRowPro
       trailing={isOwner && <Icon icon={Lock} size="sm" tone="muted" label="Always included" />}
       hasChevron={false}
       iconAction={iconAction}
-      onPress={keyRef ? () => showKeyDetails(keyRef) : undefined}
+      onPress={keyRef ? () => showKeyDetails(keyRef, dialogAction) : undefined}
     />
   );
 }

@@ -2,8 +2,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/primitives/Card';
+import type { DialogContent } from '@/components/primitives/Dialog';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { Text } from '@/components/primitives/Text';
+import type { LabeledAction } from '@/components/primitives/types';
 import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import type { KeyRef } from '@/types/keys';
@@ -18,9 +21,8 @@ function formatFingerprintLines(fingerprint: string): string {
     .join('\n');
 }
 
-/** Shows the user ID and the full fingerprint of a key. */
-export function showKeyDetails(keyRef: KeyRef): Promise<void> {
-  return showMessageDialog({
+function describeKey(keyRef: KeyRef): DialogContent {
+  return {
     icon: KeyRound,
     title: keyRef.isOwn ? 'Your key' : getKeyName(keyRef),
     message: getDisplayUserId(keyRef),
@@ -41,7 +43,15 @@ export function showKeyDetails(keyRef: KeyRef): Promise<void> {
         </Text>
       </>
     ),
-  });
+  };
+}
+
+/** Shows the user ID and the full fingerprint of a key, and offers `action` beside Close. */
+export async function showKeyDetails(keyRef: KeyRef, action?: LabeledAction): Promise<void> {
+  const content = describeKey(keyRef);
+  if (!action) return showMessageDialog(content);
+  const labels = { confirmLabel: action.label, cancelLabel: 'Close' };
+  if (await showConfirmation({ ...content, ...labels })) await action.onPress();
 }
 
 const styles = StyleSheet.create({

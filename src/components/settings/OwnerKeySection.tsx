@@ -33,7 +33,12 @@ async function showKeyActions(services: Services, ownerKey: KeyRef): Promise<voi
     options: [
       { icon: Share2, label: 'Share my public key', value: sharePublicKey },
       { icon: Info, label: 'Show fingerprint', value: () => showKeyDetails(ownerKey) },
-      { icon: RefreshCw, label: 'Change my key', value: changeOwnerKey },
+      {
+        icon: RefreshCw,
+        label: 'Change my key',
+        description: 'Your files still open while this key stays in OpenKeychain',
+        value: changeOwnerKey,
+      },
       { icon: FlaskConical, label: 'Demo key instructions', value: offerDemoKey },
     ],
   });

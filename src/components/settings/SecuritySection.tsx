@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ListRow } from '@/components/primitives/ListRow';
 import { SwitchRow } from '@/components/primitives/SwitchRow';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLockEnabled } from '@/hooks/lock/useIsLockEnabled';
 import { useSetting } from '@/hooks/useSetting';
 
 import { SettingsSection } from './SettingsSection';
@@ -13,9 +14,9 @@ import { SettingsSection } from './SettingsSection';
 export function SecuritySection() {
   const { appLock } = useServices();
   const hasScreenLock = useStore(appLock.state, (state) => state.hasScreenLock);
-  const [isLockRequested, setIsLockRequested] = useSetting('appLock');
+  const [, setIsLockRequested] = useSetting('appLock');
   const [blockScreenshots, setBlockScreenshots] = useSetting('blockScreenshots');
-  const isLockEnabled = isLockRequested && hasScreenLock;
+  const isLockEnabled = useIsLockEnabled();
 
   return (
     <SettingsSection title="Security">

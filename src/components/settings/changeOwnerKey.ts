@@ -1,7 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import { offerRotation } from '@/components/health/rotationActions';
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { OWNER_KEY_PROBLEMS } from '@/constants/keyProblems';
 import type { Services } from '@/services/Services';
@@ -31,15 +30,8 @@ async function runKeyChoice(services: Services, source: 'existing' | 'demo'): Pr
   });
 }
 
-export async function changeOwnerKey(services: Services): Promise<void> {
-  const isConfirmed = await showConfirmation({
-    icon: KeyRound,
-    title: 'Change your key?',
-    message:
-      'New files will use the key that you choose. Your existing files still open as long as the current key stays in OpenKeychain.',
-    confirmLabel: 'Choose key',
-  });
-  if (isConfirmed) await runKeyChoice(services, 'existing');
+export function changeOwnerKey(services: Services): Promise<void> {
+  return runKeyChoice(services, 'existing');
 }
 
 export async function offerDemoKey(services: Services): Promise<void> {

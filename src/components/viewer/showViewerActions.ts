@@ -3,7 +3,6 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import type { FileAction } from '@/components/files/actions/FileAction';
 import { FILE_ACTIONS } from '@/components/files/actions/fileActions';
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import type { Services } from '@/services/Services';
 import { deleteRetainedCopies, hasOtherAppCopy } from '@/services/viewer/retainedCopies';
 import { showToast } from '@/store/toastStore';
@@ -21,17 +20,10 @@ function createDeletePlainCopyAction(closeViewer: () => void): FileAction {
     icon: Eraser,
     isAvailable: () => true,
     async runAction(services, { files }) {
-      const isConfirmed = await showConfirmation({
-        icon: Eraser,
-        title: 'Delete the plain copy?',
-        message: 'This closes the file and removes its decrypted copy. The encrypted file stays.',
-        confirmLabel: 'Delete copy',
-      });
-      if (!isConfirmed) return false;
       for (const { id } of files) await deleteRetainedCopies(services, id);
       // Leaving deletes the copy that is on screen.
       closeViewer();
-      showToast({ message: 'Plain copy deleted', tone: 'success' });
+      showToast({ message: 'Plain copy deleted. The encrypted file stays.', tone: 'success' });
       return true;
     },
   };

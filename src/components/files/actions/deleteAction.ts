@@ -17,7 +17,6 @@ import { trashDirectory, trashFile } from '@/services/trash/moveToTrash';
 import { undoDeletion } from '@/services/trash/restoreFromTrash';
 import { showToast } from '@/store/toastStore';
 import { hasErrorCode } from '@/utils/errors';
-import { formatCount } from '@/utils/format';
 import { countEntries } from '@/utils/selection';
 
 import { runPermanentDeletion } from './deleteForeverAction';
@@ -31,15 +30,15 @@ interface Deletion {
 
 function reportDeletions(services: Services, deletions: Deletion[]): void {
   const undoableItems = deletions.flatMap(({ item, trashItem }) =>
-    trashItem ? [{ name: item.name, trashItem }] : [],
+    trashItem ? [{ name: item.name, item, trashItem }] : [],
   );
   const undoDeletions = () =>
     runBatchAction({
       progressTitle: 'Restoring',
       pastParticiple: 'restored',
       items: undoableItems,
-      operation: ({ trashItem }) => undoDeletion(services, trashItem),
-      describeResults: ({ length }) => `${formatCount(length, 'item')} restored`,
+      operation: ({ item, trashItem }) => undoDeletion(services, trashItem).then(() => item),
+      describeResults: (items) => `${describeItems(items)} restored`,
     });
   showToast({
     message: `${describeItems(deletions.map(({ item }) => item))} deleted`,

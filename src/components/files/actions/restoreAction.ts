@@ -2,10 +2,23 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { runBatchAction } from '@/components/batch/runBatchAction';
 import { describeItems } from '@/components/transfer/describeItems';
-import { listSelectionItems } from '@/services/transfer/selectionItems';
+import {
+  isDirectoryItem,
+  listSelectionItems,
+  type SelectionItem,
+} from '@/services/transfer/selectionItems';
 import { restoreFromTrash, sortForRestore } from '@/services/trash/restoreFromTrash';
 
 import type { FileAction } from './FileAction';
+
+/** Names the directory, which the Trash list does not show, if all of `items` are files in it. */
+function describeRestoredItems(items: SelectionItem[]): string {
+  const [directoryName, ...otherNames] = new Set(
+    items.map((item) => (isDirectoryItem(item) ? null : item.directoryName)),
+  );
+  const destination = directoryName && otherNames.length === 0 ? ` to ${directoryName}` : '';
+  return `${describeItems(items)} restored${destination}`;
+}
 
 export const restoreAction: FileAction = {
   label: 'Restore',
@@ -18,7 +31,7 @@ export const restoreAction: FileAction = {
       pastParticiple: 'restored',
       items: sortForRestore(listSelectionItems(selection)),
       operation: (item) => restoreFromTrash(services, item),
-      describeResults: (items) => `${describeItems(items)} restored`,
+      describeResults: describeRestoredItems,
     });
     return true;
   },

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWindowDimensions } from 'react-native';
 
@@ -12,6 +13,7 @@ import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { findDirectory } from '@/database/directories';
+import { useIsLockEnabled } from '@/hooks/lock/useIsLockEnabled';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { DirectoryEntry } from '@/types/files';
 import { formatCount } from '@/utils/format';
@@ -19,7 +21,7 @@ import { selectDirectory } from '@/utils/selection';
 
 import { showAddMenu } from './showAddMenu';
 
-// Below this width, Back and four buttons would leave room for about eight letters of the name.
+// Below this width, four buttons would leave room for about eight letters of the title.
 const MIN_FULL_HEADER_WIDTH = 400;
 
 interface DirectoryHeaderProps {
@@ -34,6 +36,7 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
   const isRoot = directory.parentId === null;
   // A root that was opened from a search result or a favorite has a Back button like any directory.
   const isHome = useLocalSearchParams().id !== directory.id && isRoot;
+  const hasLockButton = useIsLockEnabled() && isHome;
   const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
 
   async function showDirectoryActions() {
@@ -43,7 +46,14 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
 
   const actions = (
     <>
-      {!isEmpty && <ListControls isCompact={isNarrow && !isHome} />}
+      {hasLockButton && (
+        <IconButton
+          icon={LockKeyhole}
+          label="Lock Sealfolio"
+          onPress={() => services.appLock.lockApp()}
+        />
+      )}
+      {!isEmpty && <ListControls isCompact={isNarrow && (!isHome || hasLockButton)} />}
       <IconButton icon={Plus} label="Add" onPress={() => showAddMenu(services, directory.id)} />
     </>
   );

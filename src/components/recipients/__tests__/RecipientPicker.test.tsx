@@ -93,6 +93,17 @@ test('shows the full fingerprint of a pressed key', async () => {
   expect(screen.getByText(formatFingerprint(keys.accountant.fingerprint))).toBeOnTheScreen();
 });
 
+test('adds a key used before from the dialog that shows its fingerprint', async () => {
+  const { keys, onChange } = await renderChips([], ['accountant']);
+  await openPicker();
+
+  await pressButton(/accountant@example.org/);
+  await pressButton('Add');
+  await confirmPicker();
+
+  expect(onChange).toHaveBeenCalledWith([keys.accountant.keyId]);
+});
+
 test('asks before Back discards a change', async () => {
   const { onChange } = await renderChips(['accountant']);
   await openPicker();
