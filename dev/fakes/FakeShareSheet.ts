@@ -2,6 +2,8 @@ import type { ShareSheet } from '@/types/documents';
 import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 
+import { getVolume } from './storagePaths';
+
 interface SentFile {
   path: string;
   mimeType: string;
@@ -24,6 +26,9 @@ export class FakeShareSheet implements ShareSheet {
   }
 
   async openInOtherApp(path: string, mimeType: string): Promise<void> {
+    if (getVolume(path) !== 'internal') {
+      throw new AppError('storageFailed', `path must be in internal storage (path=${path})`);
+    }
     if (!this.hasViewerApp) {
       throw new AppError('noViewerApp', `No activity handles ACTION_VIEW (mimeType=${mimeType})`);
     }

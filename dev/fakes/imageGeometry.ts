@@ -1,4 +1,5 @@
 import type { CropRectangle, ImageSize, ImageTransform } from '@/types/imaging';
+import { AppError } from '@/utils/errors';
 
 interface ImageGeometry {
   rotatedSize: ImageSize;
@@ -20,7 +21,8 @@ export function computeImageGeometry(
     crop.originX + crop.width > rotatedSize.width ||
     crop.originY + crop.height > rotatedSize.height
   ) {
-    throw new RangeError(
+    throw new AppError(
+      'imageUnreadable',
       `crop=${JSON.stringify(crop)} exceeds rotatedSize=${JSON.stringify(rotatedSize)}`,
     );
   }

@@ -49,7 +49,7 @@ export interface DocumentStore {
 export interface ShareSheet {
   /** The receiving app may read `path` after this resolves. */
   shareFile(path: string, mimeType: string): Promise<void>;
-  /** Sends ACTION_VIEW. Rejects with `noViewerApp` when no app handles `mimeType`. */
+  /** Sends ACTION_VIEW for a file in internal storage. Rejects with `noViewerApp` if no app can. */
   openInOtherApp(path: string, mimeType: string): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 import type { FileStore } from '@/types/fileStore';
 import type { ImageProcessor, ImageSize, ImageTransform } from '@/types/imaging';
-import { AppError } from '@/utils/errors';
+import { AppError, ignoreErrorCodes } from '@/utils/errors';
 import { computeImageGeometry } from '@dev/fakes/imageGeometry';
 
 import { createTestImage, readImageSize } from './testImages';
@@ -16,7 +16,9 @@ export class FakeImageProcessor implements ImageProcessor {
 
   async transformImage(sourcePath: string, transform: ImageTransform): Promise<ImageSize> {
     this.transforms.push({ sourcePath, ...transform });
-    const sourceSize = readImageSize(await this.fileStore.readBytes(sourcePath));
+    // Android's decoder reports a missing file like a damaged one.
+    const bytes = await ignoreErrorCodes(this.fileStore.readBytes(sourcePath), 'fileNotFound');
+    const sourceSize = bytes && readImageSize(bytes);
     if (!sourceSize) {
       throw new AppError('imageUnreadable', `Not a JPEG or PNG file (sourcePath=${sourcePath})`);
     }

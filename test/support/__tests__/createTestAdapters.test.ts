@@ -28,6 +28,37 @@ test.each(['jpeg', 'png'] as const)(
   },
 );
 
+test.each([
+  { name: 'a missing file', path: '/missing', crop: undefined },
+  {
+    name: 'a crop out of bounds',
+    path: '/source',
+    crop: { originX: 1, originY: 0, width: 300, height: 400 },
+  },
+])('the image processor rejects $name with imageUnreadable', async ({ path, crop }) => {
+  const { fileStore, imageProcessor } = await createTestAdapters();
+  await fileStore.writeBytes('/source', createTestImage({ width: 300, height: 400 }));
+
+  const transforming = imageProcessor.transformImage(path, {
+    outputPath: '/output',
+    format: 'jpeg',
+    quality: 90,
+    crop,
+  });
+
+  await expect(transforming).rejects.toMatchObject({ code: 'imageUnreadable' });
+});
+
+test('another app cannot open a file in shared storage', async () => {
+  const { fileStore, shareSheet, storagePaths } = await createTestAdapters();
+  const path = `${storagePaths.appPublicDirectory}/a.pdf`;
+  await fileStore.writeBytes(path, new Uint8Array(1));
+
+  const opening = shareSheet.openInOtherApp(path, 'application/pdf');
+
+  await expect(opening).rejects.toMatchObject({ code: 'storageFailed' });
+});
+
 test('the document store gives a duplicate another name', async () => {
   const { documentStore } = await createTestAdapters();
   const { uri } = await documentStore.addDirectory('Drive');
