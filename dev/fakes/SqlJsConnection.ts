@@ -22,9 +22,16 @@ export class SqlJsConnection implements SqlConnection {
   async queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
     const statement = this.database.prepare(sql, parameters);
     try {
+      // Like expo-sqlite, and unlike `getAsObject`, this reads the column names once.
+      const columnNames = statement.getColumnNames();
       const rows: Row[] = [];
-      // eslint-disable-next-line @typescript-eslint/consistent-type-assertions -- `sql` determines the row type, which only the caller knows.
-      while (mapDiskFullError(() => statement.step())) rows.push(statement.getAsObject() as Row);
+      while (mapDiskFullError(() => statement.step())) {
+        const values = statement.get();
+        const row: Record<string, unknown> = {};
+        columnNames.forEach((name, index) => (row[name] = values[index]));
+        // eslint-disable-next-line @typescript-eslint/consistent-type-assertions -- `sql` determines the row type, which only the caller knows.
+        rows.push(row as Row);
+      }
       return rows;
     } finally {
       statement.free();

@@ -57,7 +57,5 @@ export function deleteCacheEntriesOfType(database: Database, type: CacheType): P
 }
 
 export function getCacheSizeBytes(database: Database, type: CacheType): Promise<number> {
-  return database.queryNumber(
-    buildSql`SELECT total(size_bytes) FROM cache_entries WHERE type = ${type}`,
-  );
+  return database.queryNumber(buildSql`SELECT size_bytes FROM cache_totals WHERE type = ${type}`);
 }

@@ -2,7 +2,8 @@ import type { DirectoryEntry, DirectorySummary } from '@/types/files';
 import { DIRECTORY_NOTE_TARGET } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { getSortKey } from '@/utils/fileNames';
-import { foldCase, foldCaseAndAccents } from '@/utils/text';
+import { foldSearchText } from '@/utils/searchText';
+import { foldCase } from '@/utils/text';
 
 import type { Database } from './Database';
 import { buildSubtreeTotalsSource } from './directoryTotals';
@@ -132,7 +133,7 @@ export async function insertDirectory(
     INSERT INTO directories (
       id, parent_id, location, name, sort_key, search_name, path, created_at, trashed_at
     ) VALUES (
-      ${id}, ${parentId}, ${location}, ${name}, ${getSortKey(name)}, ${foldCaseAndAccents(name)},
+      ${id}, ${parentId}, ${location}, ${name}, ${getSortKey(name)}, ${foldSearchText(name)},
       ${path}, ${createdAt}, (SELECT trashed_at FROM directories WHERE id = ${parentId})
     ) ON CONFLICT (id) DO UPDATE SET is_missing = 0`);
   return getDirectory(database, id, { includeTrashed: true });
@@ -149,7 +150,7 @@ export function buildDirectoryMove(
       WHERE id IN (${buildSubtreeQuery(directory.id)})`,
     buildSql`
       UPDATE directories SET parent_id = ${parentId}, name = ${name}, sort_key = ${getSortKey(name)},
-        search_name = ${foldCaseAndAccents(name)}
+        search_name = ${foldSearchText(name)}
       WHERE id = ${directory.id}`,
   ];
 }
@@ -203,10 +204,14 @@ export function listUnscannedDirectories(
   database: Database,
   directoryId: string,
 ): Promise<DirectoryEntry[]> {
+  // Few directories are unscanned, so this ascends from them instead of descending the whole tree.
   return queryDirectories(
     database,
     buildSql`
-      id IN (${buildSubtreeQuery(directoryId)})
-      AND is_missing = 0 AND scanned_modified_at_ms IS NULL`,
+      is_missing = 0 AND scanned_modified_at_ms IS NULL AND ${directoryId} IN (
+        WITH RECURSIVE ancestors (id) AS (
+          SELECT d.id UNION ALL SELECT parent_id FROM directories JOIN ancestors USING (id)
+        ) SELECT id FROM ancestors
+      )`,
   );
 }

@@ -1,18 +1,28 @@
 import type { SearchFilter, SearchScope } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
-import { getSearchTerm } from '@/utils/searchText';
-import { foldCaseAndAccents } from '@/utils/text';
+import { foldSearchText, getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from './Database';
-import { buildSql, type SqlStatement } from './sql';
+import { buildClassMemberQuery } from './files/fileClasses';
+import { buildDisjunction, buildSql, type SqlStatement } from './sql';
 
-// Matching uses `instr`, which has no pattern syntax, so `%`, `_` and quotes need no escaping.
+// Matching uses `instr` and ranges, which have no pattern syntax, so a term needs no escaping.
+
+export interface FileMatch {
+  /** Names the file as `f`. */
+  condition: SqlStatement;
+  isClassCondition: boolean;
+  /** Each selects the rowids of at least the files that meet `condition`. */
+  candidateQueries?: SqlStatement[];
+}
 
 const BACKFILL_PAGE_SIZE = 1000;
+/** As in the view `computed_name_suffixes`. */
+const MAX_SUFFIX_LENGTH = 32;
 
 /** Returns the display name and the full name, on a line each. */
 export function getFileSearchName(name: string): string {
-  return foldCaseAndAccents(`${getDisplayName(name)}\n${name}`);
+  return foldSearchText(`${getDisplayName(name)}\n${name}`);
 }
 
 async function fillSearchNames(
@@ -41,7 +51,7 @@ async function listMatchingKeyIds(database: Database, term: string): Promise<str
     buildSql`SELECT user_id AS userId, subkey_ids AS subkeyIds FROM key_refs WHERE is_own = 0`,
   );
   return keys
-    .filter(({ userId }) => foldCaseAndAccents(userId).includes(term))
+    .filter(({ userId }) => foldSearchText(userId).includes(term))
     .flatMap(({ subkeyIds }) => subkeyIds.split(' '));
 }
 
@@ -56,40 +66,67 @@ export async function prepareDirectorySearch(
   database: Database,
   query: string,
 ): Promise<SqlStatement> {
-  await fillSearchNames(database, buildSql`directories`, foldCaseAndAccents);
+  await fillSearchNames(database, buildSql`directories`, foldSearchText);
   return buildSql`
     d.trashed_at IS NULL AND d.parent_id IS NOT NULL
     AND instr(d.search_name, ${getSearchTerm(query)})`;
 }
 
-async function prepareTextMatch(database: Database, query: string): Promise<SqlStatement> {
-  const term = getSearchTerm(query);
-  await fillSearchNames(database, buildSql`files`, getFileSearchName);
-  // Only a term with a dot searches the extensions, or `as` would match every `.asc` file.
-  let match = term.includes('.')
-    ? buildSql`instr(f.search_name, ${term})`
-    : buildSql`instr(f.search_name, ${term}) BETWEEN 1 AND instr(f.search_name, char(10))`;
-
-  // Each alternative is evaluated for every row, so only those that can match are added.
+/** Returns the class condition on a file whose directory or recipient contains `query`. */
+async function prepareClassSearch(database: Database, query: string): Promise<SqlStatement> {
+  const keyIds = await listMatchingKeyIds(database, getSearchTerm(query));
+  const conditions = keyIds.map((keyId) => buildSql`instr(f.recipient_key_ids, ${keyId})`);
+  // A scan evaluates each alternative for every row, so only those that can match are added.
   const directoryIds = buildSql`
     SELECT d.id FROM directories d WHERE ${await prepareDirectorySearch(database, query)}`;
   if (await database.queryRow(buildSql`${directoryIds} LIMIT 1`)) {
-    match = buildSql`${match} OR f.directory_id IN (${directoryIds})`;
+    conditions.push(buildSql`f.directory_id IN (${directoryIds})`);
   }
-  for (const keyId of await listMatchingKeyIds(database, term)) {
-    match = buildSql`${match} OR instr(f.recipient_key_ids, ${keyId})`;
-  }
-  return match;
+  return buildDisjunction(conditions);
 }
 
-/** Returns the condition on a file `f` whose name, directory or recipient contains `query`. */
+/** Selects the rowid of each file whose display name contains the start of `term`. */
+function buildSuffixQuery(term: string): SqlStatement {
+  const prefix = buildSql`substr(${term}, 1, ${MAX_SUFFIX_LENGTH})`;
+  // The byte FF follows every character in UTF-8, so these suffixes are in one index range.
+  return buildSql`
+    SELECT file_rowid FROM name_suffixes WHERE suffix >= ${prefix} AND suffix < ${prefix} || x'FF'`;
+}
+
+/** Matches the files that pass `filter` and whose name, directory or recipient contains `query`. */
 export async function prepareFileSearch(
   database: Database,
   { query, filter }: SearchScope,
-): Promise<SqlStatement> {
-  const match =
-    getSearchTerm(query) === '' ? filter !== 'all' : await prepareTextMatch(database, query);
-  return buildSql`
-    (${match}) AND ${buildFilterCondition(filter)}
-    AND f.directory_id IN (SELECT id FROM directories WHERE trashed_at IS NULL)`;
+): Promise<FileMatch> {
+  const term = getSearchTerm(query);
+  const filterCondition = buildFilterCondition(filter);
+  if (term === '') {
+    const condition = filter === 'all' ? buildSql`FALSE` : filterCondition;
+    return {
+      condition,
+      isClassCondition: true,
+      candidateQueries: [buildClassMemberQuery(condition)],
+    };
+  }
+
+  await fillSearchNames(database, buildSql`files`, getFileSearchName);
+  const classCondition = await prepareClassSearch(database, query);
+  // Only a term with a dot searches the extensions, or `as` would match every `.asc` file.
+  const nameCondition = term.includes('.')
+    ? buildSql`instr(f.search_name, ${term})`
+    : buildSql`instr(f.search_name, ${term}) BETWEEN 1 AND instr(f.search_name, char(10))`;
+
+  const candidateQueries: SqlStatement[] = [];
+  // The suffixes end with the display name, and a term with a dot or a line break can pass that end.
+  if (!/[.\n]/.test(term)) {
+    candidateQueries.push(
+      buildSql`${buildSuffixQuery(term)} UNION ALL ${buildClassMemberQuery(classCondition)}`,
+    );
+  }
+  if (filter !== 'all') candidateQueries.push(buildClassMemberQuery(filterCondition));
+  return {
+    condition: buildSql`(${nameCondition} OR ${classCondition}) AND ${filterCondition}`,
+    isClassCondition: false,
+    candidateQueries,
+  };
 }

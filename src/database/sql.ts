@@ -29,3 +29,9 @@ export function joinSql(operands: SqlOperand[]): SqlStatement {
     parameters: statements.flatMap(({ parameters }) => parameters),
   };
 }
+
+/** Joins `conditions` with OR. Without any, the result is false. */
+export function buildDisjunction(conditions: SqlStatement[]): SqlStatement {
+  if (conditions.length === 0) return buildSql`FALSE`;
+  return buildSql`(${conditions.reduce((first, second) => buildSql`${first} OR ${second}`)})`;
+}

@@ -1,6 +1,6 @@
 import type { DirectoryEntry, StorageLocation } from '@/types/files';
 import { getSortKey } from '@/utils/fileNames';
-import { foldCaseAndAccents } from '@/utils/text';
+import { foldSearchText } from '@/utils/searchText';
 
 import type { Database } from './Database';
 import { buildDirectoryMove, buildSubtreeQuery, type DirectoryPosition } from './directories';
@@ -58,7 +58,7 @@ export function insertTrashItem(database: Database, item: TrashItem): Promise<vo
       id, location, name, sort_key, search_name, path, created_at, trashed_at, trash_item_type,
       is_trash_pending
     ) VALUES (
-      ${id}, ${location}, ${name}, ${getSortKey(name)}, ${foldCaseAndAccents(name)}, ${path},
+      ${id}, ${location}, ${name}, ${getSortKey(name)}, ${foldSearchText(name)}, ${path},
       ${trashedAt}, ${trashedAt}, ${type}, 1
     )`);
 }

@@ -5,12 +5,14 @@ import type { Services } from '@/services/Services';
 import { SORT_FIELDS, type SearchFilter } from '@/types/files';
 import { createTestAdapters } from '@test/support/createTestAdapters';
 import { createTestServices, startTestServices } from '@test/support/createTestServices';
+import { buildFileEntry } from '@test/support/fileEntries';
 import { addExternalFile, addTestFile } from '@test/support/testFiles';
 import { toKeyRef } from '@test/support/testKeys';
 import { listScopeNames } from '@test/support/testTrash';
 
-import { countFilesBefore, listFilePage } from '../files/filePages';
-import { buildFileUpdate } from '../files/fileWrites';
+import { MAX_CANDIDATE_COUNT } from '../files/fileCandidates';
+import { countFiles, countFilesBefore, listFilePage } from '../files/filePages';
+import { buildFileInsert, buildFileUpdate } from '../files/fileWrites';
 import { saveKeyRef } from '../keyRefs';
 import { MIGRATIONS } from '../migrations';
 import { openDatabase } from '../openDatabase';
@@ -75,6 +77,44 @@ describe('a populated index', () => {
 
     expect(nextPage).toEqual(files.slice(1));
     expect(indexes).toEqual([0, 1, 2]);
+  });
+});
+
+describe('an index with unusual names', () => {
+  const LONG_STEM = 'Statement of the account for the first quarter of';
+  // Their suffixes are too many to be candidates, so a search for them scans.
+  const REPETITIVE_NAMES = Array.from(
+    { length: MAX_CANDIDATE_COUNT / 100 },
+    (_, index) => `${'z'.repeat(120)}${index}.jpg`,
+  );
+  let services: Services;
+
+  beforeAll(async () => {
+    ({ services } = await createTestServices());
+    const names = [
+      `${LONG_STEM} 2025.pdf`,
+      `${LONG_STEM} 2026.pdf`,
+      '領収書😀.jpg',
+      'Two\nlines.jpg',
+      'Straße.jpg',
+    ];
+    await services.database.runStatements(
+      buildFileInsert(...[...names, ...REPETITIVE_NAMES].map((name) => buildFileEntry({ name }))),
+    );
+  });
+
+  test.each([
+    [`${LONG_STEM} 2026`, [`${LONG_STEM} 2026.pdf`]],
+    ['書', ['領収書😀.jpg']],
+    ['😀', ['領収書😀.jpg']],
+    ['wo\nli', ['Two\nlines.jpg']],
+    ['strasse', ['Straße.jpg']],
+    ['zz', REPETITIVE_NAMES],
+  ])('lists and counts the matches of %j', async (query, expectedNames) => {
+    const scope = { type: 'search', query, filter: 'all' } as const;
+
+    expect(await listScopeNames(services, scope)).toEqual(expectedNames);
+    expect(await countFiles(services.database, { scope })).toBe(expectedNames.length);
   });
 });
 

@@ -5,6 +5,7 @@ import { foldCase } from '@/utils/text';
 import type { Database } from '../Database';
 import { buildSubtreeQuery } from '../directories';
 import { buildSql, joinSql } from '../sql';
+import { buildClassMemberQuery } from './fileClasses';
 import { queryFiles } from './fileRows';
 
 export type IndexedStat = Pick<FileRecord, 'id' | 'name' | 'sizeBytes' | 'modifiedAt'>;
@@ -54,12 +55,10 @@ export function listSubtreePlaintextFiles(
   database: Database,
   directoryId: string,
 ): Promise<FileEntry[]> {
-  return queryFiles(
-    database,
-    buildSql`
-      f.directory_id IN (${buildSubtreeQuery(directoryId)})
-      AND f.is_missing = 0 AND f.contains_plaintext = 1`,
-  );
+  const rowids = buildClassMemberQuery(buildSql`
+    f.directory_id IN (${buildSubtreeQuery(directoryId)})
+    AND f.is_missing = 0 AND f.contains_plaintext = 1`);
+  return queryFiles(database, buildSql`f.rowid IN (${rowids})`);
 }
 
 /** Lists up to `limit` files of the directory whose names follow `afterName` in binary order. */

@@ -4,11 +4,11 @@ import { getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from '../Database';
 import { listDirectorySummaries, queryDirectorySummaries } from '../directories';
-import { countDirectoryFiles } from '../directoryTotals';
 import { prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
+import { buildClassSampleQuery, getClassTotals } from './fileClasses';
 import { queryFiles } from './fileRows';
-import { prepareScopeSource, type FileFilter } from './fileScopes';
+import { prepareScopeQuery, type FileFilter } from './fileScopes';
 
 export interface FilePageRequest extends FileFilter {
   sort: FileSort;
@@ -16,6 +16,8 @@ export interface FilePageRequest extends FileFilter {
   after?: FileEntry;
   limit: number;
 }
+
+type ScopeTotals = Pick<FileTotals, 'fileCount' | 'sizeBytes'>;
 
 const SORT_COLUMNS = {
   date: {
@@ -43,13 +45,6 @@ function buildAfterCondition(scope: FileScope, sort: FileSort, file: FileEntry):
   return buildSql`(${column}, f.id) ${operator} (${getValue(file)}, ${file.id})`;
 }
 
-async function countRows(database: Database, source: SqlStatement): Promise<number> {
-  const row = await database.queryRow<{ rowCount: number }>(
-    buildSql`SELECT count(*) AS rowCount FROM ${source}`,
-  );
-  return row?.rowCount ?? 0;
-}
-
 export function reverseSort(sort: FileSort): FileSort {
   return { ...sort, isDescending: !sort.isDescending };
 }
@@ -60,7 +55,7 @@ export async function listFilePage(
   request: FilePageRequest,
 ): Promise<FileEntry[]> {
   const { scope, sort, after, limit } = request;
-  const source = await prepareScopeSource(database, request, sort.field);
+  const { source } = await prepareScopeQuery(database, request, sort.field);
   const direction = sort.isDescending ? buildSql`DESC` : buildSql`ASC`;
   const order = buildSql`${getSortColumn(scope, sort).column} ${direction}, f.id ${direction}`;
   // The page is chosen first, so that only its rows are joined.
@@ -97,38 +92,38 @@ export function listDirectoryFiles(database: Database, directoryId: string): Pro
   return listAllFiles(database, { scope: { type: 'directory', directoryId } });
 }
 
-export async function countFiles(database: Database, filter: FileFilter): Promise<number> {
-  const { scope, kind } = filter;
-  if (scope.type === 'directory') return countDirectoryFiles(database, scope.directoryId, kind);
-  return countRows(database, await prepareScopeSource(database, filter));
+async function getFilterTotals(database: Database, filter: FileFilter): Promise<ScopeTotals> {
+  const { source, classCondition } = await prepareScopeQuery(database, filter);
+  if (classCondition) return getClassTotals(database, classCondition);
+  const totals = await database.queryRow<ScopeTotals>(
+    buildSql`SELECT count(*) AS fileCount, total(f.size_bytes) AS sizeBytes FROM ${source}`,
+  );
+  return totals ?? { fileCount: 0, sizeBytes: 0 };
 }
 
+/** Counts the files that `scope` lists, without those in its directories. */
+export function getScopeTotals(database: Database, scope: FileScope): Promise<ScopeTotals> {
+  return getFilterTotals(database, { scope });
+}
+
+export async function countFiles(database: Database, filter: FileFilter): Promise<number> {
+  return (await getFilterTotals(database, filter)).fileCount;
+}
+
+/** Visits an index entry for each file that it counts. */
 export async function countFilesBefore(
   database: Database,
   filter: FileFilter,
   sort: FileSort,
   file: FileEntry,
 ): Promise<number> {
-  const source = await prepareScopeSource(database, filter, sort.field);
-  const condition = buildAfterCondition(filter.scope, reverseSort(sort), file);
-  return countRows(database, buildSql`${source} AND ${condition}`);
-}
-
-/** Counts the files that `scope` lists, without those in its directories. */
-export async function getScopeTotals(
-  database: Database,
-  scope: FileScope,
-): Promise<Pick<FileTotals, 'fileCount' | 'sizeBytes'>> {
-  const totals = await database.queryRow<{ fileCount: number; sizeBytes: number }>(
-    scope.type === 'directory'
-      ? buildSql`
-        SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes
-        FROM directory_totals WHERE directory_id = ${scope.directoryId}`
-      : buildSql`
-        SELECT count(*) AS fileCount, total(f.size_bytes) AS sizeBytes
-        FROM ${await prepareScopeSource(database, { scope })}`,
-  );
-  return totals ?? { fileCount: 0, sizeBytes: 0 };
+  const { source } = await prepareScopeQuery(database, filter, sort.field);
+  const { column, getValue } = getSortColumn(filter.scope, sort);
+  const operator = sort.isDescending ? buildSql`>` : buildSql`<`;
+  // Comparing row values, as a page does, takes twice as long for each entry.
+  return database.queryNumber(buildSql`
+    SELECT count(*) FROM ${source} AND ${column} ${operator}= ${getValue(file)}
+      AND (${column} != ${getValue(file)} OR f.id ${operator} ${file.id})`);
 }
 
 export async function listScopeDirectories(
@@ -157,11 +152,14 @@ export async function listRepresentativeFiles(
   scope: FileScope,
   excludedIds: string[],
 ): Promise<FileEntry[]> {
-  const source = await prepareScopeSource(database, { scope });
+  const { source, classCondition } = await prepareScopeQuery(database, { scope });
+  const sampleSource = classCondition
+    ? buildSql`files f WHERE f.rowid IN (${buildClassSampleQuery(classCondition, excludedIds)})`
+    : buildSql`${source} AND f.id NOT IN (${joinSql(excludedIds)})`;
   return queryFiles(
     database,
     buildSql`f.rowid IN (
-      SELECT min(f.rowid) FROM ${source} AND f.id NOT IN (${joinSql(excludedIds)})
+      SELECT min(f.rowid) FROM ${sampleSource}
       GROUP BY f.kind, f.encrypted, f.contains_plaintext, f.signed, f.sig_status, f.is_favorite
     )`,
   );

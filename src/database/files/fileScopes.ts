@@ -1,12 +1,21 @@
 import type { FileKind, FileScope, FileSort } from '@/types/files';
 
 import type { Database } from '../Database';
-import { prepareFileSearch } from '../search';
+import { prepareFileSearch, type FileMatch } from '../search';
 import { buildSql, type SqlStatement } from '../sql';
+import { prepareCandidateSource } from './fileCandidates';
+import { IS_OUTSIDE_TRASH } from './fileClasses';
 
 export interface FileFilter {
   scope: FileScope;
   kind?: FileKind;
+}
+
+interface ScopeQuery {
+  /** The FROM and WHERE clauses that select the files as `f`. */
+  source: SqlStatement;
+  /** Selects the same files, if they are whole classes. */
+  classCondition: SqlStatement | null;
 }
 
 // The indexes are named, because without statistics the planner cannot tell which are small.
@@ -34,29 +43,36 @@ const SCOPE_INDEXES = {
   },
 };
 
-async function prepareScopeCondition(database: Database, scope: FileScope): Promise<SqlStatement> {
+async function prepareScopeMatch(database: Database, scope: FileScope): Promise<FileMatch> {
   switch (scope.type) {
     case 'directory':
-      return buildSql`f.directory_id = ${scope.directoryId}`;
+      return { condition: buildSql`f.directory_id = ${scope.directoryId}`, isClassCondition: true };
     case 'favorites':
-      return buildSql`
-        f.is_favorite = 1
-        AND (SELECT trashed_at FROM directories WHERE id = f.directory_id) IS NULL`;
+      return {
+        condition: buildSql`f.is_favorite = 1 AND ${IS_OUTSIDE_TRASH}`,
+        isClassCondition: true,
+      };
     case 'trash':
-      return buildSql`f.deleted_at IS NOT NULL`;
-    case 'search':
-      return prepareFileSearch(database, scope);
+      return { condition: buildSql`f.deleted_at IS NOT NULL`, isClassCondition: false };
+    case 'search': {
+      const match = await prepareFileSearch(database, scope);
+      return { ...match, condition: buildSql`${match.condition} AND ${IS_OUTSIDE_TRASH}` };
+    }
   }
 }
 
-/** Returns the FROM and WHERE clauses that select the files of a scope as `f`. */
-export async function prepareScopeSource(
+export async function prepareScopeQuery(
   database: Database,
   { scope, kind }: FileFilter,
   sortField: FileSort['field'] = 'date',
-): Promise<SqlStatement> {
-  return buildSql`
-    files f ${SCOPE_INDEXES[scope.type][sortField]}
-    WHERE ${await prepareScopeCondition(database, scope)} AND f.is_missing = 0
-      AND ${kind ? buildSql`f.kind = ${kind}` : true}`;
+): Promise<ScopeQuery> {
+  const match = await prepareScopeMatch(database, scope);
+  const condition = buildSql`
+    ${match.condition} AND f.is_missing = 0 AND ${kind ? buildSql`f.kind = ${kind}` : true}`;
+  const index = SCOPE_INDEXES[scope.type][sortField];
+  const candidates = await prepareCandidateSource(database, match.candidateQueries ?? [], index);
+  return {
+    source: buildSql`${candidates} AND ${condition}`,
+    classCondition: match.isClassCondition ? condition : null,
+  };
 }

@@ -11,7 +11,7 @@ import type { HealthEntry, HealthGroup } from '@/types/health';
 const PAGE_SIZE = 100;
 const FIRST_PAGE: { after?: HealthEntry } = {};
 
-/** These queries read every row, so they do not follow the commits of a task, which has one a file. */
+/** A task commits once for each file, so these queries wait for its end instead of slowing it. */
 function useFetchCondition() {
   const isFocused = useIsFocused();
   const isMaintenanceRunning = useIsMaintenanceRunning();
