@@ -35,3 +35,25 @@ test('scrolling 10,000 files keeps a bounded number of tiles', async ({ page, op
 
   expect(await page.getByText(/^Scan \d+$/).count()).toBeLessThan(100);
 });
+
+test('files reappear where they were after scrolling far and back', async ({
+  page,
+  openScenario,
+}) => {
+  test.slow();
+  await openScenario('medium');
+  const tile = page.getByRole('button', { name: /^Identity card,/ });
+  await tile.hover();
+  const list = page.getByTestId('file-list');
+  const initialBox = await tile.boundingBox();
+  const initialOffset = await list.evaluate(({ scrollTop }) => scrollTop);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await page.getByText(/^Scan 00[89]/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [100] });
+
+  await list.evaluate((element, offset) => (element.scrollTop = offset), initialOffset);
+
+  await expect(tile).toBeVisible();
+  await expect.poll(() => tile.boundingBox()).toEqual(initialBox);
+});

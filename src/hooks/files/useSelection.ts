@@ -30,7 +30,7 @@ export function useSelection(listing: FileListing) {
   const isSelected = ({ id }: { id: string }) => isEntrySelected(state, id);
   const files = listing.files.filter(isSelected);
   const directories = listing.directories.filter(isSelected);
-  const hasUnloadedFiles = state.isInverted && listing.hasNextPage;
+  const hasUnloadedFiles = state.isInverted && listing.hasUnloadedFiles;
   const unloadedCount = hasUnloadedFiles ? totals.fileCount - listing.files.length : 0;
   const unloadedBytes = hasUnloadedFiles ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
   const entryCount = files.length + directories.length + unloadedCount;

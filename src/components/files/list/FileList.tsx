@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { FileActionSet } from '@/components/files/actions/FileActionSet';
@@ -21,6 +21,8 @@ const COLUMN_SPANS = { directory: 3, file: 2 };
 // Outside its parent, a directory has a longer caption.
 const RESULT_COLUMN_SPANS = { ...COLUMN_SPANS, directory: COLUMN_COUNT };
 const WIDE_WINDOW_WIDTH = 680;
+// By default no item is reported during a fling.
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 type ListSlot =
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl';
@@ -46,7 +48,8 @@ export function FileList({
   onNewDirectory,
   ...slots
 }: FileListProps) {
-  const { scope, sort, layout, directories, files, isLoading, loadNextPage } = listing;
+  const { scope, sort, layout, directories, files, offset, isLoading, loadNextPage } = listing;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const filesTitle = getFilesTitle(listing);
   const { tabBarClearance } = useBottomSpacing();
   // A hidden list can measure its rows as empty, and would then load every page.
@@ -59,29 +62,37 @@ export function FileList({
   const items = useMemo(
     () =>
       buildListItems(directories, files, {
+        offset,
         directoriesAction: onNewDirectory && { label: 'New folder', onPress: onNewDirectory },
         filesTitle,
         filesAction: { label: 'Select', onPress: startSelection },
       }),
-    [directories, files, filesTitle, onNewDirectory],
+    [directories, files, offset, filesTitle, onNewDirectory],
   );
+  const firstFileIndex = items.length - files.length - offset;
 
   return (
     <FlashList
       {...slots}
+      ref={listRef}
       // Another scope, layout or order starts at the top, with new measurements.
       key={`${JSON.stringify(scope)} ${layout} ${sort.field} ${sort.isDescending}`}
       testID="file-list"
       data={isLoading ? [] : items}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <ListCell
           item={item}
           scope={scope}
           actionSet={actionSet}
           layout={layout}
           isSelecting={isSelecting}
+          placeholderHeight={
+            item.type === 'file' && !item.file
+              ? listRef.current?.getLayout(index)?.height
+              : undefined
+          }
         />
       )}
       numColumns={layout === 'grid' ? columnCount : 1}
@@ -92,6 +103,11 @@ export function FileList({
       keyboardDismissMode="on-drag"
       onEndReached={isFocused && !isHidden ? loadNextPage : undefined}
       onEndReachedThreshold={2}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+        if (firstItem)
+          listing.setVisibleFileIndex(Math.max(0, (firstItem.index ?? 0) - firstFileIndex));
+      }}
       // Otherwise a new directory or file would be inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponentStyle={styles.header}

@@ -22,9 +22,18 @@ interface ListCellProps {
   actionSet: FileActionSet;
   layout: ListLayout;
   isSelecting: boolean;
+  /** For an unloaded file, the height that its cell had, so that the cells below it do not move. */
+  placeholderHeight?: number;
 }
 
-function ListCellContent({ item, scope, actionSet, layout, isSelecting }: ListCellProps) {
+function ListCellContent({
+  item,
+  scope,
+  actionSet,
+  layout,
+  isSelecting,
+  placeholderHeight,
+}: ListCellProps) {
   const services = useServices();
   if (item.type === 'section') {
     return (
@@ -53,6 +62,7 @@ function ListCellContent({ item, scope, actionSet, layout, isSelecting }: ListCe
   }
 
   const { file } = item;
+  if (!file) return <View style={{ height: placeholderHeight }} />;
   const showActions = () => showActionSheet(services, selectFile(file), actionSet);
   const canOpen = !isTrash || file.kind === 'photo' || file.kind === 'document';
   const props = {

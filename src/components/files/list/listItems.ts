@@ -8,9 +8,12 @@ export const CELL_MARGIN = SPACING.xs;
 export type ListItem =
   | { type: 'section'; id: string; title: string; action?: LabeledAction }
   | { type: 'directory'; id: string; directory: DirectorySummary }
-  | { type: 'file'; id: string; file: FileEntry };
+  /** `file` is null while its page is not loaded. */
+  | { type: 'file'; id: string; file: FileEntry | null };
 
 interface SectionOptions {
+  /** The number of unloaded files before `files`. */
+  offset: number;
   filesTitle: string | null;
   directoriesAction?: LabeledAction;
   filesAction?: LabeledAction;
@@ -20,10 +23,10 @@ interface SectionOptions {
 export function buildListItems(
   directories: DirectorySummary[],
   files: FileEntry[],
-  { directoriesAction, filesTitle, filesAction }: SectionOptions,
+  { offset, directoriesAction, filesTitle, filesAction }: SectionOptions,
 ): ListItem[] {
   const items: ListItem[] = [];
-  if (directories.length + files.length === 0) return items;
+  if (directories.length + offset + files.length === 0) return items;
   if (directories.length > 0) {
     items.push({ type: 'section', id: 'directories', title: 'Folders', action: directoriesAction });
   }
@@ -31,6 +34,9 @@ export function buildListItems(
     items.push({ type: 'directory', id: directory.id, directory });
   if (filesTitle) {
     items.push({ type: 'section', id: 'files', title: filesTitle, action: filesAction });
+  }
+  for (let index = 0; index < offset; index += 1) {
+    items.push({ type: 'file', id: `unloaded ${index}`, file: null });
   }
   for (const file of files) items.push({ type: 'file', id: file.id, file });
   return items;
