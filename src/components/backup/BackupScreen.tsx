@@ -50,7 +50,7 @@ export function BackupScreen() {
       }
     >
       {renderCard()}
-      <HealthSection />
+      <HealthSection coveredFileCount={status?.fileCount} />
       <SettingsSection title="If you lose this phone">
         <ListRow
           hasChevron

@@ -1,18 +1,20 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
-import { RADII, SIZES } from '@/constants/layout';
+import { Text } from '@/components/primitives/Text';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
 import { useHealthSummary } from '@/hooks/health/useHealthQueries';
 import type { HealthSummary } from '@/services/health/healthSummary';
 import { formatRelativeDay } from '@/utils/formatRelativeDay';
 
+import { describeUncoveredFiles } from './describeUncoveredFiles';
 import { GroupRow } from './GroupRow';
 import { getCheckAction } from './startIntegrityCheck';
 import { UnreadableDirectoriesRow } from './UnreadableDirectoriesRow';
@@ -45,11 +47,20 @@ function SummaryRows({ summary }: { summary: HealthSummary }) {
   );
 }
 
+interface HealthSectionProps {
+  /** The number of files that a backup covers, which the screen's header shows. */
+  coveredFileCount: number | undefined;
+}
+
 /** The result of the integrity check, with one row for each group that has files. */
-export function HealthSection() {
+export function HealthSection({ coveredFileCount }: HealthSectionProps) {
   const services = useServices();
   const { data: summary, error, isPending, refetch } = useHealthSummary();
   const isMaintenanceRunning = useIsMaintenanceRunning();
+  const footnote =
+    summary && coveredFileCount !== undefined
+      ? describeUncoveredFiles(summary, coveredFileCount)
+      : null;
 
   return (
     <View>
@@ -63,6 +74,15 @@ export function HealthSection() {
       ) : (
         summary && <SummaryRows summary={summary} />
       )}
+      {footnote !== null && (
+        <Text variant="caption" tone="muted" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: SPACING.sm },
+});

@@ -1,3 +1,4 @@
+import { listCategoryTotals } from '@/database/directoryTotals';
 import {
   countGroupFiles,
   listGroupRecipientKeyIds,
@@ -33,8 +34,11 @@ export async function listOldKeyRecipientKeyIds(dependencies: KeyDependencies): 
 export async function getHealthSummary(dependencies: KeyDependencies) {
   const { database, settingsStore } = dependencies;
   const totals = await listGroupTotals(database, await listFormerSubkeyIds(dependencies));
+  const categories = await listCategoryTotals(database);
   return {
     groups: HEALTH_GROUPS.flatMap((group) => totals.filter((row) => row.group === group)),
+    storedFileCount: categories.reduce((sum, { fileCount }) => sum + fileCount, 0),
+    trashedFileCount: categories.find(({ category }) => category === 'trash')?.fileCount ?? 0,
     lastCheck: await findLastFinishedCheck(database),
     canResumeCheck: await hasUnfinishedCheck(database),
     canResumeRotation: await hasPendingRotation(database, settingsStore.getSettings().ownKeyId),

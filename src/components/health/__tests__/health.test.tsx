@@ -7,6 +7,7 @@ import { openRoute, renderApp } from '@test/support/renderApp';
 import { backUpToDrive } from '@test/support/testBackup';
 import { addTestFile, modifyByte } from '@test/support/testFiles';
 import { stopTaskAfter } from '@test/support/testHealth';
+import { trashEntry } from '@test/support/testTrash';
 import { pressButton } from '@test/support/userActions';
 
 async function openHealth(services: Services): Promise<void> {
@@ -42,6 +43,17 @@ test('resumes a stopped check', async () => {
 
   expect(await screen.findByText('2 files are intact')).toBeOnTheScreen();
   expect(screen.getByText('Last check · today')).toBeOnTheScreen();
+});
+
+test('accounts for the trashed files that the header does not count', async () => {
+  const { services } = await createTestServices();
+  await addTestFile(services, 'Lease.jpg');
+  await trashEntry(services, await addTestFile(services, 'Receipt.jpg'));
+
+  await openHealth(services);
+
+  expect(await screen.findByText('The check also counts 1 file in Trash.')).toBeOnTheScreen();
+  expect(screen.getByText('2 files are not checked yet')).toBeOnTheScreen();
 });
 
 test('names a missing file and dismisses it', async () => {
