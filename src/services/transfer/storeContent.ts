@@ -4,9 +4,7 @@ import { inspectFile, readContentType } from '@/services/files/inspectFile';
 import type { CryptoDependencies } from '@/services/Services';
 import { getOwnerEncryptOptions } from '@/services/settings/encryptOptions';
 import type { FileEntry } from '@/types/files';
-import { getKindFromName, type ContentType } from '@/utils/contentTypes';
-import { parseFileName } from '@/utils/fileNames';
-import { foldCase } from '@/utils/text';
+import { getContentName } from '@/utils/contentTypes';
 
 import { getFileSize } from '../files/getFileSize';
 import { assertFileFits } from '../storage/freeSpace';
@@ -21,16 +19,6 @@ export interface StoredContent {
 
 // Base64, and a line break after every 64 characters.
 const ARMOR_SIZE_RATIO = (4 / 3) * (65 / 64);
-
-/** Returns `name` with the extension of its content and without an OpenPGP extension. */
-function getContentName(name: string, { extension }: ContentType): string {
-  const { stem, innerExtension } = parseFileName(name);
-  const claimedExtension = foldCase(innerExtension);
-  if (claimedExtension === extension) return stem + innerExtension;
-  // A suffix that names no known format, as in `Lease.v2`, is part of the title.
-  const namesOtherFormat = getKindFromName(name) !== 'document' || claimedExtension === '.pdf';
-  return namesOtherFormat ? stem + extension : stem + innerExtension + extension;
-}
 
 async function encryptContent(
   dependencies: CryptoDependencies,
@@ -63,6 +51,6 @@ export async function storeContent(
   const { containsPlaintext } = await inspectFile(dependencies.fileStore, sourcePath, name);
   const file = containsPlaintext
     ? await encryptContent(dependencies, source)
-    : await addFile(dependencies, source);
+    : await addFile(dependencies, { ...source, inspectionDepth: 'ends' });
   return { file, wasPlaintext: containsPlaintext };
 }
