@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/primitives/RowGroup';
 import { SwitchRow } from '@/components/primitives/SwitchRow';
 import { SPACING } from '@/constants/layout';
 import type { SendForm } from '@/hooks/send/useSendForm';
+import { mayBeImage } from '@/services/send/metadata/unsupportedImages';
 import { estimateOutputBytes } from '@/services/send/sendChecks';
 import { assertValidOutputStem, getOutputName } from '@/services/send/sendNames';
 import type { SendContent } from '@/services/send/SendRequest';
@@ -16,6 +17,14 @@ import { formatByteSize, formatCount } from '@/utils/format';
 function describeQuality(content: SendContent): string {
   const size = formatByteSize(estimateOutputBytes(content));
   return `${content.isOriginalQuality ? 'Full size' : 'Off: sized for e-mail'}, about ${size}`;
+}
+
+function describeMetadata({ files }: SendContent): string {
+  const description = 'Where, when and with which camera';
+  const hasOtherFiles = files.some(({ kind }) => kind === 'document' || kind === 'zip');
+  return hasOtherFiles
+    ? `${description}. Documents, videos and ZIPs always keep theirs.`
+    : description;
 }
 
 export function SendOptionRows({ form: { plan, options, updateOptions } }: { form: SendForm }) {
@@ -67,10 +76,10 @@ export function SendOptionRows({ form: { plan, options, updateOptions } }: { for
           onChange={(isOriginalQuality) => updateOptions({ isOriginalQuality })}
         />
       )}
-      {!isPdf && options.files.some(({ kind }) => kind === 'photo') && (
+      {!isPdf && options.files.some(mayBeImage) && (
         <SwitchRow
           title="Keep photo metadata"
-          subtitle="Where, when and with which camera"
+          subtitle={describeMetadata(options)}
           value={options.keepMetadata}
           onChange={(keepMetadata) => updateOptions({ keepMetadata })}
         />

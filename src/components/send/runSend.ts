@@ -4,7 +4,6 @@ import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { sendFiles } from '@/services/send/sendFiles';
-import { getOutputName } from '@/services/send/sendNames';
 import type { SendRequest } from '@/services/send/SendRequest';
 import { SourceFileError } from '@/services/send/SourceFileError';
 import type { Services } from '@/services/Services';
@@ -31,12 +30,14 @@ export async function showSendFailure(title: string, error: unknown): Promise<vo
 export async function runSend(services: Services, request: SendRequest): Promise<boolean> {
   const isShared = request.destination === 'shareSheet';
   try {
-    await runWithProgress('Encrypting', (control) => sendFiles(services, request, control));
+    const name = await runWithProgress('Encrypting', (control) =>
+      sendFiles(services, request, control),
+    );
+    // Android does not report whether the user completed a share.
+    if (!isShared) showToast({ tone: 'success', message: `${name} saved` });
+    return true;
   } catch (error) {
     await showSendFailure(isShared ? 'Nothing was sent' : 'Nothing was saved', error);
     return false;
   }
-  // Android does not report whether the user completed a share.
-  if (!isShared) showToast({ tone: 'success', message: `${getOutputName(request)} saved` });
-  return true;
 }

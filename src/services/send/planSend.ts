@@ -1,11 +1,12 @@
 import type { FileSelection } from '@/types/files';
 import { getNoteTargetName, isSignatureName } from '@/utils/attachmentNames';
-import { getSortKey } from '@/utils/fileNames';
 import { getSelectionDirectoryId } from '@/utils/selection';
+import { sortInPageOrder } from '@/utils/sortInPageOrder';
 
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
+import { listOwnerKeys, type KeyDependencies } from '../keys/keyLookup';
 import type { StorageDependencies } from '../Services';
-import { assertSendable, findRefusal } from './sendChecks';
+import { assertNoFileMatches, assertSendable, findRefusal, isReadableBy } from './sendChecks';
 import type { SendContent, SendFormat } from './SendRequest';
 
 export interface SendPlan {
@@ -23,21 +24,6 @@ function isNote({ kind, name }: SelectedFile): boolean {
   return kind === 'note' || getNoteTargetName(name) !== null;
 }
 
-/** Within a directory: captured photos, oldest first, then other files in natural name order. */
-function sortInPageOrder(files: SelectedFile[]): SelectedFile[] {
-  const getOrderKey = ({ directoryNames, capturedAt, name }: SelectedFile) =>
-    [
-      directoryNames.map(getSortKey).join('/'),
-      capturedAt ? 0 : 1,
-      capturedAt,
-      getSortKey(name),
-    ].join('\0');
-  return files
-    .map((file) => ({ file, key: getOrderKey(file) }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
-    .map(({ file }) => file);
-}
-
 /**
  * Notes are optional even when they are selected, because "Select all" selects them too. A detached
  * signature is left out, because it would not match a file that was decrypted or lost its metadata.
@@ -49,9 +35,9 @@ function partitionFiles(allFiles: SelectedFile[]) {
   return { files: notes.length > 0 ? notes : allFiles, optionalNotes: [] };
 }
 
-/** Lists what `selection` can be sent as. It rejects a selection that no format can hold. */
+/** Lists what `selection` can be sent as. It rejects a selection that no option makes sendable. */
 export async function planSend(
-  dependencies: StorageDependencies,
+  dependencies: StorageDependencies & KeyDependencies,
   selection: FileSelection,
   signal?: AbortSignal,
 ): Promise<SendPlan> {
@@ -60,6 +46,9 @@ export async function planSend(
     signal,
   });
   const { files, optionalNotes } = partitionFiles(sortInPageOrder(expanded.files));
+  const ownerKeys = await listOwnerKeys(dependencies);
+  assertNoFileMatches(files, 'notEncryptedToOwner', (file) => !isReadableBy(ownerKeys, file));
+
   const baseContent: SendContent = {
     format: files.length === 1 ? 'single' : 'zip',
     files,
@@ -70,12 +59,12 @@ export async function planSend(
   const hasOnlyPhotos = files.every(({ kind }) => kind === 'photo');
   const isPdfDefault = hasOnlyPhotos && files.length > 1 && !findRefusal(pdfContent);
   const defaultContent = isPdfDefault ? pdfContent : baseContent;
-  assertSendable(defaultContent);
+  assertSendable({ ...defaultContent, keepMetadata: true });
 
   return {
     defaultContent,
     formats: hasOnlyPhotos ? ['pdf', baseContent.format] : [baseContent.format],
-    optionalNotes,
+    optionalNotes: optionalNotes.filter((note) => isReadableBy(ownerKeys, note)),
     directoryId: getSelectionDirectoryId(selection),
   };
 }

@@ -1,8 +1,11 @@
+import type { ErrorCode } from '@/constants/errorMessages';
 import { MAX_DOWNSCALED_PAGE_BYTES } from '@/constants/sendLimits';
 import type { FileEntry } from '@/types/files';
+import type { KeyRef } from '@/types/keys';
 import { AppError } from '@/utils/errors';
 
 import { assertEntryCount, assertZipSize } from '../archive/zip/zipLimits';
+import { hasUnsupportedImageName } from './metadata/unsupportedImages';
 import { assertPageCount, assertPdfSize } from './pdf/pdfLimits';
 import type { SendContent } from './SendRequest';
 import { SourceFileError } from './SourceFileError';
@@ -19,14 +22,29 @@ export function estimateOutputBytes({ format, files, isOriginalQuality }: SendCo
   return files.reduce((sum, file) => sum + Math.min(estimatePlaintextBytes(file), maxFileBytes), 0);
 }
 
+export function assertNoFileMatches(
+  files: FileEntry[],
+  code: ErrorCode,
+  isRefused: (file: FileEntry) => boolean,
+): void {
+  const refusedFiles = files.filter(isRefused);
+  if (refusedFiles.length === 0) return;
+  throw new SourceFileError(refusedFiles, new AppError(code, `files are refused (code=${code})`));
+}
+
+export function isReadableBy(ownerKeys: KeyRef[], { encrypted, recipientKeyIds }: FileEntry) {
+  const isRecipient = ({ subkeyIds }: KeyRef) =>
+    subkeyIds.some((id) => recipientKeyIds.includes(id));
+  return !encrypted || ownerKeys.some(isRecipient);
+}
+
 /** Checks `content` against the index alone, so that a refusal costs no decryption. */
 export function assertSendable(content: SendContent): void {
-  const { format, files } = content;
+  const { format, files, keepMetadata } = content;
   if (files.length === 0) throw new AppError('sendSelectionEmpty', 'files must not be empty');
-  const invalidFiles = files.filter(({ sigStatus }) => sigStatus === 'invalid');
-  if (invalidFiles.length > 0) {
-    throw new SourceFileError(invalidFiles, new AppError('fileInvalid', 'sigStatus is invalid'));
-  }
+  assertNoFileMatches(files, 'fileInvalid', ({ sigStatus }) => sigStatus === 'invalid');
+  assertNoFileMatches(files, 'fileEmpty', ({ sizeBytes }) => sizeBytes === 0);
+  if (!keepMetadata) assertNoFileMatches(files, 'metadataNotRemovable', hasUnsupportedImageName);
   if (format === 'pdf') {
     assertPageCount(files.length);
     assertPdfSize(estimateOutputBytes(content));

@@ -15,7 +15,7 @@ import { writePdf } from './pdf/writePdf';
 import { assertSendable, estimateOutputBytes, estimatePlaintextBytes } from './sendChecks';
 import { assertValidOutputStem, getOutputName } from './sendNames';
 import type { SendContent, SendDependencies, SendRequest } from './SendRequest';
-import { withOutgoingFile } from './sourceContent';
+import { resolveContentNames, withOutgoingFile } from './sourceContent';
 import { listZipEntries } from './zipEntries';
 
 function listZipInputs(dependencies: SendDependencies, content: SendContent): ZipInput[] {
@@ -64,23 +64,16 @@ async function deliverCiphertext(
   }
 }
 
-/** Delivers `request.files` as one binary OpenPGP message, or nothing if any of them fails. */
-export async function sendFiles(
+async function encryptAndDeliver(
   dependencies: SendDependencies,
   request: SendRequest,
-  control: TaskControl = {},
+  control: TaskControl,
 ): Promise<void> {
   const { keyService, settingsStore } = dependencies;
   const { recipientKeyIds, sign } = request;
-  assertSendable(request);
-  assertValidOutputStem(request.stem);
-  await assertFileFits(dependencies, request.directoryId, estimateOutputBytes(request));
-  await saveRecipientSelection(dependencies, { keyIds: recipientKeyIds, isDefault: false });
-
   const ownerKeyId = settingsStore.getSettings().ownKeyId;
   const encryptOptions = { ownerKeyId, recipientKeyIds, sign, armor: false };
   const innerFileName = getInnerFileName(getOutputName(request));
-  control.onProgress?.({ completedCount: 0, totalCount: request.files.length });
 
   await withStagingFile(dependencies, async (outputPath) => {
     await withPlaintext(dependencies, request, control, async (path) => {
@@ -95,4 +88,24 @@ export async function sendFiles(
     throwIfCanceled(control.signal);
     await deliverCiphertext(dependencies, request, outputPath, encryptOptions);
   });
+}
+
+/**
+ * Delivers `request.files` as one binary OpenPGP message, or nothing if any of them fails. Resolves
+ * to the name of the message.
+ */
+export async function sendFiles(
+  dependencies: SendDependencies,
+  request: SendRequest,
+  control: TaskControl = {},
+): Promise<string> {
+  assertSendable(request);
+  assertValidOutputStem(request.stem);
+  await assertFileFits(dependencies, request.directoryId, estimateOutputBytes(request));
+  await saveRecipientSelection(dependencies, { keyIds: request.recipientKeyIds, isDefault: false });
+  control.onProgress?.({ completedCount: 0, totalCount: request.files.length });
+
+  const files = await resolveContentNames(dependencies, request.files, control.signal);
+  await encryptAndDeliver(dependencies, { ...request, files }, control);
+  return getOutputName({ ...request, files });
 }

@@ -1,6 +1,7 @@
 import type { ImageFormat } from '@/types/imaging';
+import { splitContentName } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
-import { formatTimestampStem, getEncryptedFileName, parseFileName } from '@/utils/fileNames';
+import { formatTimestampStem, getEncryptedFileName } from '@/utils/fileNames';
 import { assertValidName } from '@/utils/nameRules';
 
 import type { SendContent, SendRequest } from './SendRequest';
@@ -10,8 +11,11 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²
 
 /** Photos in these formats lose their metadata by conversion. */
 const CONVERTED_EXTENSIONS = new Map([
+  ['.avif', '.jpg'],
+  ['.bmp', '.png'],
   ['.gif', '.png'],
   ['.heic', '.jpg'],
+  ['.heif', '.jpg'],
   ['.webp', '.jpg'],
 ]);
 
@@ -39,9 +43,9 @@ export function getOutgoingExtension(
   storedName: string,
   { keepMetadata }: Pick<SendContent, 'keepMetadata'>,
 ): string {
-  const { innerExtension } = parseFileName(storedName);
-  if (keepMetadata) return innerExtension;
-  return CONVERTED_EXTENSIONS.get(innerExtension.toLowerCase()) ?? innerExtension;
+  const { extension } = splitContentName(storedName);
+  if (keepMetadata) return extension;
+  return CONVERTED_EXTENSIONS.get(extension.toLowerCase()) ?? extension;
 }
 
 export function getReencodingFormat(storedName: string): ImageFormat {

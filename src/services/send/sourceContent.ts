@@ -1,8 +1,12 @@
 import type { FileEntry } from '@/types/files';
-import { hasErrorCode, OperationCanceled } from '@/utils/errors';
+import { getContentName, getKindFromName, getMimeTypeFromName } from '@/utils/contentTypes';
+import { AppError, hasErrorCode, OperationCanceled, throwIfCanceled } from '@/utils/errors';
+import { getEncryptedFileName } from '@/utils/fileNames';
 
+import type { SelectedFile } from '../files/expandSelection';
 import { assertNotInvalid, withFileContent, type FileContent } from '../verification/fileContent';
 import { assertUnchanged } from '../verification/fileHashes';
+import { isUnsupportedImage } from './metadata/unsupportedImages';
 import { withoutMetadata } from './metadata/withoutMetadata';
 import type { SendContent, SendDependencies } from './SendRequest';
 import { getReencodingFormat } from './sendNames';
@@ -26,9 +30,33 @@ export async function withSourceContent<Result>(
     });
   } catch (error) {
     if (error instanceof OperationCanceled) throw error;
-    const isDueToFile = !isVerified || hasErrorCode(error, 'fileChanged', 'imageUnreadable');
+    const isDueToFile =
+      !isVerified || hasErrorCode(error, 'fileChanged', 'imageUnreadable', 'metadataNotRemovable');
     throw isDueToFile ? new SourceFileError([file], error) : error;
   }
+}
+
+/**
+ * Gives each file whose name does not tell its type, such as `scan.gpg`, the extension of its
+ * content. That costs one more decryption, because a ZIP needs all names before its first entry.
+ */
+export async function resolveContentNames(
+  dependencies: SendDependencies,
+  files: SelectedFile[],
+  signal?: AbortSignal,
+): Promise<SelectedFile[]> {
+  const namedFiles: SelectedFile[] = [];
+  for (const file of files) {
+    throwIfCanceled(signal);
+    let { name } = file;
+    if (!getMimeTypeFromName(name) || getKindFromName(name) !== file.kind) {
+      name = await withSourceContent(dependencies, file, async ({ contentType }) =>
+        getEncryptedFileName(getContentName(file.name, contentType), file.armor),
+      );
+    }
+    namedFiles.push({ ...file, name });
+  }
+  return namedFiles;
 }
 
 /** Gives `operation` the path of the plaintext that a recipient gets for `file`. */
@@ -38,8 +66,12 @@ export function withOutgoingFile(
   { keepMetadata }: Pick<SendContent, 'keepMetadata'>,
   operation: (path: string) => Promise<void>,
 ): Promise<void> {
-  return withSourceContent(dependencies, file, ({ contentPath, contentType }) => {
-    if (keepMetadata || contentType.kind !== 'photo') return operation(contentPath);
+  return withSourceContent(dependencies, file, async ({ contentPath, contentType: { kind } }) => {
+    if (keepMetadata) return operation(contentPath);
+    if (kind === 'document' && (await isUnsupportedImage(dependencies.fileStore, contentPath))) {
+      throw new AppError('metadataNotRemovable', `image format is unsupported (path=${file.path})`);
+    }
+    if (kind !== 'photo') return operation(contentPath);
     const photo = { sourcePath: contentPath, format: getReencodingFormat(file.name) };
     return withoutMetadata(dependencies, photo, operation);
   });

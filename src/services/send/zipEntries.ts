@@ -1,5 +1,5 @@
 import { getNoteTargetName, NOTE_SUFFIX } from '@/utils/attachmentNames';
-import { parseFileName } from '@/utils/fileNames';
+import { splitContentName } from '@/utils/contentTypes';
 import { sanitizeDirectoryName, sanitizeFileName } from '@/utils/nameRules';
 import { joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
@@ -20,12 +20,19 @@ function getDirectoryPaths(files: SelectedFile[]): Set<string> {
 }
 
 /** Returns `a.jpg` for `a.jpg.asc`, and `a.jpg.note.txt` for the note that is attached to it. */
-function getEntryName({ name, noteTargetId }: SelectedFile, content: SendContent): string {
+function getEntryName(
+  { name, noteTargetId }: SelectedFile,
+  content: SendContent,
+  namesById: Map<string, string>,
+): string {
   const getPlaintextName = (storedName: string) =>
     escapeDeviceName(
-      sanitizeFileName(parseFileName(storedName).stem + getOutgoingExtension(storedName, content)),
+      sanitizeFileName(
+        splitContentName(storedName).stem + getOutgoingExtension(storedName, content),
+      ),
     );
-  const targetName = noteTargetId === null ? null : getNoteTargetName(name);
+  const targetName =
+    noteTargetId === null ? null : (namesById.get(noteTargetId) ?? getNoteTargetName(name));
   return targetName === null ? getPlaintextName(name) : getPlaintextName(targetName) + NOTE_SUFFIX;
 }
 
@@ -35,11 +42,15 @@ export function listZipEntries(content: SendContent): { file: SelectedFile; path
     ...file,
     directoryNames: file.directoryNames.map(sanitizeDirectoryName).map(escapeDeviceName),
   }));
+  const namesById = new Map(files.map(({ id, name }) => [id, name]));
   const resolvePath = createUniquePathResolver(getDirectoryPaths(files));
 
   // `a.jpg.asc` and `a.jpg.gpg` have one plaintext name, so a note finds its file by ID.
   return files.map((file) => ({
     file,
-    path: resolvePath({ ...file, name: getEntryName(file, content) }, file.noteTargetId ?? file.id),
+    path: resolvePath(
+      { ...file, name: getEntryName(file, content, namesById) },
+      file.noteTargetId ?? file.id,
+    ),
   }));
 }

@@ -7,10 +7,15 @@ import { buildFileEntry } from '@test/support/fileEntries';
 import { planSend } from '../planSend';
 import { findRefusal } from '../sendChecks';
 
-const PHOTO = buildFileEntry({ name: 'a.jpg.asc' });
-const DOCUMENT = buildFileEntry({ name: 'b.pdf.asc', kind: 'document' });
-const NOTE = buildFileEntry({ name: 'a.jpg.asc.note.txt.asc', kind: 'note' });
-const SIGNATURE = buildFileEntry({ name: 'a.jpg.asc.sig', kind: 'document' });
+/** Not encrypted, so that planning needs no recipient. */
+function buildReadableFile(overrides: Partial<FileEntry>): FileEntry {
+  return buildFileEntry({ encrypted: false, ...overrides });
+}
+
+const PHOTO = buildReadableFile({ name: 'a.jpg.asc' });
+const DOCUMENT = buildReadableFile({ name: 'b.pdf.asc', kind: 'document' });
+const NOTE = buildReadableFile({ name: 'a.jpg.asc.note.txt.asc', kind: 'note' });
+const SIGNATURE = buildReadableFile({ name: 'a.jpg.asc.sig', kind: 'document' });
 
 let services: Services;
 
@@ -24,7 +29,7 @@ function planFiles(files: FileEntry[]) {
 
 function buildPhotos(count: number, sizeBytes = 1000): FileEntry[] {
   return Array.from({ length: count }, (_, index) =>
-    buildFileEntry({ name: `${index}.jpg.gpg`, armor: false, sizeBytes }),
+    buildReadableFile({ name: `${index}.jpg.gpg`, armor: false, sizeBytes }),
   );
 }
 
@@ -47,10 +52,10 @@ test('makes a selected note optional and leaves a signature out', async () => {
 
 test('orders captured pages oldest first, and other photos by name after them', async () => {
   const expectedFiles = [
-    buildFileEntry({ name: 'Z.jpg.asc', capturedAt: '2027-01-01T10:00:00.000Z' }),
-    buildFileEntry({ name: 'Y.jpg.asc', capturedAt: '2027-01-01T10:00:00.300Z' }),
-    buildFileEntry({ name: 'Scan 2.jpg.asc' }),
-    buildFileEntry({ name: 'Scan 10.jpg.asc' }),
+    buildReadableFile({ name: 'Z.jpg.asc', capturedAt: '2027-01-01T10:00:00.000Z' }),
+    buildReadableFile({ name: 'Y.jpg.asc', capturedAt: '2027-01-01T10:00:00.300Z' }),
+    buildReadableFile({ name: 'Scan 2.jpg.asc' }),
+    buildReadableFile({ name: 'Scan 10.jpg.asc' }),
   ];
 
   const { defaultContent } = await planFiles([...expectedFiles].reverse());
@@ -61,7 +66,7 @@ test('orders captured pages oldest first, and other photos by name after them', 
 test.each([
   ['sendSelectionEmpty', []],
   ['zipTooLarge', buildPhotos(201, 3 * MIB)],
-  ['fileInvalid', [PHOTO, buildFileEntry({ sigStatus: 'invalid' })]],
+  ['fileInvalid', [PHOTO, buildReadableFile({ sigStatus: 'invalid' })]],
 ])('refuses a selection with %s', async (code, files) => {
   await expect(planFiles(files)).rejects.toMatchObject({ code });
 });
