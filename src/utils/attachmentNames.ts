@@ -9,6 +9,7 @@ export const NOTE_SUFFIX = '.note.txt';
 export const SIGNATURE_SUFFIX = '.sig';
 
 const ATTACHED_NOTE_NAME = /^(.+)\.note\.txt\.(asc|gpg)$/i;
+const SAVED_SIGNATURE_SUFFIX = /(\.(sign?|asc|gpg|pgp)|\.sig\.(asc|gpg|pgp))(\.txt)?$/i;
 
 export function getNoteNames(targetName: string): string[] {
   return [`${targetName}${NOTE_SUFFIX}.asc`, `${targetName}${NOTE_SUFFIX}.gpg`];
@@ -26,6 +27,11 @@ export function getAnyNoteTargetName(name: string): string | null {
 
 export function isSignatureName(name: string): boolean {
   return foldCase(name).endsWith(SIGNATURE_SUFFIX);
+}
+
+/** GnuPG names an armored signature `a.jpg.asc`, but only `a.jpg.sig` attaches to `a.jpg`. */
+export function normalizeSignatureName(name: string): string {
+  return name.replace(SAVED_SIGNATURE_SUFFIX, '') + SIGNATURE_SUFFIX;
 }
 
 export function isDirectoryNoteName(name: string): boolean {

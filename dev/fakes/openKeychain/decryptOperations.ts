@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import * as openpgp from 'openpgp';
 
 import type { OpenKeychainRequest } from '@/types/openKeychain';
@@ -21,6 +22,14 @@ const DECRYPTION_RESULT = { notEncrypted: -1, insecure: 0, encrypted: 1 };
 const SECURE_CIPHERS = ['tripledes', 'cast5', 'aes128', 'aes192', 'aes256', 'twofish'];
 const NO_KEY_MESSAGE = 'No encrypted data with known secret key found in stream';
 const PACKET_TAG = openpgp.enums.packet;
+const CLEAR_SIGNED_BEGIN_LINE = '-----BEGIN PGP SIGNED MESSAGE-----';
+const ARMOR_SEARCH_BYTES = 128;
+
+async function listSignaturePackets(message: OpenPgpMessage | openpgp.CleartextMessage) {
+  const verifications = await message.verify([]);
+  const signatures = await Promise.all(verifications.map(({ signature }) => signature));
+  return signatures.flatMap(({ packets }) => [...packets]);
+}
 
 async function readContent(
   state: KeychainState,
@@ -28,12 +37,9 @@ async function readContent(
   decryptionResult: number,
 ): Promise<OperationResult> {
   const content = message.unwrapCompressed();
-  const verifications = await content.verify([]);
-  const signatures = await Promise.all(verifications.map(({ signature }) => signature));
-  const signaturePackets = signatures.flatMap(({ packets }) => [...packets]);
   const fileName = content.getFilename() ?? '';
   const extras = {
-    ...(await verifySignatures(state, content, signaturePackets)),
+    ...(await verifySignatures(state, content, await listSignaturePackets(content))),
     decryptionResult,
     originalFilename: fileName.includes('/') ? '' : fileName,
   };
@@ -82,7 +88,24 @@ async function findSecretKey(state: KeychainState, message: OpenPgpMessage) {
   return null;
 }
 
+/** OpenKeychain ends every line of the output, the last one too, with a line feed. */
+async function verifyClearSignedText(
+  state: KeychainState,
+  cleartextMessage: string,
+): Promise<OperationResult> {
+  const cleartext = await openpgp.readCleartextMessage({ cleartextMessage });
+  const message = await openpgp.createMessage({ text: cleartext.getText() });
+  const extras = await verifySignatures(state, message, await listSignaturePackets(cleartext));
+  return createSuccess(
+    { ...extras, decryptionResult: DECRYPTION_RESULT.notEncrypted },
+    toBytes(`${cleartext.getText()}\n`),
+  );
+}
+
 async function decryptInput(state: KeychainState, input: Uint8Array): Promise<OperationResult> {
+  if (Buffer.from(input.subarray(0, ARMOR_SEARCH_BYTES)).includes(CLEAR_SIGNED_BEGIN_LINE)) {
+    return verifyClearSignedText(state, Buffer.from(input).toString());
+  }
   const message = await parseMessage(input);
   const [dataPacket] = message.packets.filterByTag(
     PACKET_TAG.symEncryptedIntegrityProtectedData,

@@ -43,6 +43,15 @@ async function reportDroppedSignatures(imports: ImportedFile[]): Promise<void> {
   });
 }
 
+function reportDroppedText(imports: ImportedFile[]): void {
+  const files = imports.filter(({ isTextDropped }) => isTextDropped).map(({ file }) => file);
+  if (files.length === 0) return;
+  showToast({
+    tone: 'warning',
+    message: `Only the OpenPGP part of ${describeItems(files)} was copied in, not the text around it.`,
+  });
+}
+
 function reportPlaintextOriginals(imports: ImportedFile[]): void {
   const originalCount = imports.filter(({ wasPlaintext }) => wasPlaintext).length;
   if (originalCount === 0) return;
@@ -71,6 +80,7 @@ export async function copyInFiles(
   for (const result of batch.results) {
     if (result.type === 'publicKey') await offerKeyImport(services, result);
   }
+  reportDroppedText(imports);
   reportPlaintextOriginals(imports);
   return batch;
 }

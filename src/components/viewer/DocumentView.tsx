@@ -18,6 +18,7 @@ import { withFileContent } from '@/services/verification/fileContent';
 import { openInOtherApp } from '@/services/viewer/openInOtherApp';
 import { REOPEN_OPTIONS, type ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
+import { isSignatureName } from '@/utils/attachmentNames';
 
 import { confirmOpenInOtherApp } from './confirmOpenInOtherApp';
 import { FileDetails } from './FileDetails';
@@ -53,9 +54,12 @@ function SignatureSummary({ file }: DocumentProps) {
     ['signedFile', file.directoryId, file.name],
     ({ database }) => findSignedFile(database, file),
   );
+  const unattachedMessage = isSignatureName(file.name)
+    ? 'The file that it covers is not in this folder. Copy that file in, with the same name but without “.sig”.'
+    : 'It is not checked, because its name does not end with “.sig”. Use Copy in on it and its file together.';
   const message =
     signedFile === null
-      ? 'The file that it covers is not in this folder. Copy that file in, with the same name but without “.sig”.'
+      ? unattachedMessage
       : signedFile &&
         `It covers “${signedFile.name}” and is checked each time that file is opened.`;
   return (
@@ -68,7 +72,9 @@ function SignatureSummary({ file }: DocumentProps) {
 function DocumentSummary({ file, content }: DocumentProps) {
   const services = useServices();
   const typeName = content.contentType.extension.slice(1).toUpperCase();
-  const title = typeName ? `${typeName} document` : 'Document';
+  const documentTitle = typeName ? `${typeName} document` : 'Document';
+  const isNested = content.openPgpType === 'encrypted' || content.openPgpType === 'unencrypted';
+  const title = isNested ? 'OpenPGP message inside this file' : documentTitle;
 
   async function confirmOpening() {
     if (await confirmOpenInOtherApp()) await openInOtherApp(services, file.id, REOPEN_OPTIONS);

@@ -79,7 +79,7 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
   notOpenPgp: {
     ...FORMAT_FAILURE,
     message:
-      'Only its name looks like one. A download may have saved a sign-in page instead. Get the file again.',
+      'If it is a saved e-mail, use Copy in, which takes the message out of the text. Otherwise its download may have failed, so get it again.',
     actions: [],
   },
   fileDamaged: {

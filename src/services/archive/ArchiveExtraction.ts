@@ -1,6 +1,7 @@
 import { MAX_UNZIPPED_BYTES } from '@/constants/archiveLimits';
 import { getDirectory } from '@/database/directories';
-import { getNewAttachmentName } from '@/utils/attachmentNames';
+import { readMessageHeader } from '@/security/packets/messageHeader';
+import { getNewAttachmentName, normalizeSignatureName } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { joinPath } from '@/utils/paths';
 import { sumSizeBytes } from '@/utils/sumSizeBytes';
@@ -104,7 +105,6 @@ export class ArchiveExtraction {
       return;
     }
 
-    const name = this.resolveName(entry);
     const storedContent = await plaintextStore.withWorkingFile(async (sourcePath) => {
       await fileStore.writeBytes(sourcePath, new Uint8Array());
       let outputBytes = 0;
@@ -113,10 +113,21 @@ export class ArchiveExtraction {
         outputBytes += chunk.length;
         await onChunk(outputBytes / entry.sizeBytes);
       }
+      const name = this.resolveName(await this.classifyEntry(entry, sourcePath));
       const directoryId = await this.ensureDirectory(entry.directoryNames);
       return storeContent(this.dependencies, { sourcePath, directoryId, name });
     });
     this.storedByIndex.set(entry.index, storedContent);
+  }
+
+  /** Refuses a secret key, and attaches an armored signature, as `importFile` does. */
+  private async classifyEntry(entry: GroupedEntry, contentPath: string): Promise<GroupedEntry> {
+    const { type } = await readMessageHeader(this.dependencies.fileStore, contentPath);
+    if (type === 'secretKey') {
+      throw new AppError('importSecretKey', `entry is a secret key (index=${entry.index})`);
+    }
+    if (type !== 'detachedSignature' || !entry.possibleTarget) return entry;
+    return { ...entry, name: normalizeSignatureName(entry.name), target: entry.possibleTarget };
   }
 
   /** Gives a note or signature the name that matches the stored name of its target. */

@@ -14,12 +14,12 @@ export function isDirectoryPath(rawName: string): boolean {
   return SEPARATOR.test(rawName.slice(-1));
 }
 
-/** True for what Finder adds to a ZIP: `.DS_Store`, and `__MACOSX` with its AppleDouble files. */
+/** True for what macOS adds to a ZIP: `.DS_Store`, AppleDouble files and `__MACOSX`. */
 export function isMacOsMetadataPath(rawName: string): boolean {
   const segments = splitEntryPath(rawName);
   const baseName = segments.at(-1) ?? '';
-  if (baseName === '.DS_Store') return true;
-  return segments[0] === '__MACOSX' && (isDirectoryPath(rawName) || baseName.startsWith('._'));
+  if (baseName === '.DS_Store' || baseName.startsWith('._')) return true;
+  return segments[0] === '__MACOSX' && isDirectoryPath(rawName);
 }
 
 /** Returns why `rawName` must not be extracted. Other faults of a name are sanitized on writing. */

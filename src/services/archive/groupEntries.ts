@@ -1,4 +1,5 @@
 import { getNoteNames, getSignatureNames, NOTE_SUFFIX } from '@/utils/attachmentNames';
+import { getInnerFileName } from '@/utils/fileNames';
 import { joinPath } from '@/utils/paths';
 import { foldCase } from '@/utils/text';
 
@@ -8,6 +9,8 @@ import type { ArchiveEntry } from './openArchive';
 export interface GroupedEntry extends ArchiveEntry {
   /** For a note or signature, the entry that it belongs to. */
   target?: ArchiveEntry;
+  /** For `a.pdf.asc`, the entry `a.pdf`, which is its target if its content is a signature. */
+  possibleTarget?: ArchiveEntry;
 }
 
 type NormalizePath = (path: string) => string;
@@ -65,5 +68,16 @@ export function groupEntries(entries: ArchiveEntry[]): GroupedEntry[] {
   const attachments = sortTargetsFirst([...targets.keys()])
     .sort((first, second) => first.name.length - second.name.length)
     .map((attachment) => ({ ...attachment, target: targets.get(attachment) }));
-  return [...entries.filter((entry) => !targets.has(entry)), ...attachments];
+  const others = entries.filter((entry) => !targets.has(entry));
+  const entriesByPath = groupByPath(others, foldCase);
+  const grouped = others.map((entry) => {
+    const path = foldCase(joinPath(...entry.directoryNames, entry.name));
+    const possibleTargets = path.endsWith('.asc') ? entriesByPath.get(getInnerFileName(path)) : [];
+    return { ...entry, possibleTarget: possibleTargets?.find(({ isDirectory }) => !isDirectory) };
+  });
+  return [
+    ...grouped.filter(({ possibleTarget }) => !possibleTarget),
+    ...grouped.filter(({ possibleTarget }) => possibleTarget),
+    ...attachments,
+  ];
 }

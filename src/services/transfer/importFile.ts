@@ -5,13 +5,14 @@ import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
 import type { CryptoDependencies, Services } from '@/services/Services';
 import type { ExternalFile } from '@/types/documents';
 import type { FileStore } from '@/types/fileStore';
-import { isSignatureName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { isSignatureName, normalizeSignatureName } from '@/utils/attachmentNames';
 import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
 import { getInnerFileName, parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
 
 import { assertFileFits, getMaxFileBytes } from '../storage/freeSpace';
+import { extractArmoredBlock } from './extractArmoredBlock';
 import { storeContent, type ImportSource, type StoredContent } from './storeContent';
 
 export type ImportDependencies = CryptoDependencies & Pick<Services, 'documentStore'>;
@@ -20,6 +21,8 @@ export interface ImportedFile extends StoredContent {
   type: 'file';
   /** True for a signed-only message, of which only the content is stored. */
   isSignatureDropped: boolean;
+  /** True for an armored block that was stored without the text around it. */
+  isTextDropped: boolean;
 }
 
 /** A public key is not stored. The caller offers it to the key manager. */
@@ -61,7 +64,7 @@ async function assertImportable(
 function storeUnencryptedMessage(
   dependencies: ImportDependencies,
   { sourcePath, directoryId, name }: ImportSource,
-): Promise<ImportedFile> {
+): Promise<StoredContent & Pick<ImportedFile, 'isSignatureDropped'>> {
   const { fileStore, keyService, plaintextStore } = dependencies;
   return plaintextStore.withWorkingFile(async (outputPath) => {
     const { signature } = await keyService.decryptData({
@@ -77,14 +80,22 @@ function storeUnencryptedMessage(
     const { type } = await inspectOpenPgpFile(fileStore, outputPath);
     await assertImportable(fileStore, content, type);
     const stored = await storeContent(dependencies, content);
-    return { ...stored, type: 'file', isSignatureDropped: signature.status !== 'none' };
+    return { ...stored, isSignatureDropped: signature.status !== 'none' };
   });
 }
 
-/** GnuPG names an armored signature `a.jpg.asc`, but only `a.jpg.sig` attaches to `a.jpg`. */
-function normalizeSignatureName(name: string): string {
-  const innerName = getInnerFileName(name);
-  return isSignatureName(innerName) ? innerName : innerName + SIGNATURE_SUFFIX;
+/** Classifies the working file `path`, after removing any text around the armor that `name` claims. */
+async function prepareSource(fileStore: FileStore, path: string, name: string) {
+  const { type } = await inspectOpenPgpFile(fileStore, path);
+  const isExtracted =
+    (type === 'notOpenPgp' || type === 'damaged') &&
+    (parseFileName(name).pgpExtension !== '' || isSignatureName(name)) &&
+    !(await hasKnownFormat(fileStore, path)) &&
+    (await extractArmoredBlock(fileStore, path));
+  return {
+    type: isExtracted ? (await inspectOpenPgpFile(fileStore, path)).type : type,
+    isTextDropped: isExtracted && type === 'notOpenPgp',
+  };
 }
 
 /**
@@ -102,8 +113,8 @@ export async function importFile(
 
   return plaintextStore.withWorkingFile(async (sourcePath) => {
     await documentStore.copyToPath(externalFile.uri, sourcePath);
-    const { type } = await inspectOpenPgpFile(fileStore, sourcePath);
     const validName = sanitizeFileName(externalFile.name);
+    const { type, isTextDropped } = await prepareSource(fileStore, sourcePath, validName);
     const name = type === 'detachedSignature' ? normalizeSignatureName(validName) : validName;
     if (type === 'publicKey') {
       return { type, name, keyBytes: await readPublicKeyBytes(fileStore, sourcePath) };
@@ -111,15 +122,11 @@ export async function importFile(
 
     const source = { sourcePath, directoryId, name: nameMap.resolveName(name) };
     await assertImportable(fileStore, source, type);
-    const result: ImportedFile =
+    const stored =
       type === 'unencrypted'
         ? await storeUnencryptedMessage(dependencies, source)
-        : {
-            ...(await storeContent(dependencies, source)),
-            type: 'file',
-            isSignatureDropped: false,
-          };
-    nameMap.recordStoredName(name, result.file.name);
-    return result;
+        : await storeContent(dependencies, source);
+    nameMap.recordStoredName(name, stored.file.name);
+    return { type: 'file', isSignatureDropped: false, isTextDropped, ...stored };
   });
 }

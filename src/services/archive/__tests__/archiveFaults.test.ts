@@ -24,7 +24,7 @@ function buildZipWithEndField(fieldOffset: number, value: number): Buffer {
 }
 
 test.each<[string, (TestZipEntry | string)[], string[]]>([
-  ['macOS metadata', ['a.gpg', '__MACOSX/._a.gpg', 'Tax/.DS_Store'], ['a.gpg']],
+  ['macOS metadata', ['a.gpg', '__MACOSX/._a.gpg', '._a.gpg', 'Tax/.DS_Store'], ['a.gpg']],
   ['backslashes', ['Tax\\a.gpg'], ['Tax/a.gpg']],
   ['a ./ prefix', [{ name: './', content: '' }, './a.gpg'], ['a.gpg']],
   ['names that differ in case', ['a.jpg.gpg', 'A.jpg.gpg'], ['A (2).jpg.gpg', 'a.jpg.gpg']],

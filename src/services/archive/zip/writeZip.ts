@@ -19,6 +19,8 @@ import { assertEntryCount, assertZipSize, CHUNK_BYTES } from './zipLimits';
 const MAX_BUFFERED_ENTRY_BYTES = 16 * MIB;
 const APPEND_BYTES = MIB;
 const MINUTE_MS = 60_000;
+/** jszip would write an earlier time, such as the 1970 of a file without a date, as 128 years later. */
+const MIN_ZIP_TIME_MS = Date.UTC(1980, 0, 1);
 
 export interface ZipInput {
   /** Unique in the archive, with `/` between segments. That of a directory ends with `/`. */
@@ -43,7 +45,8 @@ function addInput(zip: StreamConsumer, { path, modifiedAt, withSource }: ZipInpu
   const stream = new EntryStream();
   // ZIP times are local, but jszip writes the UTC fields of `date`.
   const utcDate = new Date(modifiedAt);
-  const date = new Date(utcDate.getTime() - utcDate.getTimezoneOffset() * MINUTE_MS);
+  const localTimeMs = utcDate.getTime() - utcDate.getTimezoneOffset() * MINUTE_MS;
+  const date = new Date(Math.max(localTimeMs, MIN_ZIP_TIME_MS));
   zip.file(path, withSource ? stream : null, { date, dir: !withSource });
   return stream;
 }

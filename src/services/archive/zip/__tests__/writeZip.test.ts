@@ -122,3 +122,12 @@ test.each([
 ])('refuses inputs with %s', async (_, createInputs, code) => {
   await expect(writeZip(fileStore, createInputs(), outputPath)).rejects.toMatchObject({ code });
 });
+
+test('dates a file from before 1980 at the earliest time that a ZIP can hold', async () => {
+  const input = { ...createLazyInput('a', 'Text'), modifiedAt: new Date(0).toISOString() };
+
+  await writeZip(fileStore, [input], outputPath);
+
+  const zip = await JSZip.loadAsync(await fileStore.readBytes(outputPath));
+  expect(zip.file('a')?.date.getUTCFullYear()).toBe(1980);
+});
