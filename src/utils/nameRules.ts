@@ -7,9 +7,12 @@ import { getAnyNoteTargetName } from './attachmentNames';
 import { AppError } from './errors';
 import { parseFileName, replaceStem } from './fileNames';
 
-// Control characters, bidirectional overrides, which can disguise an extension, and lone surrogates.
+const RESERVED_PUNCTUATION = /[/\\:*?"<>|]/;
+// Also control characters, bidirectional overrides, which can disguise an extension, and lone
+// surrogates.
 const FORBIDDEN_CHARACTERS =
   /[/\\:*?"<>|\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+const BLANK_NAME = /^[\s\u200b-\u200f\u2060]*$/;
 const LONGEST_SUFFIX = ' (100000).xxxxx.asc.note.txt.asc';
 const MAX_STEM_BYTES = MAX_FILE_NAME_BYTES - LONGEST_SUFFIX.length;
 const COPY_NUMBER = / \(\d{1,6}\)$/;
@@ -17,8 +20,9 @@ const FALLBACK_STEM = 'Untitled';
 
 /** Checks a directory name, or a file name without its extensions, that the user typed. */
 export function getNameError(name: string): ErrorCode | null {
-  if (name.trim() === '') return 'nameEmpty';
-  if (name.search(FORBIDDEN_CHARACTERS) >= 0) return 'nameHasForbiddenCharacter';
+  if (BLANK_NAME.test(name)) return 'nameEmpty';
+  if (RESERVED_PUNCTUATION.test(name)) return 'nameHasForbiddenCharacter';
+  if (name.search(FORBIDDEN_CHARACTERS) >= 0) return 'nameHasInvisibleCharacter';
   if (name.startsWith('.')) return 'nameStartsWithDot';
   if (/[. ]$/.test(name)) return 'nameEndsWithDotOrSpace';
   if ([...name].length > MAX_NAME_LENGTH) return 'nameTooLong';

@@ -18,6 +18,7 @@ export const STORAGE_MESSAGES = {
   directoryHasPlaintext: 'This folder has files that are not encrypted. Encrypt them first.',
   nameEmpty: 'Enter a name.',
   nameHasForbiddenCharacter: 'A name cannot contain / \\ : * ? " < > |',
+  nameHasInvisibleCharacter: 'This name has an invisible character. Type it instead of pasting it.',
   nameStartsWithDot: 'A name cannot start with a dot.',
   nameEndsWithDotOrSpace: 'A name cannot end with a dot or a space.',
   nameTooLong: `A name can have at most ${MAX_NAME_LENGTH} characters.`,

@@ -5,7 +5,7 @@ import { AppError, OperationCanceled } from '@/utils/errors';
 
 import type { ConfirmLosses } from '../fileCryptography/losses';
 import { addEncryptedFile } from '../files/addEncryptedFile';
-import { renameFile } from '../files/moveFile';
+import { renameFile, repairFileName } from '../files/moveFile';
 import { replaceEncryptedFile } from '../files/replaceFile';
 import type { CryptoDependencies } from '../Services';
 import { getOwnerEncryptOptions } from '../settings/encryptOptions';
@@ -30,12 +30,14 @@ function getEncryptOptions(
   return { ...getOwnerEncryptOptions(settingsStore), recipientKeyIds, sign };
 }
 
-async function resolveDestination({ database }: CryptoDependencies, { note, fields }: NoteUpdate) {
+async function resolveDestination(dependencies: CryptoDependencies, { note, fields }: NoteUpdate) {
+  const { database } = dependencies;
   if (!note.target) {
     const title = fields.title.trim();
     assertValidTitle(title);
     return { directoryId: note.directoryId, innerFileName: getStandaloneFileName(title) };
   }
+  if (note.target.type === 'file') await repairFileName(dependencies, note.target.entry.id);
   // Read again, because the target may have vanished or gained a note during the edit.
   const target = await getTarget(database, note.target.type, note.target.entry.id);
   if (await findNoteOfTarget(database, target)) {

@@ -11,6 +11,7 @@ test.each([
   ['a'.repeat(65), 'nameTooLong'],
   ['📁'.repeat(64), 'nameHasTooManyBytes'],
   ['  ', 'nameEmpty'],
+  ['\u200b', 'nameEmpty'],
   ['..', 'nameStartsWithDot'],
   ['Tax.', 'nameEndsWithDotOrSpace'],
   ['Tax ', 'nameEndsWithDotOrSpace'],
@@ -18,8 +19,12 @@ test.each([
   expect(getNameError(name)).toBe(expectedError);
 });
 
-test.each([...'/\\:*?"<>|\n\u202e'])('refuses the character %j', (character) => {
+test.each([...'/\\:*?"<>|'])('rejects the character %j', (character) => {
   expect(getNameError(`a${character}b`)).toBe('nameHasForbiddenCharacter');
+});
+
+test.each([...'\0\n\u202a\u202e'])('names the invisible character %j as the cause', (character) => {
+  expect(getNameError(`a${character}b`)).toBe('nameHasInvisibleCharacter');
 });
 
 test.each([

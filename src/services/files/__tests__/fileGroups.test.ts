@@ -109,3 +109,12 @@ test('renames a file whose note another app has deleted since the last scan', as
 
   expect(await renameFile(services, photo.id, 'b')).toMatchObject({ name: 'b.jpg.asc' });
 });
+
+test('refuses a new name that would attach a standalone note', async () => {
+  const { services } = await createTestServices();
+  const { id } = await addTestFile(services, 'Questions.txt', { content: 'Text' });
+
+  await expect(renameFile(services, id, 'Folder.note')).rejects.toMatchObject({
+    code: 'noteTitleReserved',
+  });
+});

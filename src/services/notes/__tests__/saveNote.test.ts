@@ -50,6 +50,18 @@ describe('a new note', () => {
     }
   });
 
+  test.each([' Lease', 'Paid?', '\u202aחוזה\u202c', 'x'.repeat(247)])(
+    'attaches to a file whose name from another tool needs repair (%#)',
+    async (stem) => {
+      const { keys, services } = await createTestServices();
+      const ciphertext = await encryptBytes('%PDF-1.7', { recipients: [keys.owner] });
+      const { id } = await addExternalFile(services, `${stem}.pdf.gpg`, ciphertext);
+      const note = await loadNote(services, { type: 'file', id });
+
+      expect((await saveNoteChanges(services, note, { body: 'Paid' })).noteTargetId).toBe(id);
+    },
+  );
+
   test('attaches to a directory and reopens from it', async () => {
     const { services } = await createTestServices();
     const { id } = await createDirectory(services, 'appPublic', 'Tax');
