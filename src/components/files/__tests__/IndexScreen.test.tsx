@@ -8,6 +8,7 @@ import { getFileBadges } from '@/components/files/fileBadges';
 import { createDirectory, ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { deleteDirectory } from '@/services/directories/deleteDirectory';
 import { scanDirectory } from '@/services/scan/scanDirectory';
+import { selectAllEntries } from '@/store/selectionStore';
 import { AppError } from '@/utils/errors';
 import { createTestServices } from '@test/support/createTestServices';
 import { EMPTY_INDEX_TEXT, renderApp, setAppState } from '@test/support/renderApp';
@@ -49,6 +50,20 @@ async function renderScans(fileCount: number, layout: 'grid' | 'list' = 'grid') 
 
 function listScanNames(): string[] {
   return screen.queryAllByText(/^Scan \d+$/).map(({ props }) => props.children);
+}
+
+/** Scrolls down until a file with `number` or a higher one is rendered. */
+async function scrollToScan(number: number): Promise<void> {
+  let offset = 0;
+  await waitFor(
+    () => {
+      offset += 3500;
+      const nativeEvent = { contentOffset: { x: 0, y: offset } };
+      fireEvent.scroll(screen.getByTestId('file-list'), { nativeEvent });
+      expect(listScanNames().some((name) => Number(name.slice(5)) >= number)).toBe(true);
+    },
+    { timeout: 30_000 },
+  );
 }
 
 describe('browsing', () => {
@@ -136,19 +151,12 @@ describe('browsing', () => {
   });
 
   test('scrolls through 10,000 files with few tiles and no key manager call', async () => {
-    const { openKeychain } = await renderScans(10_000, 'list');
+    const { services, openKeychain } = await renderScans(10_000, 'list');
+    // Setup check calls the key manager at launch, and may still be running.
+    await act(() => services.setupCheck.refreshStatus());
     const requestCount = openKeychain.requestLog.length;
-    let offset = 0;
 
-    await waitFor(
-      () => {
-        offset += 3500;
-        const nativeEvent = { contentOffset: { x: 0, y: offset } };
-        fireEvent.scroll(screen.getByTestId('file-list'), { nativeEvent });
-        expect(listScanNames().some((name) => Number(name.slice(5)) > 240)).toBe(true);
-      },
-      { timeout: 30_000 },
-    );
+    await scrollToScan(241);
 
     expect(listScanNames().length).toBeLessThan(70);
     expect(openKeychain.requestLog).toHaveLength(requestCount);
@@ -203,6 +211,15 @@ describe('selection', () => {
     expect(selection?.directories).toMatchObject([{ name: 'Tax' }]);
     expect(selection?.files).toHaveLength(299);
     expect(selection?.files.map(({ name }) => name)).not.toContain('Scan 2.jpg.asc');
+  });
+
+  test('counts the files whose pages were dropped after "Select all"', async () => {
+    await renderScans(610, 'list');
+    await scrollToScan(601);
+
+    act(selectAllEntries);
+
+    expect(await screen.findByText('611 selected')).toBeOnTheScreen();
   });
 
   test('stays when the user backs out of an action', async () => {
