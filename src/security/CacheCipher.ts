@@ -18,7 +18,9 @@ export class CacheCipher {
 
   /** Returns null when `ciphertext` is damaged or was written under another key. */
   async decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array | null> {
-    return this.adapters.cryptoProvider.decryptAesGcm(await this.getKey(), ciphertext);
+    // It creates no key: the Keystore may have failed only this once, and drafts need the old one.
+    const keyHex = await this.runExclusively(() => this.findKey());
+    return keyHex === null ? null : this.adapters.cryptoProvider.decryptAesGcm(keyHex, ciphertext);
   }
 
   replaceKey(): Promise<void> {
@@ -27,10 +29,14 @@ export class CacheCipher {
     });
   }
 
+  private async findKey(): Promise<string | null> {
+    this.keyHex ??= await this.adapters.secretStore.getItem(this.secretName);
+    return this.keyHex;
+  }
+
   private getKey(): Promise<string> {
     return this.runExclusively(async () => {
-      this.keyHex ??= await this.adapters.secretStore.getItem(this.secretName);
-      this.keyHex ??= await this.createKey();
+      this.keyHex = (await this.findKey()) ?? (await this.createKey());
       return this.keyHex;
     });
   }

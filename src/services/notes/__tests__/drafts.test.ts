@@ -40,6 +40,17 @@ test('a draft is encrypted on disk', async () => {
   expect(await findPlaintextPaths(services, body)).toEqual([]);
 });
 
+test('a draft survives one failure of the Keystore', async () => {
+  const { services, adapters, secretStore } = await createTestServices();
+  await addTestDraft(services, STANDALONE_ADDRESS, { body });
+  const restarted = await startTestServices(adapters);
+
+  jest.spyOn(secretStore, 'getItem').mockResolvedValueOnce(null);
+  await listDrafts(restarted.services);
+
+  expect(await listDrafts(restarted.services)).toMatchObject([{ fields: { body } }]);
+});
+
 describe('a draft becomes a new standalone note', () => {
   test('when its target and its directory were deleted', async () => {
     const { services } = await createTestServices();
