@@ -1,10 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '@/types/adapters';
+import { ignoreFailure } from '@/utils/errors';
 
 import { mapStorageErrors } from './nativeErrors';
+import { preferenceStore } from './preferenceStore';
 
 const DATABASE_NAME = 'index.db';
+const CORRUPTION_FLAG_KEY = 'hasIndexReportedCorruption';
 
 /** The messages of SQLITE_NOTADB and SQLITE_CORRUPT. */
 const CORRUPTION_PATTERN =
@@ -32,21 +35,54 @@ function unescapeRow(row: Record<string, SqlValue>): void {
   }
 }
 
-/**
- * Replaces a database whose schema is corrupt with an empty one, which a scan rebuilds. Otherwise
- * every launch would fail until the user cleared the app's storage, and the files with it.
- */
-async function openReadableDatabase(): Promise<SQLiteDatabase> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+/** Reads the schema, and every page only if a statement has reported corruption. */
+async function isDatabaseIntact(database: SQLiteDatabase, isFlagged: boolean): Promise<boolean> {
   try {
     await database.execAsync('SELECT count(*) FROM sqlite_master');
-    return database;
+    if (!isFlagged) return true;
+    const [row] = await database.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)');
+    return row?.quick_check === 'ok';
   } catch (error) {
-    await database.closeAsync();
     if (!CORRUPTION_PATTERN.test(String(error))) throw error;
-    await deleteDatabaseAsync(DATABASE_NAME);
-    return openDatabaseAsync(DATABASE_NAME);
+    return false;
   }
+}
+
+// "Try again" opens the database again, and expo-sqlite deletes none that has an open handle.
+let openDatabase: SQLiteDatabase | undefined;
+
+async function closeDatabase(): Promise<void> {
+  const database = openDatabase;
+  openDatabase = undefined;
+  await database?.closeAsync();
+}
+
+/**
+ * Replaces a corrupt database with an empty one, which a scan rebuilds. Otherwise every launch
+ * would fail until the user cleared the app's storage, and the files with it.
+ */
+async function openReadableDatabase(): Promise<SQLiteDatabase> {
+  await closeDatabase();
+  openDatabase = await openDatabaseAsync(DATABASE_NAME);
+  const isFlagged = (await preferenceStore.getItem(CORRUPTION_FLAG_KEY)) === 'true';
+  if (!(await isDatabaseIntact(openDatabase, isFlagged))) {
+    await closeDatabase();
+    await deleteDatabaseAsync(DATABASE_NAME);
+    openDatabase = await openDatabaseAsync(DATABASE_NAME);
+  }
+  if (isFlagged) await ignoreFailure(preferenceStore.setItem(CORRUPTION_FLAG_KEY, 'false'));
+  return openDatabase;
+}
+
+function runSql<Result>(operation: () => Promise<Result>): Promise<Result> {
+  return mapStorageErrors(() =>
+    operation().catch(async (error: unknown) => {
+      if (CORRUPTION_PATTERN.test(String(error))) {
+        await preferenceStore.setItem(CORRUPTION_FLAG_KEY, 'true');
+      }
+      throw error;
+    }),
+  );
 }
 
 /** Opens `files/SQLite/index.db`. Calls run on a thread pool, so overlapping ones have no order. */
@@ -54,13 +90,13 @@ export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await mapStorageErrors(openReadableDatabase);
   return {
     executeScript(sql) {
-      return mapStorageErrors(() => database.execAsync(sql));
+      return runSql(() => database.execAsync(sql));
     },
     async runStatement(sql, parameters) {
-      await mapStorageErrors(() => database.runAsync(sql, escapeParameters(parameters)));
+      await runSql(() => database.runAsync(sql, escapeParameters(parameters)));
     },
     async queryRows<Row>(sql: string, parameters: SqlValue[]) {
-      const rows = await mapStorageErrors(() =>
+      const rows = await runSql(() =>
         database.getAllAsync<Row & Record<string, SqlValue>>(sql, escapeParameters(parameters)),
       );
       rows.forEach(unescapeRow);

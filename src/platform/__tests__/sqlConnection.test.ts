@@ -2,7 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { openSqlConnection } from '../sqlConnection';
 
-const mockExecute = jest.fn();
+const mockExecute = jest.fn().mockResolvedValue([]);
 const mockClose = jest.fn();
 
 jest.mock('expo-sqlite', () => ({
@@ -16,6 +16,11 @@ jest.mock('expo-sqlite', () => ({
     if (mockClose.mock.calls.length === 0) throw new Error('The database is open');
   }),
 }));
+
+jest.mock('../preferenceStore', () => {
+  const { MemoryKeyValueStore } = jest.requireActual('@dev/fakes/MemoryKeyValueStore');
+  return { preferenceStore: new MemoryKeyValueStore() };
+});
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -60,6 +65,21 @@ test.each(['file is not a database', 'database disk image is malformed'])(
     expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
   },
 );
+
+test.each([
+  ['ok', 0],
+  ['Page 7: never used', 1],
+])('after a corruption error, the check result "%s" causes %i deletions', async (result, count) => {
+  const connection = await openSqlConnection();
+  mockExecute.mockRejectedValueOnce(new Error('database disk image is malformed'));
+  await expect(connection.queryRows('SELECT * FROM files', [])).rejects.toThrow('malformed');
+  mockExecute.mockResolvedValueOnce(undefined).mockResolvedValueOnce([{ quick_check: result }]);
+
+  await openSqlConnection();
+  await openSqlConnection();
+
+  expect(deleteDatabaseAsync).toHaveBeenCalledTimes(count);
+});
 
 test.each(['database is locked', 'disk I/O error', 'database or disk is full'])(
   'keeps the database and rejects after "%s"',
