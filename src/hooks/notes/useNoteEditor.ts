@@ -59,7 +59,15 @@ export function useNoteEditor(initialNote: LoadedNote, confirmLosses: ConfirmLos
       await draftWriter.discardDraft();
     } catch (error) {
       setIsSaving(false);
-      if (hasErrorCode(error, 'fileChanged', 'fileNotFound', 'directoryNotFound')) {
+      if (
+        hasErrorCode(
+          error,
+          'fileChanged',
+          'fileHasOtherContent',
+          'fileNotFound',
+          'directoryNotFound',
+        )
+      ) {
         await convertToNewNote();
       }
       throw error;

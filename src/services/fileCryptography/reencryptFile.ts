@@ -13,6 +13,7 @@ import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
 import { deleteStaleSignatures } from '../verification/detachedSignatures';
 import { assertNotInvalid, readFileBytes, withFileContent } from '../verification/fileContent';
+import { assertSingleMessage } from './assertSingleMessage';
 import type { ConfirmLosses } from './losses';
 import { planReencryption, type ReencryptionPlan } from './planReencryption';
 
@@ -85,6 +86,7 @@ async function reencryptContent(
   const needsRecipients = recipientKeyIds && !hasExactRecipients(plan, recipientKeyIds);
   const needsSignature = addSignature && !isValidSignatureBy(ownKeyId, decryption?.signature);
   if (plan.isOwnerKeyCurrent && !needsRecipients && !needsSignature) return 'unchanged';
+  await assertSingleMessage(dependencies.fileStore, file);
   if (plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) return 'declined';
 
   await replaceWithVerifiedCiphertext(dependencies, content, plan, {

@@ -1,8 +1,10 @@
+import { getFile } from '@/database/files/fileLookups';
 import type { EncryptOptions } from '@/security/KeyService';
 import type { FileEntry } from '@/types/files';
 import { NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { AppError, OperationCanceled } from '@/utils/errors';
 
+import { assertSingleMessage } from '../fileCryptography/assertSingleMessage';
 import type { ConfirmLosses } from '../fileCryptography/losses';
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import { renameFile, repairFileName } from '../files/moveFile';
@@ -67,6 +69,11 @@ async function updateNoteFile(
   if (isRenamed) assertValidTitle(title);
   const bytes = encodeNoteText(fields.body, textFormat);
   const isRewritten = hasContentChanges(note.savedFields, fields);
+  if (isRewritten)
+    await assertSingleMessage(
+      dependencies.fileStore,
+      await getFile(dependencies.database, file.id),
+    );
   if (isRewritten && plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) {
     throw new OperationCanceled();
   }

@@ -1,0 +1,39 @@
+import type { FileEntry } from '@/types/files';
+import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import { addExternalFile } from '@test/support/testFiles';
+import { encryptBytes } from '@test/support/testKeys';
+import { loadNoteFile, saveNoteChanges } from '@test/support/testNotes';
+import { concatBytes } from '@test/support/testPackets';
+
+import { reencryptFile } from '../reencryptFile';
+import { signFile } from '../signFile';
+
+const confirmLosses = async () => true;
+
+test.each<[string, (context: TestContext, file: FileEntry) => Promise<unknown>]>([
+  ['Sign', ({ services }, { id }) => signFile(services, id, confirmLosses)],
+  [
+    'Re-encrypt',
+    ({ services, keys }, { id }) =>
+      reencryptFile(services, id, { recipientKeyIds: [keys.accountant.keyId], confirmLosses }),
+  ],
+  [
+    'an edit',
+    async ({ services }, file) =>
+      saveNoteChanges(services, await loadNoteFile(services, file), { body: 'New' }),
+  ],
+])('%s does not drop the second message of a file', async (_name, replaceContent) => {
+  const context = await createTestServices();
+  const options = { recipients: [context.keys.owner], armor: true };
+  const message = await encryptBytes('Policy #A12\n'.repeat(500), options);
+  const content = concatBytes(message, message);
+  const file = await addExternalFile(context.services, 'Mail.txt.asc', content);
+
+  await expect(replaceContent(context, file)).rejects.toMatchObject({
+    code: 'fileHasOtherContent',
+  });
+
+  expect(await context.fileStore.getFileStat(file.path)).toMatchObject({
+    sizeBytes: content.length,
+  });
+});
