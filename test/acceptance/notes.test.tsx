@@ -7,7 +7,7 @@ import { renderApp, setAppState } from '@test/support/renderApp';
 import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes } from '@test/support/testKeys';
-import { addTestDraft } from '@test/support/testNotes';
+import { addTestDraft, STANDALONE_ADDRESS } from '@test/support/testNotes';
 import { pressButton, pressSystemBack, runEntryAction, typeText } from '@test/support/userActions';
 
 async function typeNoteOnPhoto() {
@@ -66,6 +66,21 @@ test('Index offers a draft until it is saved', async () => {
 
   expect(await screen.findByLabelText(/^Policy note, /)).toBeOnTheScreen();
   expect(screen.queryByText('Unsaved note')).toBeNull();
+});
+
+test('Index reports drafts that cannot be read, until Try again succeeds', async () => {
+  const { services } = await createTestServices();
+  await addTestDraft(services, STANDALONE_ADDRESS, { body: 'Policy #A12' });
+  const decryptBytes = jest
+    .spyOn(services.draftCipher, 'decryptBytes')
+    .mockRejectedValue(new Error('Injected failure'));
+  await renderApp(services);
+  await screen.findByText('Unsaved notes could not be read');
+
+  decryptBytes.mockRestore();
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Unsaved note')).toBeOnTheScreen();
 });
 
 test('the text stays as a draft when the key manager disappears during a save', async () => {

@@ -56,8 +56,8 @@ async function moveToOtherLocation(
     throwIfCanceled(signal);
     await withStorageLock(async () => {
       const file = await findFile(database, id);
-      // It has followed its target, or another operation has moved or deleted it.
-      if (file?.directoryId !== source.id) return;
+      // It has followed its target, or another operation or app has moved or deleted it.
+      if (file?.directoryId !== source.id || !(await fileStore.getFileStat(file.path))) return;
       const attachments = await listAttachments(database, file);
       const directory = await getDirectory(database, target.id);
       await relocateMembers(dependencies, file, attachments, directory, file.name);

@@ -60,6 +60,21 @@ test('moves a tree to another location', async () => {
   expect(await fileStore.listDirectory(storagePaths.appPublicDirectory)).toEqual([]);
 });
 
+test('moves a tree past a note that another app deletes during the move', async () => {
+  const { services, fileStore, parent, child } = await createTree();
+  const noteOptions = { directoryId: child.id, content: 'Text' };
+  const note = await addTestFile(services, 'a.jpg.asc.note.txt', noteOptions);
+  // The first directory is created after the scan that precedes the move.
+  jest.spyOn(fileStore, 'createDirectory').mockImplementationOnce(async (path) => {
+    await fileStore.deletePath(note.path);
+    return fileStore.createDirectory(path);
+  });
+
+  const target = await moveDirectory(services, parent.id, 'private');
+
+  expect(await listPathsBelow(fileStore, target.path)).toEqual([`${target.path}/2026/a.jpg.asc`]);
+});
+
 test('moves nothing to shared storage when the tree holds plaintext', async () => {
   const { services, fileStore, storagePaths, parent, child } = await createTree('private');
   await fileStore.writeBytes(`${child.path}/z.jpg`, createTestImage());
