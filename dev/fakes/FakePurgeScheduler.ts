@@ -21,12 +21,19 @@ export class FakePurgeScheduler implements PurgeScheduler {
     this.pendingPurge = null;
   }
 
+  async encryptFrame(framePath: string, encryptedPath: string): Promise<void> {
+    if (await this.fileStore.getFileStat(encryptedPath)) return;
+    const frame = await this.fileStore.readBytes(framePath);
+    const ciphertext = await this.cryptoProvider.encryptAesGcm(await this.deviceKey, frame);
+    await this.writeFile(encryptedPath, ciphertext);
+  }
+
   async decryptFrame(encryptedPath: string, framePath: string): Promise<void> {
     const ciphertext = await this.fileStore.readBytes(encryptedPath);
     const frame = await this.cryptoProvider.decryptAesGcm(await this.deviceKey, ciphertext);
-    if (frame) return this.replaceFile(encryptedPath, framePath, frame);
+    if (frame) return this.writeFile(framePath, frame);
     await this.fileStore.deletePath(encryptedPath);
-    throw new AppError('storageFailed', `device key is gone (encryptedPath=${encryptedPath})`);
+    throw new AppError('storageFailed', `key is gone (encryptedPath=${encryptedPath})`);
   }
 
   /** Runs the pending job, if there is one, as Android does when its delay has elapsed. */
@@ -39,21 +46,15 @@ export class FakePurgeScheduler implements PurgeScheduler {
         await fileStore.deletePath(joinPath(directoryPath, name));
       }
     }
-    await this.encryptFrames(pendingPurge);
-  }
-
-  private async encryptFrames({ frameDirectory, encryptedDirectory }: PurgeRequest): Promise<void> {
-    for (const { name } of await listDirectoryIfPresent(this.fileStore, frameDirectory)) {
-      const framePath = joinPath(frameDirectory, name);
-      const frame = await this.fileStore.readBytes(framePath);
-      const ciphertext = await this.cryptoProvider.encryptAesGcm(await this.deviceKey, frame);
-      await this.replaceFile(framePath, joinPath(encryptedDirectory, name), ciphertext);
+    const { frameDirectory, encryptedDirectory } = pendingPurge;
+    for (const { name } of await listDirectoryIfPresent(fileStore, frameDirectory)) {
+      await this.encryptFrame(joinPath(frameDirectory, name), joinPath(encryptedDirectory, name));
+      await fileStore.deletePath(joinPath(frameDirectory, name));
     }
   }
 
-  private async replaceFile(oldPath: string, newPath: string, bytes: Uint8Array): Promise<void> {
-    await this.fileStore.createDirectory(getParentPath(newPath));
-    await this.fileStore.writeBytes(newPath, bytes);
-    await this.fileStore.deletePath(oldPath);
+  private async writeFile(path: string, bytes: Uint8Array): Promise<void> {
+    await this.fileStore.createDirectory(getParentPath(path));
+    await this.fileStore.writeBytes(path, bytes);
   }
 }

@@ -9,6 +9,8 @@ import { showErrorToast } from '@/store/toastStore';
 export function useAppLifecycle(): void {
   const services = useServices();
 
+  useEffect(() => services.plaintextStore.startPurgeRenewal(), [services]);
+
   useEffect(() => {
     function setActive(isActive: boolean) {
       focusManager.setFocused(isActive);

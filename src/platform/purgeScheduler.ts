@@ -10,6 +10,8 @@ export const purgeScheduler: PurgeScheduler = {
       'unexpected',
     ),
   cancelPurge: () => mapNativeErrors(() => purgeModule.cancelPurge(), 'unexpected'),
+  encryptFrame: (framePath, encryptedPath) =>
+    mapStorageErrors(() => purgeModule.encryptFrame(framePath, encryptedPath)),
   decryptFrame: (encryptedPath, framePath) =>
     mapStorageErrors(() => purgeModule.decryptFrame(encryptedPath, framePath)),
 };

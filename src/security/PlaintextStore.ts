@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { BACKGROUND_TIMEOUT_MS } from '@/constants/limits';
 import type { Adapters } from '@/types/adapters';
-import { AppError, hasErrorCode, throwFirstRejection } from '@/utils/errors';
+import { AppError, hasErrorCode, ignoreFailure, throwFirstRejection } from '@/utils/errors';
 import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
 import { waitForState } from '@/utils/waitForState';
 
@@ -14,6 +14,8 @@ const RETAINED_AREAS = ['viewer', 'imageCache', 'plainCopies', 'otherApps'] as c
 export type RetainedArea = (typeof RETAINED_AREAS)[number];
 
 const PURGED_AREAS = ['working', ...RETAINED_AREAS] as const;
+
+const PURGE_RENEWAL_INTERVAL_MS = BACKGROUND_TIMEOUT_MS / 4;
 
 // expo-camera, expo-image-manipulator and Glide write images here and never delete them.
 const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'image_manager_disk_cache'];
@@ -46,7 +48,7 @@ export class PlaintextStore {
     return joinPath(this.dependencies.storagePaths.cacheDirectory, 'plaintext', area);
   }
 
-  /** Where the purge job moves frames. It is not in the cache, which Android may clear. */
+  /** Holds frames under a device key. It is not in the cache, which Android may clear. */
   getEncryptedFrameDirectory(): string {
     return joinPath(this.dependencies.storagePaths.filesDirectory, 'encryptedFrames');
   }
@@ -55,7 +57,16 @@ export class PlaintextStore {
     return joinPath(this.getEncryptedFrameDirectory(), getBaseName(framePath));
   }
 
-  /** Returns false unless the purge job has moved the frame. Otherwise it waits for the foreground. */
+  /** Writes an encrypted copy of a frame, which the caller is about to delete. False on failure. */
+  keepFrame(framePath: string): Promise<boolean> {
+    const encryptedPath = this.getEncryptedFramePath(framePath);
+    return this.dependencies.purgeScheduler.encryptFrame(framePath, encryptedPath).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** Returns false unless the frame has an encrypted copy. Otherwise it waits for the foreground. */
   async restoreFrame(framePath: string): Promise<boolean> {
     const { fileStore, purgeScheduler } = this.dependencies;
     const encryptedPath = this.getEncryptedFramePath(framePath);
@@ -158,6 +169,18 @@ export class PlaintextStore {
     });
   }
 
+  /**
+   * Keeps postponing the purge job while the app is in the foreground, so that it runs after a
+   * crash too. Returns the function that stops this.
+   */
+  startPurgeRenewal(): () => void {
+    const intervalId = setInterval(() => {
+      const isInForeground = this.state.getState().backgroundSinceMs === null;
+      if (isInForeground) void ignoreFailure(this.schedulePurge());
+    }, PURGE_RENEWAL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }
+
   async handleBackground(): Promise<void> {
     this.state.setState({ backgroundSinceMs: this.dependencies.clock.getTimeMs() });
     await Promise.all([this.schedulePurge(), this.purgeArea('viewer')]);
@@ -168,7 +191,7 @@ export class PlaintextStore {
     try {
       // Android may postpone the scheduled job, so the timeout is checked here too.
       await Promise.all([
-        this.dependencies.purgeScheduler.cancelPurge(),
+        this.schedulePurge(),
         this.hasTimedOut() ? this.purgePlaintext() : undefined,
       ]);
     } finally {

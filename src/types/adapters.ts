@@ -44,7 +44,9 @@ export interface PurgeScheduler {
   /** Replaces a pending purge. */
   schedulePurge(request: PurgeRequest): Promise<void>;
   cancelPurge(): Promise<void>;
-  /** Replaces a frame that the job has encrypted with its plaintext at `framePath`. */
+  /** Writes a copy of a frame as the job does. */
+  encryptFrame(framePath: string, encryptedPath: string): Promise<void>;
+  /** Deletes `encryptedPath` only if its device key is gone. */
   decryptFrame(encryptedPath: string, framePath: string): Promise<void>;
 }
 

@@ -12,6 +12,8 @@ export interface CaptureJob {
   tempPath: string;
   /** Why the job failed or, in `written`, why the photo is unsigned. */
   error: ErrorCode | null;
+  /** In `failed`, whether an encrypted frame allows a retry. Not stored: startup lists the frames. */
+  isFrameKept?: boolean;
   capturedAt: string;
   innerFileName: string;
   /** Equal to `id`, unless a scan indexed the stored file. */

@@ -4,6 +4,7 @@ import { createDirectory } from '@/services/directories/createDirectory';
 import { holdFrames, openCamera, takePhoto, waitForEncryption } from '@test/support/cameraActions';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
+import { waitForCaptureJobs } from '@test/support/testCapture';
 import { findPlaintextPaths, listFileNames, listFiles } from '@test/support/testFiles';
 import { getTestKeys } from '@test/support/testKeys';
 import { pressButton, typeText } from '@test/support/userActions';
@@ -27,7 +28,19 @@ test('reports the failed photo on Setup check when the key manager disappears', 
   hold?.release();
 
   expect(await screen.findByRole('button', { name: 'Install key manager' })).toBeOnTheScreen();
-  expect(await screen.findByText('1 photo was not saved')).toBeOnTheScreen();
+  expect(await screen.findByText('1 photo is not saved yet')).toBeOnTheScreen();
+});
+
+test('Try again saves a photo whose encryption failed', async () => {
+  const { openKeychain, services } = await openCamera();
+  openKeychain.failNextRequest('SIGN_AND_ENCRYPT', new Error('Injected failure'));
+  await pressButton('Take photo');
+
+  await pressButton('Try again');
+  await act(() => waitForCaptureJobs(services));
+
+  expect(await listFiles(services)).toHaveLength(1);
+  expect(screen.queryByText(/not saved/)).toBeNull();
 });
 
 test('refuses to capture below 50 MB with a toast', async () => {

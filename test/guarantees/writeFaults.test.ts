@@ -1,4 +1,5 @@
 import { ArchiveExtraction } from '@/services/archive/ArchiveExtraction';
+import { createArchive } from '@/services/archive/createArchive';
 import { saveEditedCopy } from '@/services/editing/saveEditedCopy';
 import { deleteOriginal } from '@/services/fileCryptography/deleteOriginal';
 import { encryptFile } from '@/services/fileCryptography/encryptFile';
@@ -7,6 +8,7 @@ import { signFile } from '@/services/fileCryptography/signFile';
 import { duplicateFile } from '@/services/files/duplicateFile';
 import { loadNote } from '@/services/notes/loadNote';
 import { importFile } from '@/services/transfer/importFile';
+import { selectFile } from '@/utils/selection';
 import type { TestContext } from '@test/support/createTestServices';
 import { FAULT_TYPES, type FaultType } from '@test/support/faultInjection';
 import { PHOTO_BYTES } from '@test/support/fileCryptography';
@@ -73,6 +75,17 @@ const SCENARIOS = [
     runOperation: capturePhoto,
     finalContents: CAPTURED_PHOTO,
   }),
+  defineScenario('retrying a failed capture', {
+    async prepareState(context) {
+      await prepareCamera(context);
+      context.openKeychain.failNextRequest('SIGN_AND_ENCRYPT', new Error('Injected failure'));
+      await runTestBurst(context);
+    },
+    runOperation: ({ services }) =>
+      services.captureQueue.resumeJobs(services.captureJobStore.getJobs(), 1),
+    finalContents: CAPTURED_PHOTO,
+    isCompletedAtStartup: true,
+  }),
   defineScenario('saving a new note', {
     prepareState: async (context) =>
       loadNote(context.services, { type: 'file', id: (await addPhoto(context)).id }),
@@ -101,6 +114,14 @@ const SCENARIOS = [
     prepareState: addPhoto,
     runOperation: ({ services }, { id }) => duplicateFile(services, id, 'private'),
     finalContents: { 'appPublic/a.jpg.gpg': PHOTO, 'private/a.jpg.gpg': PHOTO },
+  }),
+  defineScenario('zip', {
+    prepareState: addPhoto,
+    async runOperation({ services }, file) {
+      const [failure] = (await createArchive(services, selectFile(file))).failures;
+      if (failure) throw failure.error;
+    },
+    finalContents: { 'appPublic/a.jpg.gpg': PHOTO, 'appPublic/a.zip': expect.any(String) },
   }),
   defineScenario('unzip', {
     async prepareState({ services, keys }) {

@@ -74,7 +74,13 @@ export class FaultInjector {
       preferenceStore: this.wrapAdapter(preferenceStore, {
         setItem: (key) => this.beginWrite(`setItem ${key}`),
       }),
-      purgeScheduler: this.wrapAdapter(this.device.purgeScheduler, {}),
+      purgeScheduler: this.wrapAdapter(this.device.purgeScheduler, {
+        encryptFrame: (_framePath, path) => this.beginWrite(`encryptFrame ${path}`),
+        decryptFrame: (encryptedPath, framePath) =>
+          this.beginWrite(`decryptFrame ${framePath}`, {
+            writePartially: () => this.copyPartially(encryptedPath, framePath),
+          }),
+      }),
       secretStore: this.wrapAdapter(this.device.secretStore, {}),
       sqlConnection: this.wrapAdapter(sqlConnection, {
         // A fault anywhere in a transaction has the same effect, so each one counts as one write.

@@ -9,12 +9,15 @@ import { reencryptFile } from '@/services/fileCryptography/reencryptFile';
 import { signFile } from '@/services/fileCryptography/signFile';
 import { verifyTarget } from '@/services/fileCryptography/verificationResults';
 import { addFile } from '@/services/files/addFile';
+import { duplicateFile } from '@/services/files/duplicateFile';
+import { moveFile, renameFile } from '@/services/files/moveFile';
+import { repairGroup } from '@/services/health/repairGroup';
 import { rotateOwnerKey } from '@/services/health/rotateOwnerKey';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
 import { loadNote } from '@/services/notes/loadNote';
 import type { SendDestination, SendFormat } from '@/services/send/SendRequest';
 import { createImportBatch } from '@/services/transfer/createImportBatch';
-import { exportToSaveTarget } from '@/services/transfer/exportFile';
+import { exportToDirectory, exportToSaveTarget } from '@/services/transfer/exportFile';
 import { importFile } from '@/services/transfer/importFile';
 import { shareFile } from '@/services/transfer/shareFile';
 import { ContentLoader } from '@/services/viewer/ContentLoader';
@@ -28,7 +31,7 @@ import type { LeakScanner } from './LeakScanner';
 import { buildZip, createTestExtraction } from './testArchives';
 import { backUpToDrive, restoreFromDrive } from './testBackup';
 import { runTestBurst } from './testCapture';
-import { addTestFile } from './testFiles';
+import { addTestFile, modifyByte } from './testFiles';
 import { createTestImage, PLAINTEXT_MARKER } from './testImages';
 import { encryptBytes, signBytes } from './testKeys';
 import { addTestDraft, loadNoteFile, saveNoteChanges } from './testNotes';
@@ -118,7 +121,28 @@ export const LEAK_FLOWS: LeakFlow[] = [
     prepareFlow: async ({ openKeychain }) => openKeychain.requirePassphrase(),
     runFlow: (fixture) => runTestBurst(fixture),
   },
+  {
+    name: 'retry of a failed capture',
+    prepareFlow(fixture) {
+      fixture.openKeychain.failNextRequest('SIGN_AND_ENCRYPT', new Error('Injected failure'));
+      return runTestBurst(fixture);
+    },
+    runFlow: ({ services }) =>
+      services.captureQueue.resumeJobs(services.captureJobStore.getJobs(), 1),
+  },
   { name: 'view', runFlow: viewFile },
+  {
+    name: 'view with the image cache',
+    retainedArea: 'imageCache',
+    prepareFlow: ({ services }) => services.settingsStore.updateSettings({ imageCache: true }),
+    runFlow: viewFile,
+  },
+  { name: 'rename', runFlow: ({ file, services }) => renameFile(services, file.id, 'Rent') },
+  { name: 'move', runFlow: ({ file, services }) => moveFile(services, file.id, 'private') },
+  {
+    name: 'duplicate',
+    runFlow: ({ file, services }) => duplicateFile(services, file.id, 'private'),
+  },
   {
     name: 'note',
     async runFlow({ file, services }) {
@@ -150,6 +174,13 @@ export const LEAK_FLOWS: LeakFlow[] = [
       return exportToSaveTarget(fixture.services, fixture.file);
     },
   },
+  {
+    name: 'copy out to a directory',
+    async runFlow({ documentStore, file, services }) {
+      const { uri } = await documentStore.addDirectory('Drive');
+      return exportToDirectory(services, { ...file, directoryUri: uri });
+    },
+  },
   { name: 'share', runFlow: ({ file, services }) => shareFile(services, file) },
   {
     name: 'zip',
@@ -178,6 +209,10 @@ export const LEAK_FLOWS: LeakFlow[] = [
     runFlow: ({ file, services }) => decryptToPlainCopy(services, file.id),
   },
   { name: 'sign', runFlow: ({ file, services }) => signFile(services, file.id, confirmLosses) },
+  {
+    name: 'sign a plaintext file',
+    runFlow: ({ plainFile, services }) => signFile(services, plainFile.id, confirmLosses),
+  },
   {
     name: 'verify',
     prepareFlow: (fixture) =>
@@ -221,6 +256,15 @@ export const LEAK_FLOWS: LeakFlow[] = [
     runFlow: (fixture) => restoreFromDrive(fixture),
   },
   { name: 'integrity check', runFlow: ({ services }) => runIntegrityCheck(services) },
+  {
+    name: 'repair',
+    async prepareFlow(fixture) {
+      await backUpToDrive(fixture);
+      await modifyByte(fixture.fileStore, fixture.file.path);
+      await runIntegrityCheck(fixture.services);
+    },
+    runFlow: ({ services }) => repairGroup(services, 'damaged'),
+  },
   {
     name: 'key rotation',
     prepareFlow: (fixture) => switchOwnerKey(fixture, fixture.keys.lawOffice),

@@ -24,6 +24,8 @@ export interface StorageScenario<State> {
   partialContents?: StoredContents[];
   /** The disk is changed first then, so the index may report the deleted files as missing. */
   isPermanentDeletion?: boolean;
+  /** Every fault must still end in `finalContents`. */
+  isCompletedAtStartup?: boolean;
   /** Off by default, because a thumbnail takes the same writes in every operation. */
   thumbCache?: boolean;
 }
@@ -58,7 +60,8 @@ export function injectStorageFaults<State>(
       await scanStorage(services);
       await expectNoInvalidFile(services);
 
-      const otherContents = status === 'fulfilled' ? [] : [initialContents, ...partialContents];
+      const isComplete = status === 'fulfilled' || scenario.isCompletedAtStartup;
+      const otherContents = isComplete ? [] : [initialContents, ...partialContents];
       expect([finalContents, ...otherContents]).toContainEqual(await readStoredContents(services));
       await expectIndexToMatchDisk(services);
       if (!isPermanentDeletion) await expectNoMissingFile(services);

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureJobs } from '@/hooks/camera/useCaptureJobs';
+import { useSetupStatus } from '@/hooks/useSetupStatus';
 import { isSignatureMissing } from '@/services/capture/CaptureJobStore';
 import type { CaptureJob } from '@/types/capture';
 import { formatCount, formatList } from '@/utils/format';
@@ -19,13 +20,22 @@ function formatLocations(jobs: CaptureJob[]): string {
 }
 
 export function FailedJobsNotice({ jobs }: { jobs: CaptureJob[] }) {
-  const { captureJobStore } = useServices();
+  const { captureJobStore, captureQueue } = useServices();
+  const { isReady } = useSetupStatus();
   if (jobs.length === 0) return null;
+
+  const keptJobs = jobs.filter(({ isFrameKept }) => isFrameKept);
+  const retryAction = { label: 'Try again', onPress: () => captureQueue.resumeJobs(keptJobs, 1) };
   return (
     <Notice
       tone="error"
-      title={`${formatCount(jobs.length, 'photo was', 'photos were')} not saved`}
+      title={
+        keptJobs.length === jobs.length
+          ? `${formatCount(jobs.length, 'photo is', 'photos are')} not saved yet`
+          : `${formatCount(jobs.length, 'photo was', 'photos were')} not saved`
+      }
       message={formatCauses(jobs)}
+      action={isReady && keptJobs.length > 0 ? retryAction : undefined}
       onDismiss={() => captureJobStore.removeJobs(jobs)}
     />
   );

@@ -76,6 +76,33 @@ test.each([
   },
 );
 
+test('the scheduled job deletes what a crash in the foreground leaves', async () => {
+  const { services, purgeScheduler } = await createTestServices();
+  await services.plaintextStore.handleForeground();
+  await retainImage(services, 'viewer');
+
+  await purgeScheduler.runPendingPurge();
+
+  expect(await findPlaintextPaths(services)).toEqual([]);
+});
+
+test.each([
+  ['handleForeground', true],
+  ['handleBackground', false],
+] as const)('after %s, the renewal postpones the job: %s', async (method, isPostponed) => {
+  const { services, purgeScheduler } = await createTestServices();
+  await services.plaintextStore[method]();
+  const schedulePurge = jest.spyOn(purgeScheduler, 'schedulePurge');
+
+  jest.useFakeTimers();
+  const stopRenewal = services.plaintextStore.startPurgeRenewal();
+  jest.advanceTimersByTime(BACKGROUND_TIMEOUT_MS / 2);
+  stopRenewal();
+  jest.useRealTimers();
+
+  expect(schedulePurge.mock.calls.length > 0).toBe(isPostponed);
+});
+
 test('a restart deletes retained copies and the files that libraries left', async () => {
   const { services, adapters, fileStore, storagePaths } = await createTestServices();
   await retainImage(services, 'imageCache');

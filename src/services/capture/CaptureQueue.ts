@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import type { ErrorCode } from '@/constants/errorMessages';
 import { getFile } from '@/database/files/fileLookups';
 import type { CaptureJob } from '@/types/capture';
 import type { FileEntry } from '@/types/files';
@@ -48,6 +49,17 @@ export class CaptureQueue {
     return this.runEncryption(() => this.runJob(job, frameSaved)).finally(resumePrompts);
   }
 
+  /** Runs jobs again whose frames were kept, after a failure or from the previous process. */
+  async resumeJobs(jobs: CaptureJob[], maxPromptCount: number): Promise<void> {
+    const { plaintextStore } = this.dependencies;
+    await Promise.all(
+      jobs.map((job) =>
+        this.addJob({ ...job, state: 'captured' }, plaintextStore.restoreFrame(job.tempPath)),
+      ),
+    );
+    await this.signPendingPhotos(maxPromptCount);
+  }
+
   /** Signs the photos in the state `signing`. Only the first `maxPromptCount` of them may prompt. */
   signPendingPhotos(maxPromptCount: number): Promise<void> {
     return this.runSigning(() => this.signJobs(maxPromptCount));
@@ -90,7 +102,7 @@ export class CaptureQueue {
       await this.finishJob({ ...storedJob, fileId: file.id, state, error: null });
       return fileWithThumbnail;
     } catch (error) {
-      await this.finishJob({ ...job, state: 'failed', error: getErrorCode(error) });
+      await this.failJob(job, getErrorCode(error));
       return null;
     }
   }
@@ -99,7 +111,9 @@ export class CaptureQueue {
     try {
       return await storePhoto(this.dependencies, job);
     } catch (error) {
-      if (!(await this.dependencies.plaintextStore.restoreFrame(job.tempPath))) throw error;
+      const { fileStore, plaintextStore } = this.dependencies;
+      const isFrameMissing = !(await fileStore.getFileStat(job.tempPath));
+      if (!isFrameMissing || !(await plaintextStore.restoreFrame(job.tempPath))) throw error;
       return this.storeFrame(job);
     }
   }
@@ -110,12 +124,17 @@ export class CaptureQueue {
     return getFile(database, file.id);
   }
 
+  private async failJob(job: CaptureJob, error: ErrorCode): Promise<void> {
+    const { plaintextStore } = this.dependencies;
+    const isFrameKept = error !== 'frameLost' && (await plaintextStore.keepFrame(job.tempPath));
+    await this.finishJob({ ...job, state: 'failed', error, isFrameKept });
+  }
+
   private async finishJob(job: CaptureJob): Promise<void> {
     const { captureJobStore, fileStore, plaintextStore } = this.dependencies;
     // A frame that cannot be deleted now is left to the background purge and to startup recovery.
     await ignoreFailure(fileStore.deletePath(job.tempPath));
-    // A job that could not restore its frame is repeated at the next start.
-    if (job.state !== 'failed') {
+    if (job.state !== 'failed' || job.error === 'frameLost') {
       await ignoreFailure(fileStore.deletePath(plaintextStore.getEncryptedFramePath(job.tempPath)));
     }
     await captureJobStore.saveJob(job);

@@ -28,17 +28,11 @@ function createOrphanJob(dependencies: Dependencies, frame: DirectoryItem): Capt
   return { ...job, isRedirected: true };
 }
 
-async function completeJobs(
-  { captureQueue, plaintextStore, setupCheck }: Dependencies,
-  jobs: CaptureJob[],
-) {
+async function completeJobs({ captureQueue, setupCheck }: Dependencies, jobs: CaptureJob[]) {
   // Prompts are not suspended before this point, because passing Setup check may need them.
   await waitForState(setupCheck.state, ({ ownerKey }) => ownerKey !== null);
-  await Promise.all(
-    jobs.map((job) => captureQueue.addJob(job, plaintextStore.restoreFrame(job.tempPath))),
-  );
   // A prompt at launch would have no visible reason, so the notice offers signing instead.
-  await captureQueue.signPendingPhotos(0);
+  await captureQueue.resumeJobs(jobs, 0);
 }
 
 /**

@@ -2,8 +2,12 @@ import { createDirectory } from '@/services/directories/createDirectory';
 import { deleteDirectory } from '@/services/directories/deleteDirectory';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { AppError } from '@/utils/errors';
-import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { runTestBurst } from '@test/support/testCapture';
+import {
+  createTestServices,
+  startTestServices,
+  type TestContext,
+} from '@test/support/createTestServices';
+import { runTestBurst, waitForCaptureJobs } from '@test/support/testCapture';
 import { findPlaintextPaths, listFiles, listPathsBelow } from '@test/support/testFiles';
 
 const DISK_FULL_ERROR = new AppError('diskFull', 'Injected failure');
@@ -12,6 +16,7 @@ const FAILURES: {
   cause: string;
   injectFailure: (context: TestContext) => unknown;
   message: string;
+  isFrameLost?: boolean;
 }[] = [
   {
     cause: 'a missing key manager',
@@ -35,6 +40,7 @@ const FAILURES: {
   },
   {
     cause: 'a full disk during encoding',
+    isFrameLost: true,
     injectFailure: ({ fileStore }) =>
       jest.spyOn(fileStore, 'writeBytes').mockRejectedValue(DISK_FULL_ERROR),
     message: ERROR_MESSAGES.diskFull,
@@ -70,6 +76,40 @@ describe.each(FAILURES)('$cause', ({ injectFailure, message }) => {
     expect(await listPathsBelow(fileStore, storagePaths.appPublicDirectory)).toEqual([]);
     expect(camera.frames).toMatchObject([{ isReleased: true }]);
   });
+});
+
+test.each(FAILURES)(
+  'a retry stores the photo after $cause',
+  async ({ injectFailure, isFrameLost }) => {
+    const context = await createTestServices();
+    const { keys, openKeychain, services } = context;
+    injectFailure(context);
+    await runTestBurst(context);
+    jest.restoreAllMocks();
+    openKeychain.setAvailability('available');
+    openKeychain.addSecretKey(keys.owner);
+    openKeychain.grantAccess(keys.owner.keyId);
+
+    const keptJobs = services.captureJobStore.getJobs().filter(({ isFrameKept }) => isFrameKept);
+    await services.captureQueue.resumeJobs(keptJobs, 1);
+
+    expect(await listFiles(services)).toMatchObject(isFrameLost ? [] : [{ signed: true }]);
+    expect(await findPlaintextPaths(services)).toEqual([]);
+  },
+);
+
+test('the next start stores the photo of a failed job whose notice was dismissed', async () => {
+  const context = await createTestServices();
+  const { captureJobStore } = context.services;
+  context.openKeychain.setAvailability('noResponse');
+  await runTestBurst(context);
+  await captureJobStore.removeJobs(captureJobStore.getJobs());
+  context.openKeychain.setAvailability('available');
+
+  const { services } = await startTestServices(context.adapters);
+  await waitForCaptureJobs(services);
+
+  expect(await listFiles(services)).toMatchObject([{ kind: 'photo' }]);
 });
 
 test('stores the photo without a recipient whose key has become unusable', async () => {
