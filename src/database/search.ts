@@ -62,14 +62,36 @@ function buildFilterCondition(filter: SearchFilter): SqlStatement {
 }
 
 /** Returns the condition on a directory `d` whose name contains `query`. */
+export async function prepareDirectoryNameMatch(
+  database: Database,
+  query = '',
+): Promise<SqlStatement> {
+  if (query === '') return buildSql`TRUE`;
+  await fillSearchNames(database, buildSql`directories`, foldSearchText);
+  return buildSql`instr(d.search_name, ${getSearchTerm(query)})`;
+}
+
+/** Like `prepareDirectoryNameMatch`, without the roots and the trash. */
 export async function prepareDirectorySearch(
   database: Database,
   query: string,
 ): Promise<SqlStatement> {
-  await fillSearchNames(database, buildSql`directories`, foldSearchText);
   return buildSql`
     d.trashed_at IS NULL AND d.parent_id IS NOT NULL
-    AND instr(d.search_name, ${getSearchTerm(query)})`;
+    AND ${await prepareDirectoryNameMatch(database, query)}`;
+}
+
+/** Returns the condition on a file `f` whose name contains `query`. */
+export async function prepareFileNameMatch(
+  database: Database,
+  query: string,
+): Promise<SqlStatement> {
+  const term = getSearchTerm(query);
+  await fillSearchNames(database, buildSql`files`, getFileSearchName);
+  // Only a term with a dot searches the extensions, or `as` would match every `.asc` file.
+  return term.includes('.')
+    ? buildSql`instr(f.search_name, ${term})`
+    : buildSql`instr(f.search_name, ${term}) BETWEEN 1 AND instr(f.search_name, char(10))`;
 }
 
 /** Returns the class condition on a file whose directory or recipient contains `query`. */
@@ -109,12 +131,8 @@ export async function prepareFileSearch(
     };
   }
 
-  await fillSearchNames(database, buildSql`files`, getFileSearchName);
+  const nameCondition = await prepareFileNameMatch(database, query);
   const classCondition = await prepareClassSearch(database, query);
-  // Only a term with a dot searches the extensions, or `as` would match every `.asc` file.
-  const nameCondition = term.includes('.')
-    ? buildSql`instr(f.search_name, ${term})`
-    : buildSql`instr(f.search_name, ${term}) BETWEEN 1 AND instr(f.search_name, char(10))`;
 
   const candidateQueries: SqlStatement[] = [];
   // The suffixes end with the display name, and a term with a dot or a line break can pass that end.

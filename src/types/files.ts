@@ -90,12 +90,14 @@ export interface SearchScope {
   filter: SearchFilter;
 }
 
+export interface CollectionScope {
+  type: 'favorites' | 'trash';
+  /** Keeps the entries whose names contain it. */
+  query?: string;
+}
+
 /** The set of files that a list shows and that Viewer pages through. */
-export type FileScope =
-  | { type: 'directory'; directoryId: string }
-  | { type: 'favorites' }
-  | { type: 'trash' }
-  | SearchScope;
+export type FileScope = { type: 'directory'; directoryId: string } | CollectionScope | SearchScope;
 
 /** The subject of a file action. */
 export interface FileSelection {

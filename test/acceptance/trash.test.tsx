@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/utils/errors';
 import { createTestServices } from '@test/support/createTestServices';
@@ -12,7 +12,14 @@ import {
   listTrashNames,
   trashEntry,
 } from '@test/support/testTrash';
-import { pressButton, pressControl, pressSystemBack, selectEntry } from '@test/support/userActions';
+import {
+  pressButton,
+  pressControl,
+  pressSystemBack,
+  selectAllEntries,
+  selectEntry,
+  typeText,
+} from '@test/support/userActions';
 
 async function renderTrash(elapsedMs = 0) {
   const context = await createTestServices();
@@ -103,4 +110,21 @@ test('Empty trash deletes everything after a confirmation', async () => {
 
   expect(await screen.findByText('Trash is empty')).toBeOnTheScreen();
   expect((await listStoredPaths(services)).trashPaths).toEqual([]);
+});
+
+test('Select all in a search of Trash acts on the results only', async () => {
+  const { services } = await createTestServices();
+  for (const name of ['Lease.jpg', 'Card.jpg'])
+    await trashEntry(services, await addTestFile(services, name));
+  await renderApp(services);
+  await pressControl('tab', 'Trash');
+  await pressButton('Find in Trash');
+  await typeText('File or folder name', 'lea');
+  await waitFor(() => expect(screen.queryByText('Card')).toBeNull());
+
+  await selectAllEntries(1);
+  await pressButton('Restore');
+
+  await screen.findByText('“Lease” restored to App folder');
+  expect(await listTrashNames(services)).toEqual(['Card.jpg.asc']);
 });

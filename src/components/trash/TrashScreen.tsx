@@ -1,47 +1,33 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { TRASH_ACTIONS } from '@/components/files/actions/fileActions';
-import { FileListScreen } from '@/components/files/FileListScreen';
-import { ListControls } from '@/components/files/list/ListControls';
+import { CollectionScreen } from '@/components/files/CollectionScreen';
 import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
-import { LargeHeader } from '@/components/primitives/LargeHeader';
 import { TRASH_RETENTION_DAYS } from '@/constants/trash';
 import { useServices } from '@/contexts/ServicesContext';
-import { useFileListing } from '@/hooks/files/useFileListing';
 import { useScan } from '@/hooks/files/useScan';
 import { scanTrash } from '@/services/trash/scanTrash';
 
 import { emptyTrash } from './emptyTrash';
 
-const SCOPE = { type: 'trash' } as const;
-
 export function TrashScreen() {
   const services = useServices();
-  const listing = useFileListing(SCOPE);
   const scan = useScan('trash', () => scanTrash(services, { isForced: true }));
   return (
-    <FileListScreen
-      listing={listing}
+    <CollectionScreen
+      type="trash"
+      title="Trash"
+      subtitle={`Deleted forever after ${TRASH_RETENTION_DAYS} days`}
       scan={scan}
-      scopeName="Trash"
       actionSet={TRASH_ACTIONS}
-      header={
-        <LargeHeader
-          title="Trash"
-          subtitle={`Deleted forever after ${TRASH_RETENTION_DAYS} days`}
-          actions={!listing.isEmpty && <ListControls />}
+      bulkControl={
+        <Button
+          label="Empty trash"
+          icon={Trash2}
+          variant="neutral"
+          onPress={() => emptyTrash(services)}
         />
-      }
-      listHeader={
-        !listing.isEmpty && (
-          <Button
-            label="Empty trash"
-            icon={Trash2}
-            variant="neutral"
-            onPress={() => emptyTrash(services)}
-          />
-        )
       }
       emptyState={
         <EmptyState

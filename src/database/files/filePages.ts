@@ -4,7 +4,7 @@ import { getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from '../Database';
 import { listDirectorySummaries, queryDirectorySummaries } from '../directories';
-import { prepareDirectorySearch } from '../search';
+import { prepareDirectoryNameMatch, prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
 import { buildClassSampleQuery, getClassTotals } from './fileClasses';
 import { queryFiles } from './fileRows';
@@ -31,6 +31,11 @@ const SORT_COLUMNS = {
 const TRASH_SORT_COLUMNS = {
   ...SORT_COLUMNS,
   date: { column: buildSql`f.deleted_at`, getValue: (file: FileEntry) => file.trashedAt },
+};
+
+const COLLECTION_DIRECTORIES = {
+  favorites: buildSql`d.is_favorite = 1 AND d.trashed_at IS NULL`,
+  trash: buildSql`d.trash_item_type = 'directory'`,
 };
 
 const BULK_PAGE_SIZE = 500;
@@ -134,12 +139,13 @@ export async function listScopeDirectories(
     case 'directory':
       return listDirectorySummaries(database, scope.directoryId);
     case 'favorites':
+    case 'trash': {
+      const nameCondition = await prepareDirectoryNameMatch(database, scope.query);
       return queryDirectorySummaries(
         database,
-        buildSql`d.is_favorite = 1 AND d.trashed_at IS NULL`,
+        buildSql`${COLLECTION_DIRECTORIES[scope.type]} AND ${nameCondition}`,
       );
-    case 'trash':
-      return queryDirectorySummaries(database, buildSql`d.trash_item_type = 'directory'`);
+    }
     case 'search':
       if (scope.filter !== 'all' || getSearchTerm(scope.query) === '') return [];
       return queryDirectorySummaries(database, await prepareDirectorySearch(database, scope.query));

@@ -1,7 +1,7 @@
 import type { FileKind, FileScope, FileSort } from '@/types/files';
 
 import type { Database } from '../Database';
-import { prepareFileSearch, type FileMatch } from '../search';
+import { prepareFileNameMatch, prepareFileSearch, type FileMatch } from '../search';
 import { buildSql, type SqlStatement } from '../sql';
 import { prepareCandidateSource } from './fileCandidates';
 import { IS_OUTSIDE_TRASH } from './fileClasses';
@@ -43,17 +43,28 @@ const SCOPE_INDEXES = {
   },
 };
 
+const COLLECTION_MATCHES = {
+  favorites: {
+    condition: buildSql`f.is_favorite = 1 AND ${IS_OUTSIDE_TRASH}`,
+    isClassCondition: true,
+  },
+  trash: { condition: buildSql`f.deleted_at IS NOT NULL`, isClassCondition: false },
+};
+
 async function prepareScopeMatch(database: Database, scope: FileScope): Promise<FileMatch> {
   switch (scope.type) {
     case 'directory':
       return { condition: buildSql`f.directory_id = ${scope.directoryId}`, isClassCondition: true };
     case 'favorites':
+    case 'trash': {
+      const match = COLLECTION_MATCHES[scope.type];
+      if (!scope.query) return match;
+      const nameCondition = await prepareFileNameMatch(database, scope.query);
       return {
-        condition: buildSql`f.is_favorite = 1 AND ${IS_OUTSIDE_TRASH}`,
-        isClassCondition: true,
+        condition: buildSql`${match.condition} AND ${nameCondition}`,
+        isClassCondition: false,
       };
-    case 'trash':
-      return { condition: buildSql`f.deleted_at IS NOT NULL`, isClassCondition: false };
+    }
     case 'search': {
       const match = await prepareFileSearch(database, scope);
       return { ...match, condition: buildSql`${match.condition} AND ${IS_OUTSIDE_TRASH}` };

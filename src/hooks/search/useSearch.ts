@@ -4,21 +4,15 @@ import { useFileListing } from '@/hooks/files/useFileListing';
 import { endSelection } from '@/store/selectionStore';
 import type { SearchFilter, SearchScope } from '@/types/files';
 
-// Shorter than a pause in typing, so that a fast typist does not queue a scan for each letter.
-const DEBOUNCE_DELAY_MS = 120;
+import { useSearchText } from './useSearchText';
 
 export function useSearch() {
-  const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
+  const { text, setText, query } = useSearchText();
   const [filter, setFilter] = useState<SearchFilter>('all');
   const scope = useMemo<SearchScope>(() => ({ type: 'search', query, filter }), [query, filter]);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setQuery(text.trim()), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
   // After "Select all", the selection would otherwise extend to the new results.
-  useEffect(endSelection, [scope]);
+  useEffect(endSelection, [filter]);
 
   return { text, setText, setFilter, scope, listing: useFileListing(scope) };
 }

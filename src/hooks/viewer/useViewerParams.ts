@@ -6,8 +6,7 @@ import { parseJson } from '@/utils/json';
 
 const scopeSchema = z.union([
   z.object({ type: z.literal('directory'), directoryId: z.string() }),
-  z.object({ type: z.literal('favorites') }),
-  z.object({ type: z.literal('trash') }),
+  z.object({ type: z.enum(['favorites', 'trash']), query: z.string().optional() }),
   z.object({
     type: z.literal('search'),
     query: z.string(),
