@@ -12,7 +12,12 @@ import {
   readPdfPages,
   readZipEntries,
 } from '@test/support/testSend';
-import { pressButton, pressControl, selectAllEntries } from '@test/support/userActions';
+import {
+  pressButton,
+  pressControl,
+  pressSystemBack,
+  selectAllEntries,
+} from '@test/support/userActions';
 
 let context: TestContext;
 let pagePaths: string[];
@@ -79,4 +84,22 @@ test('names the file that failed and keeps the choices', async () => {
   expect(screen.getByText(/^This file is damaged/)).toBeOnTheScreen();
   await pressButton('Close');
   expect(await screen.findByRole('checkbox', { name: 'Accountant' })).toBeChecked();
+});
+
+test('Back closes an unchanged sheet and keeps the selection', async () => {
+  await screen.findByText('Send 3 photos');
+
+  await pressSystemBack();
+
+  expect(await screen.findByText('4 selected')).toBeOnTheScreen();
+});
+
+test('asks before Back discards a changed page order', async () => {
+  for (const name of ['Reorder', 'Reverse', 'Done']) await pressButton(name);
+
+  await pressSystemBack();
+  await pressButton('Keep editing');
+
+  const pages = await readPdfPages(await sendToAccountant());
+  expect(pages.map(({ imageWidth }) => imageWidth)).toEqual([300, 200, 100]);
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { infoAction } from '@/components/files/actions/infoAction';
 import { noteAction } from '@/components/files/actions/noteAction';
+import { openDirectory } from '@/components/files/openFile';
 import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { IconButton } from '@/components/primitives/IconButton';
@@ -67,7 +68,15 @@ function ArchiveHeader({ file, entries }: { file?: FileEntry; entries?: ArchiveE
 
 export function ArchiveScreen({ fileId }: { fileId: string }) {
   const services = useServices();
+  const closeScreen = useCloseScreen();
   const { file, entries, error, openOptions, retryListing } = useArchive(fileId);
+
+  async function unzipAndShowFiles(archive: FileEntry) {
+    const directory = await unzipFiles(services, [archive], openOptions);
+    if (!directory) return;
+    closeScreen();
+    if (directory.id !== archive.directoryId) openDirectory(directory.id);
+  }
 
   function renderBody() {
     if (!error) {
@@ -96,7 +105,7 @@ export function ArchiveScreen({ fileId }: { fileId: string }) {
       label="Unzip"
       icon={PackageOpen}
       isDisabled={file.sigStatus === 'invalid'}
-      onPress={() => unzipFiles(services, [file], openOptions)}
+      onPress={() => unzipAndShowFiles(file)}
     />
   );
   return (

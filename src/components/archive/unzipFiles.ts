@@ -33,41 +33,47 @@ function listEntryFailures({ failures }: ExtractionResult): BatchFailure<{ name:
   return failures.map(({ item, error }) => ({ item: { name: item.rawName || 'No name' }, error }));
 }
 
-async function runExtractions(items: NamedExtraction[], directory: DirectoryEntry): Promise<void> {
+/** Resolves to whether any file was unzipped. */
+async function runExtractions(
+  items: NamedExtraction[],
+  directory: DirectoryEntry,
+): Promise<boolean> {
   const batch = await runWithProgress('Unzipping', (control) =>
     runBatch(items, ({ extraction }) => extraction.extractEntries(control), {
       signal: control.signal,
     }),
   );
   const message = describeResults(batch.results, directory);
+  const hasResults = message !== undefined;
   const failures = [...batch.failures, ...batch.results.flatMap(listEntryFailures)];
 
   if (failures.length > 0) {
     const title = `${formatCount(failures.length, 'file')} could not be unzipped`;
     const canRetry = failures.some(({ error }) => !isArchiveFault(error));
     if (await showFailures({ title, message, failures, canRetry })) {
-      await runExtractions(items, directory);
+      return (await runExtractions(items, directory)) || hasResults;
     }
   } else if ([batch, ...batch.results].some(({ isCanceled }) => isCanceled)) {
     if (message) showToast({ message: `Stopped early. ${message}`, tone: 'warning' });
   } else {
     showToast({ message: message ?? 'There were no files to unzip', tone: 'success' });
   }
+  return hasResults;
 }
 
-/** Asks for a directory and unzips `files` into it. Resolves to false if the user picks none. */
+/** Asks for a directory and unzips `files` into it. Resolves to it, or to null if it gained no file. */
 export async function unzipFiles(
   services: Services,
   files: FileEntry[],
   options?: OpenOptions,
-): Promise<boolean> {
+): Promise<DirectoryEntry | null> {
   const directory = await pickDirectory({
     title: 'Unzip to',
     subtitle: files.length === 1 ? files[0]?.name : formatCount(files.length, 'ZIP'),
     confirmLabel: 'Unzip here',
     initialDirectoryId: files[0]?.directoryId ?? DEFAULT_LOCATION,
   });
-  if (!directory) return false;
+  if (!directory) return null;
 
   const items = files.map(({ id, name }) => ({
     name,
@@ -77,6 +83,5 @@ export async function unzipFiles(
       directoryId: directory.id,
     }),
   }));
-  await runExtractions(items, directory);
-  return true;
+  return (await runExtractions(items, directory)) ? directory : null;
 }

@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 
+import { openBackupScreenAndStart } from '@/components/backup/startBackup';
 import { runWithProgress } from '@/components/batch/runWithProgress';
 import { createBatchConfirmation } from '@/components/fileCryptography/confirmLosses';
 import { describeListedRecipients } from '@/components/fileCryptography/describeListedRecipients';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
-import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { countOldKeyFiles, listOldKeyRecipientKeyIds } from '@/services/health/healthSummary';
 import { rotateOwnerKey, type RotationReport } from '@/services/health/rotateOwnerKey';
 import { scanAllFiles } from '@/services/health/scanAllFiles';
@@ -16,17 +16,21 @@ import { GROUP_DESCRIPTIONS } from './groupDescriptions';
 import { openHealthGroup } from './openHealthGroup';
 import { RotationReportRows } from './RotationReportRows';
 
-async function showRotationReport(report: RotationReport): Promise<void> {
+async function showRotationReport(services: Services, report: RotationReport): Promise<void> {
   const content = {
     icon: KeyRound,
     title: `${formatCount(report.rotatedCount, 'file')} moved to your current key`,
     message: 'Keep your old key in OpenKeychain. You still need it for:',
     children: <RotationReportRows report={report} />,
+    cancelLabel: 'Close',
+    isPersistent: true,
   };
-  if (report.remainingCount === 0) return showMessageDialog({ ...content, tone: 'success' });
-  const labels = { confirmLabel: 'Show files', cancelLabel: 'Close' };
-  if (await showConfirmation({ ...content, ...labels, tone: 'warning', isPersistent: true })) {
-    openHealthGroup('oldKey');
+  if (report.remainingCount > 0) {
+    if (await showConfirmation({ ...content, tone: 'warning', confirmLabel: 'Show files' })) {
+      openHealthGroup('oldKey');
+    }
+  } else if (await showConfirmation({ ...content, tone: 'success', confirmLabel: 'Back up' })) {
+    await openBackupScreenAndStart(services);
   }
 }
 
@@ -48,7 +52,7 @@ async function confirmRecipients(services: Services): Promise<boolean> {
 export async function startRotation(services: Services): Promise<void> {
   if (!(await confirmRecipients(services))) return;
   const confirmLosses = createBatchConfirmation(await countOldKeyFiles(services));
-  await showRotationReport(await rotateOwnerKey(services, confirmLosses));
+  await showRotationReport(services, await rotateOwnerKey(services, confirmLosses));
 }
 
 /** Resolves once the user has answered. The rotation continues on its own screen. */

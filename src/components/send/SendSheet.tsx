@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
+import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { Notice } from '@/components/primitives/Notice';
 import { Sheet } from '@/components/primitives/Sheet';
 import { describeItems } from '@/components/transfer/describeItems';
@@ -9,6 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSendForm } from '@/hooks/send/useSendForm';
 import { useSendRecipients } from '@/hooks/send/useSendRecipients';
+import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
 import type { SendPlan } from '@/services/send/planSend';
 import type { SendDestination } from '@/services/send/SendRequest';
 import { SourceFileError } from '@/services/send/SourceFileError';
@@ -51,6 +53,11 @@ export function SendSheet({ plan, onClose }: SendSheetProps) {
     if (await runSend(services, request)) onClose(true);
   }
 
+  const requestClose = useExclusiveHandler(async () => {
+    const message = 'The page order and the file name go back to how they were.';
+    if (!form.hasEdits || (await confirmDiscard('Keep editing', message))) onClose(false);
+  });
+
   function renderSaveButton(label: string, destination: SendDestination) {
     return (
       <Button
@@ -91,7 +98,7 @@ export function SendSheet({ plan, onClose }: SendSheetProps) {
           : 'Your originals stay as they are.'
       }
       footer={footer}
-      onClose={() => onClose(false)}
+      onClose={requestClose}
     >
       <SendRecipients recipients={recipients} />
       {options.files.some(({ kind }) => kind === 'zip') && (

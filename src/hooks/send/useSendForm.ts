@@ -14,12 +14,17 @@ export type SendForm = ReturnType<typeof useSendForm>;
 
 export function useSendForm(plan: SendPlan) {
   const { clock, settingsStore } = useServices();
-  const [state, setState] = useState<SendOptions>(() => ({
+  const [initialState] = useState<SendOptions>(() => ({
     ...plan.defaultContent,
     stem: getDefaultStem(new Date(clock.getTimeMs())),
     sign: settingsStore.getSettings().signByDefault,
     includeNotes: false,
   }));
+  const [state, setState] = useState(initialState);
+  // The other options take one tap to choose again.
+  const hasEdits =
+    state.stem !== initialState.stem ||
+    state.files.some((file, index) => file !== initialState.files[index]);
   // Derived, so that leaving the notes out again restores the earlier format.
   const options: SendOptions = state.includeNotes
     ? { ...state, format: 'zip', files: [...state.files, ...plan.optionalNotes] }
@@ -33,5 +38,5 @@ export function useSendForm(plan: SendPlan) {
     if (format !== options.format) updateOptions({ format, includeNotes: false });
   }
 
-  return { plan, options, refusal: findRefusal(options), updateOptions, setFormat };
+  return { plan, options, hasEdits, refusal: findRefusal(options), updateOptions, setFormat };
 }

@@ -9,5 +9,5 @@ export const unzipAction: FileAction = {
   icon: PackageOpen,
   isAvailable: ({ files, directories }) =>
     directories.length === 0 && files.length > 0 && files.every(({ kind }) => kind === 'zip'),
-  runAction: (services, { files }) => unzipFiles(services, files),
+  runAction: async (services, { files }) => (await unzipFiles(services, files)) !== null,
 };
