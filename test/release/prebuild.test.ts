@@ -164,6 +164,14 @@ describe('native dependencies', () => {
     );
   });
 
+  // With the flag, a dialog returns to its initial opacity of 0 after the activity has paused.
+  test('Reanimated keeps the values of finished animations', () => {
+    expect(JSON.parse(readAndroidFile('../package.json'))).toHaveProperty(
+      'reanimated.staticFeatureFlags.FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS',
+      false,
+    );
+  });
+
   test('Play services is not asked to download ML Kit', () => {
     expect(selectElements([mainManifest], 'application/meta-data')).toContainEqual({
       $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
