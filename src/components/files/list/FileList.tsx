@@ -12,6 +12,7 @@ import { useBottomSpacing } from '@/hooks/useBottomSpacing';
 import { startSelection } from '@/store/selectionStore';
 import { formatCount } from '@/utils/format';
 
+import { CellContainer } from './CellContainer';
 import { ListCell } from './ListCell';
 import { buildListItems, CELL_MARGIN, type ListItem } from './listItems';
 
@@ -80,6 +81,7 @@ export function FileList({
       testID="file-list"
       data={isLoading ? [] : items}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={CellContainer}
       getItemType={({ type }) => type}
       renderItem={({ item, index }) => (
         <ListCell
