@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 
+import { MAX_FILE_NAME_BYTES } from '@/constants/limits';
 import type { Clock } from '@/types/adapters';
 import type {
   ByteRange,
@@ -49,6 +50,12 @@ function getEntryKey(path: string): string {
   return getVolume(path) === 'shared' ? getBaseName(path).toLowerCase() : getBaseName(path);
 }
 
+function assertNameFits(path: string): void {
+  if (Buffer.byteLength(getBaseName(path)) > MAX_FILE_NAME_BYTES) {
+    throw new AppError('storageFailed', `name exceeds ${MAX_FILE_NAME_BYTES} bytes (path=${path})`);
+  }
+}
+
 function getNodeStat(node: TreeNode): FileStat {
   const sizeBytes = node.isDirectory ? 0 : node.sizeBytes;
   return { isDirectory: node.isDirectory, sizeBytes, modifiedAtMs: node.modifiedAtMs };
@@ -91,10 +98,14 @@ export class MemoryFileStore implements FileStore {
   }
 
   async createDirectory(path: string): Promise<void> {
+    if (this.findNode(path)?.isDirectory === false) {
+      throw new AppError('fileExists', `path is a file (path=${path})`);
+    }
     this.createDirectoryNodes(path);
   }
 
   async readBytes(path: string, range?: ByteRange): Promise<Uint8Array> {
+    this.assertRegularFile(path);
     const content = this.getContent(path);
     return range ? content.slice(range.offset, range.offset + range.length) : content.slice();
   }
@@ -104,6 +115,7 @@ export class MemoryFileStore implements FileStore {
   }
 
   async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    this.assertRegularFile(path);
     const node = this.getFileNode(path);
     this.allocateBytes(path, bytes.length);
     node.chunks.push(new Uint8Array(bytes));
@@ -112,13 +124,17 @@ export class MemoryFileStore implements FileStore {
   }
 
   async copyFile(sourcePath: string, targetPath: string, modifiedAtMs?: number): Promise<FileStat> {
+    if (sourcePath === targetPath) {
+      throw new AppError('storageFailed', `targetPath must differ from sourcePath=${sourcePath}`);
+    }
     const node = this.setContent(targetPath, this.getContent(sourcePath));
-    node.modifiedAtMs = modifiedAtMs ?? node.modifiedAtMs;
+    node.modifiedAtMs = Math.max(0, modifiedAtMs ?? node.modifiedAtMs);
     return getNodeStat(node);
   }
 
   async renamePath(sourcePath: string, targetPath: string, options?: RenameOptions): Promise<void> {
     const node = this.getNode(sourcePath);
+    assertNameFits(targetPath);
     if (
       getVolume(sourcePath) !== getVolume(targetPath) ||
       isPathWithin(getParentPath(targetPath), sourcePath)
@@ -158,6 +174,7 @@ export class MemoryFileStore implements FileStore {
   }
 
   async getFreeBytes(path: string): Promise<number> {
+    this.getNode(path);
     return this.freeBytes[getVolume(path)];
   }
 
@@ -190,6 +207,12 @@ export class MemoryFileStore implements FileStore {
     return node;
   }
 
+  private assertRegularFile(path: string): void {
+    if (this.getNode(path).isDirectory) {
+      throw new AppError('fileNotFound', `path is not a file (path=${path})`);
+    }
+  }
+
   private getFileNode(path: string): FileNode {
     const node = this.getNode(path);
     if (node.isDirectory) throw new AppError('storageFailed', `path is a directory (path=${path})`);
@@ -204,6 +227,7 @@ export class MemoryFileStore implements FileStore {
 
   private createDirectoryNodes(path: string): DirectoryNode {
     if (!this.findNode(path)) {
+      assertNameFits(path);
       this.createDirectoryNodes(getParentPath(path));
       this.linkNode(path, createDirectoryNode(getBaseName(path), this.recordChange()));
     }
@@ -211,6 +235,7 @@ export class MemoryFileStore implements FileStore {
   }
 
   private setContent(path: string, content: Uint8Array<ArrayBuffer>): FileNode {
+    assertNameFits(path);
     const exists = this.getDirectoryNode(getParentPath(path)).children.has(getEntryKey(path));
     this.allocateBytes(path, content.length - (exists ? this.getFileNode(path).sizeBytes : 0));
     const fields = {

@@ -12,20 +12,20 @@ export class SqlJsConnection implements SqlConnection {
   }
 
   async executeScript(sql: string): Promise<void> {
-    mapDiskFullError(() => this.database.exec(sql));
+    mapSqlErrors(() => this.database.exec(sql));
   }
 
   async runStatement(sql: string, parameters: SqlValue[]): Promise<void> {
-    mapDiskFullError(() => this.database.run(sql, parameters));
+    mapSqlErrors(() => this.database.run(sql, parameters));
   }
 
   async queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
-    const statement = this.database.prepare(sql, parameters);
+    const statement = mapSqlErrors(() => this.database.prepare(sql, parameters));
     try {
       // Like expo-sqlite, and unlike `getAsObject`, this reads the column names once.
       const columnNames = statement.getColumnNames();
       const rows: Row[] = [];
-      while (mapDiskFullError(() => statement.step())) {
+      while (mapSqlErrors(() => statement.step())) {
         const values = statement.get();
         const row: Record<string, unknown> = {};
         columnNames.forEach((name, index) => (row[name] = values[index]));
@@ -39,11 +39,12 @@ export class SqlJsConnection implements SqlConnection {
   }
 }
 
-function mapDiskFullError<Result>(operation: () => Result): Result {
+function mapSqlErrors<Result>(operation: () => Result): Result {
   try {
     return operation();
   } catch (error) {
-    if (!String(error).includes('database or disk is full')) throw error;
-    throw new AppError('diskFull', 'SQLite returned SQLITE_FULL', { cause: error });
+    const message = String(error);
+    const code = message.includes('database or disk is full') ? 'diskFull' : 'storageFailed';
+    throw new AppError(code, message, { cause: error });
   }
 }

@@ -17,7 +17,11 @@ import type {
 import { AppError } from '@/utils/errors';
 import { getParentPath, joinPath } from '@/utils/paths';
 
-const ERROR_CODES: Record<string, ErrorCode> = { ENOENT: 'fileNotFound', ENOSPC: 'diskFull' };
+const ERROR_CODES: Record<string, ErrorCode> = {
+  EEXIST: 'fileExists',
+  ENOENT: 'fileNotFound',
+  ENOSPC: 'diskFull',
+};
 
 function getErrnoName(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
@@ -43,6 +47,12 @@ function findStats(path: string): Promise<Stats | null> {
     .catch((error: unknown) =>
       ['ENOENT', 'ENOTDIR'].includes(getErrnoName(error)) ? null : throwAppError(error),
     );
+}
+
+/** Android's adapter reads and appends only after it has found a regular file. */
+function throwDirectoryAsMissing(error: unknown): never {
+  if (!(error instanceof AppError) || getErrnoName(error.cause) !== 'EISDIR') throw error;
+  throw new AppError('fileNotFound', error.message, { cause: error });
 }
 
 async function withFileHandle<Result>(
@@ -89,7 +99,7 @@ export class NodeFileStore implements FileStore {
       const bytes = new Uint8Array(range.length);
       const { bytesRead } = await handle.read(bytes, 0, range.length, range.offset);
       return bytes.slice(0, bytesRead);
-    });
+    }).catch(throwDirectoryAsMissing);
   }
 
   writeBytes(path: string, bytes: Uint8Array): Promise<void> {
@@ -98,13 +108,20 @@ export class NodeFileStore implements FileStore {
 
   appendBytes(path: string, bytes: Uint8Array): Promise<void> {
     const flags = constants.O_WRONLY | constants.O_APPEND;
-    return withFileHandle(path, flags, (handle) => handle.appendFile(bytes));
+    return withFileHandle(path, flags, (handle) => handle.appendFile(bytes)).catch(
+      throwDirectoryAsMissing,
+    );
   }
 
   async copyFile(sourcePath: string, targetPath: string, modifiedAtMs?: number): Promise<FileStat> {
+    if (sourcePath === targetPath) {
+      throw new AppError('storageFailed', `targetPath must differ from sourcePath=${sourcePath}`);
+    }
     await fs.copyFile(sourcePath, targetPath).catch(throwAppError);
     return withFileHandle(targetPath, 'r+', async (handle) => {
-      if (modifiedAtMs !== undefined) await handle.utimes(new Date(), new Date(modifiedAtMs));
+      if (modifiedAtMs !== undefined) {
+        await handle.utimes(new Date(), new Date(Math.max(0, modifiedAtMs)));
+      }
       await handle.sync();
       return toFileStat(await handle.stat());
     });

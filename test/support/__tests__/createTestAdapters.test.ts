@@ -10,6 +10,14 @@ test('the database rejects with diskFull at its page limit', async () => {
   await expect(inserting).rejects.toMatchObject({ code: 'diskFull' });
 });
 
+test('the database rejects other failures with storageFailed', async () => {
+  const { sqlConnection } = await createTestAdapters();
+
+  const querying = sqlConnection.queryRows('SELECT * FROM missing', []);
+
+  await expect(querying).rejects.toMatchObject({ code: 'storageFailed' });
+});
+
 test.each(['jpeg', 'png'] as const)(
   'the image processor rotates and scales a %s',
   async (format) => {

@@ -4,6 +4,7 @@ import { createTemporaryDirectory, NodeFileStore } from '@test/support/NodeFileS
 
 const CONTENT = new TextEncoder().encode('abc');
 const OTHER_CONTENT = Uint8Array.of(9);
+const LONG_NAME = 'é'.repeat(128);
 
 describe.each([
   {
@@ -52,8 +53,51 @@ describe.each([
     ['renamePath', (path) => store.renamePath(path, `${root}/target`)],
     ['computeSha256', (path) => store.computeSha256(path)],
     ['findText', (path) => store.findText(path, 'a', { offset: 0, length: 1 })],
+    ['getFreeBytes', (path) => store.getFreeBytes(path)],
   ])('%s rejects a missing path with fileNotFound', async (_, runOperation) => {
     await expect(runOperation(`${root}/missing`)).rejects.toMatchObject({ code: 'fileNotFound' });
+  });
+
+  test.each<[string, string, () => Promise<unknown>]>([
+    ['reading a directory', 'fileNotFound', () => store.readBytes(root)],
+    ['appending to a directory', 'fileNotFound', () => store.appendBytes(root, CONTENT)],
+    ['hashing a directory', 'storageFailed', () => store.computeSha256(root)],
+    ['listing a file', 'storageFailed', () => store.listDirectory(`${root}/file`)],
+    [
+      'a directory at the path of a file',
+      'fileExists',
+      () => store.createDirectory(`${root}/file`),
+    ],
+    [
+      'a copy onto its source',
+      'storageFailed',
+      () => store.copyFile(`${root}/file`, `${root}/file`),
+    ],
+  ])('rejects %s with %s', async (_, code, runOperation) => {
+    await expect(runOperation()).rejects.toMatchObject({ code });
+  });
+
+  test.each<[string, (path: string) => Promise<unknown>]>([
+    ['createDirectory', (path) => store.createDirectory(path)],
+    ['copyFile', (path) => store.copyFile(`${root}/file`, path)],
+    ['renamePath', (path) => store.renamePath(`${root}/file`, path)],
+  ])('%s rejects a name of 256 bytes', async (_, runOperation) => {
+    const operation = runOperation(`${root}/${LONG_NAME}`);
+
+    await expect(operation).rejects.toMatchObject({ code: 'storageFailed' });
+    expect(await listNames()).toEqual(['directory', 'file', 'other']);
+  });
+
+  test('gives a copy no modification time before 1970', async () => {
+    const stat = await store.copyFile(`${root}/file`, `${root}/copy`, -1000);
+
+    expect(stat.modifiedAtMs).toBe(0);
+  });
+
+  test('ignores a rename to the same path', async () => {
+    await store.renamePath(`${root}/file`, `${root}/file`);
+
+    expect(await listNames()).toEqual(['directory', 'file', 'other']);
   });
 
   test('keeps the entries of a directory that is created again', async () => {
