@@ -1,9 +1,9 @@
-import type { SearchFilter, SearchScope } from '@/types/files';
+import type { FileTotals, SearchFilter, SearchScope } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
 import { foldSearchText, getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from './Database';
-import { buildClassMemberQuery } from './files/fileClasses';
+import { buildClassMemberQuery, IS_OUTSIDE_TRASH } from './files/fileClasses';
 import { buildDisjunction, buildSql, type SqlStatement } from './sql';
 
 // Matching uses `instr` and ranges, which have no pattern syntax, so a term needs no escaping.
@@ -19,6 +19,8 @@ export interface FileMatch {
 const BACKFILL_PAGE_SIZE = 1000;
 /** As in the view `computed_name_suffixes`. */
 const MAX_SUFFIX_LENGTH = 32;
+/** A shorter term can begin more suffixes than there are files. */
+const MIN_SUMMED_TERM_LENGTH = 3;
 
 /** Returns the display name and the full name, on a line each. */
 export function getFileSearchName(name: string): string {
@@ -107,12 +109,16 @@ async function prepareClassSearch(database: Database, query: string): Promise<Sq
   return buildDisjunction(conditions);
 }
 
-/** Selects the rowid of each file whose display name contains the start of `term`. */
-function buildSuffixQuery(term: string): SqlStatement {
+/** The suffixes end with the display name, and a term with a dot or a line break can pass that end. */
+function isWithinDisplayName(term: string): boolean {
+  return !/[.\n]/.test(term);
+}
+
+/** Returns the FROM and WHERE clauses of the suffixes that begin like `term`. */
+function buildSuffixSource(term: string): SqlStatement {
   const prefix = buildSql`substr(${term}, 1, ${MAX_SUFFIX_LENGTH})`;
   // The byte FF follows every character in UTF-8, so these suffixes are in one index range.
-  return buildSql`
-    SELECT file_rowid FROM name_suffixes WHERE suffix >= ${prefix} AND suffix < ${prefix} || x'FF'`;
+  return buildSql`name_suffixes WHERE suffix >= ${prefix} AND suffix < ${prefix} || x'FF'`;
 }
 
 /** Matches the files that pass `filter` and whose name, directory or recipient contains `query`. */
@@ -135,11 +141,10 @@ export async function prepareFileSearch(
   const classCondition = await prepareClassSearch(database, query);
 
   const candidateQueries: SqlStatement[] = [];
-  // The suffixes end with the display name, and a term with a dot or a line break can pass that end.
-  if (!/[.\n]/.test(term)) {
-    candidateQueries.push(
-      buildSql`${buildSuffixQuery(term)} UNION ALL ${buildClassMemberQuery(classCondition)}`,
-    );
+  if (isWithinDisplayName(term)) {
+    candidateQueries.push(buildSql`
+      SELECT file_rowid FROM ${buildSuffixSource(term)}
+      UNION ALL ${buildClassMemberQuery(classCondition)}`);
   }
   if (filter !== 'all') candidateQueries.push(buildClassMemberQuery(filterCondition));
   return {
@@ -147,4 +152,26 @@ export async function prepareFileSearch(
     isClassCondition: false,
     candidateQueries,
   };
+}
+
+/** Sums the results of a search from suffixes and classes. Returns null if that takes the files' rows. */
+export async function findSearchTotals(
+  database: Database,
+  { query, filter }: SearchScope,
+): Promise<Pick<FileTotals, 'fileCount' | 'sizeBytes'> | null> {
+  const term = getSearchTerm(query);
+  if (filter !== 'all' || !isWithinDisplayName(term)) return null;
+  if (term.length < MIN_SUMMED_TERM_LENGTH || term.length > MAX_SUFFIX_LENGTH) return null;
+
+  await fillSearchNames(database, buildSql`files`, getFileSearchName);
+  const classCondition = await prepareClassSearch(database, query);
+  const isListed = buildSql`(f.is_missing = 0 AND ${IS_OUTSIDE_TRASH})`;
+  const skippedRowids = buildClassMemberQuery(buildSql`${classCondition} OR NOT ${isListed}`);
+  return database.queryRow(buildSql`
+    SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes FROM (
+      SELECT file_count, size_bytes FROM file_classes f WHERE ${classCondition} AND ${isListed}
+      UNION ALL
+      SELECT 1, size_bytes FROM ${buildSuffixSource(term)} AND file_rowid NOT IN (${skippedRowids})
+      GROUP BY file_rowid
+    )`);
 }

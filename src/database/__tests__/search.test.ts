@@ -3,6 +3,7 @@ import { renameDirectory } from '@/services/directories/moveDirectory';
 import { renameFile } from '@/services/files/moveFile';
 import type { Services } from '@/services/Services';
 import { SORT_FIELDS, type SearchFilter } from '@/types/files';
+import { sumSizeBytes } from '@/utils/sumSizeBytes';
 import { createTestAdapters } from '@test/support/createTestAdapters';
 import { createTestServices, startTestServices } from '@test/support/createTestServices';
 import { buildFileEntry } from '@test/support/fileEntries';
@@ -11,14 +12,19 @@ import { toKeyRef } from '@test/support/testKeys';
 import { listScopeNames } from '@test/support/testTrash';
 
 import { MAX_CANDIDATE_COUNT } from '../files/fileCandidates';
-import { countFiles, countFilesBefore, listFilePage } from '../files/filePages';
+import { countFilesBefore, getScopeTotals, listAllFiles, listFilePage } from '../files/filePages';
 import { buildFileInsert, buildFileUpdate } from '../files/fileWrites';
 import { saveKeyRef } from '../keyRefs';
 import { MIGRATIONS } from '../migrations';
 import { openDatabase } from '../openDatabase';
 
-function searchNames(services: Services, query: string, filter: SearchFilter = 'all') {
-  return listScopeNames(services, { type: 'search', query, filter });
+/** Also checks that the totals, which other tables give, agree with the listed files. */
+async function searchNames(services: Services, query: string, filter: SearchFilter = 'all') {
+  const scope = { type: 'search', query, filter } as const;
+  const totals = await getScopeTotals(services.database, scope);
+  const files = await listAllFiles(services.database, { scope });
+  expect(totals).toEqual({ fileCount: files.length, sizeBytes: sumSizeBytes(files) });
+  return listScopeNames(services, scope);
 }
 
 describe('a populated index', () => {
@@ -110,12 +116,18 @@ describe('an index with unusual names', () => {
     ['wo\nli', ['Two\nlines.jpg']],
     ['strasse', ['Straße.jpg']],
     ['zz', REPETITIVE_NAMES],
+    ['zzz', REPETITIVE_NAMES],
   ])('lists and counts the matches of %j', async (query, expectedNames) => {
-    const scope = { type: 'search', query, filter: 'all' } as const;
-
-    expect(await listScopeNames(services, scope)).toEqual(expectedNames);
-    expect(await countFiles(services.database, { scope })).toBe(expectedNames.length);
+    expect(await searchNames(services, query)).toEqual(expectedNames);
   });
+});
+
+test('finds a file once when its name and its directory both match', async () => {
+  const { services } = await createTestServices();
+  const directory = await createDirectory(services, 'appPublic', 'Taxes');
+  await addTestFile(services, 'Tax return.jpg', { directoryId: directory.id });
+
+  expect(await searchNames(services, 'tax')).toEqual(['Taxes', 'Tax return.jpg.asc']);
 });
 
 test('finds a renamed file and directory by their new names only', async () => {

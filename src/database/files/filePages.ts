@@ -4,7 +4,7 @@ import { getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from '../Database';
 import { listDirectorySummaries, queryDirectorySummaries } from '../directories';
-import { prepareDirectoryNameMatch, prepareDirectorySearch } from '../search';
+import { findSearchTotals, prepareDirectoryNameMatch, prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
 import { buildClassSampleQuery, getClassTotals } from './fileClasses';
 import { queryFiles } from './fileRows';
@@ -107,8 +107,9 @@ async function getFilterTotals(database: Database, filter: FileFilter): Promise<
 }
 
 /** Counts the files that `scope` lists, without those in its directories. */
-export function getScopeTotals(database: Database, scope: FileScope): Promise<ScopeTotals> {
-  return getFilterTotals(database, { scope });
+export async function getScopeTotals(database: Database, scope: FileScope): Promise<ScopeTotals> {
+  const searchTotals = scope.type === 'search' ? await findSearchTotals(database, scope) : null;
+  return searchTotals ?? getFilterTotals(database, { scope });
 }
 
 export async function countFiles(database: Database, filter: FileFilter): Promise<number> {
@@ -125,7 +126,7 @@ export async function countFilesBefore(
   const { source } = await prepareScopeQuery(database, filter, sort.field);
   const { column, getValue } = getSortColumn(filter.scope, sort);
   const operator = sort.isDescending ? buildSql`>` : buildSql`<`;
-  // Comparing row values, as a page does, takes twice as long for each entry.
+  // Comparing row values, as a page does, takes longer for each entry.
   return database.queryNumber(buildSql`
     SELECT count(*) FROM ${source} AND ${column} ${operator}= ${getValue(file)}
       AND (${column} != ${getValue(file)} OR f.id ${operator} ${file.id})`);

@@ -81,7 +81,7 @@ WITH RECURSIVE series (position) AS (
 -- Each suffix of the display name, which is the first line of search_name, cut to 32 characters.
 CREATE VIEW computed_name_suffixes AS
 SELECT substr(search_name, position, min(32, instr(search_name, char(10)) - position)) AS suffix,
-  files.rowid AS file_rowid
+  files.rowid AS file_rowid, size_bytes
 FROM files CROSS JOIN name_positions ON position < instr(search_name, char(10));
 
 -- The view, stored by triggers. A name contains a term if one of its suffixes starts with it.
@@ -89,6 +89,8 @@ FROM files CROSS JOIN name_positions ON position < instr(search_name, char(10));
 CREATE TABLE name_suffixes (
   suffix TEXT NOT NULL,
   file_rowid INTEGER NOT NULL,
+  -- Of the file, so that the totals of a search read no row of files.
+  size_bytes INTEGER NOT NULL,
   PRIMARY KEY (suffix, file_rowid) ON CONFLICT IGNORE
 ) WITHOUT ROWID;
 INSERT INTO name_suffixes SELECT * FROM computed_name_suffixes ORDER BY suffix, file_rowid;
@@ -98,18 +100,18 @@ CREATE TRIGGER name_suffixes_after_insert AFTER INSERT ON files BEGIN
 END;
 
 CREATE TRIGGER name_suffixes_before_delete BEFORE DELETE ON files BEGIN
-  DELETE FROM name_suffixes
-  WHERE (suffix, file_rowid) IN (SELECT * FROM computed_name_suffixes WHERE file_rowid = old.rowid);
+  DELETE FROM name_suffixes WHERE file_rowid = old.rowid
+    AND suffix IN (SELECT suffix FROM computed_name_suffixes WHERE file_rowid = old.rowid);
 END;
 
-CREATE TRIGGER name_suffixes_before_update BEFORE UPDATE OF search_name ON files
-WHEN new.search_name IS NOT old.search_name BEGIN
-  DELETE FROM name_suffixes
-  WHERE (suffix, file_rowid) IN (SELECT * FROM computed_name_suffixes WHERE file_rowid = old.rowid);
+CREATE TRIGGER name_suffixes_before_update BEFORE UPDATE OF search_name, size_bytes ON files
+WHEN (new.search_name, new.size_bytes) IS NOT (old.search_name, old.size_bytes) BEGIN
+  DELETE FROM name_suffixes WHERE file_rowid = old.rowid
+    AND suffix IN (SELECT suffix FROM computed_name_suffixes WHERE file_rowid = old.rowid);
 END;
 
-CREATE TRIGGER name_suffixes_after_update AFTER UPDATE OF search_name ON files
-WHEN new.search_name IS NOT old.search_name BEGIN
+CREATE TRIGGER name_suffixes_after_update AFTER UPDATE OF search_name, size_bytes ON files
+WHEN (new.search_name, new.size_bytes) IS NOT (old.search_name, old.size_bytes) BEGIN
   INSERT INTO name_suffixes SELECT * FROM computed_name_suffixes WHERE file_rowid = new.rowid;
 END;
 `;
