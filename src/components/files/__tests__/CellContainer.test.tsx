@@ -24,6 +24,18 @@ test('ignores the layout event of a removed cell', () => {
   expect(removeLastCell(CellContainer)).not.toThrow();
 });
 
+test('reports a late layout event of a recycled cell to its current handler', () => {
+  const [previousHandler, currentHandler] = [jest.fn(), jest.fn()];
+  render(<CellContainer onLayout={previousHandler} />);
+  const { onLayout } = screen.UNSAFE_getByType(View).props;
+  screen.rerender(<CellContainer onLayout={currentHandler} />);
+
+  onLayout({});
+
+  expect(previousHandler).not.toHaveBeenCalled();
+  expect(currentHandler).toHaveBeenCalled();
+});
+
 test('is still needed, because the default cell throws', () => {
   expect(removeLastCell(undefined)).toThrow('index out of bounds');
 });

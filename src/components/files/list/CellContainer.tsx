@@ -1,28 +1,24 @@
 import { useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 type CellContainerProps = Pick<ViewProps, 'onLayout' | 'style' | 'children'> & { ref?: Ref<View> };
 
 /**
- * The cell of a `FlashList` whose data can shrink. Android can deliver a layout event after its cell
- * has unmounted, and FlashList then throws for the missing index, which closes the app.
+ * The cell of a `FlashList` whose data can shrink. A layout event can arrive after its cell was
+ * unmounted or recycled, and FlashList then throws for the missing index, which closes the app.
  */
 export function CellContainer({ ref, onLayout, style, children }: CellContainerProps) {
-  const isMountedRef = useRef(false);
+  const onLayoutRef = useRef(onLayout);
 
   useLayoutEffect(() => {
-    isMountedRef.current = true;
+    onLayoutRef.current = onLayout;
     return () => {
-      isMountedRef.current = false;
+      onLayoutRef.current = undefined;
     };
-  }, []);
-
-  function handleLayout(event: LayoutChangeEvent) {
-    if (isMountedRef.current) onLayout?.(event);
-  }
+  }, [onLayout]);
 
   return (
-    <View ref={ref} onLayout={handleLayout} style={style}>
+    <View ref={ref} onLayout={(event) => onLayoutRef.current?.(event)} style={style}>
       {children}
     </View>
   );
