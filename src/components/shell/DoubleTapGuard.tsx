@@ -7,6 +7,7 @@ import { useOverlayStore } from '@/store/overlayStore';
 
 // Android's longest interval between the taps of a double tap.
 const DOUBLE_TAP_TIMEOUT_MS = 300;
+const COVER_SIZE = SIZES.touchTarget;
 
 interface Tap {
   left: number;
@@ -32,8 +33,11 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeoutId);
   }, [tap, isBlocking]);
 
-  function recordTap({ nativeEvent }: GestureResponderEvent): boolean {
-    if (!isBlocking) setTap({ left: nativeEvent.pageX, top: nativeEvent.pageY, viewKey });
+  function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+    const isCovered =
+      isBlocking &&
+      Math.max(Math.abs(pageX - tap.left), Math.abs(pageY - tap.top)) <= COVER_SIZE / 2;
+    if (!isCovered) setTap({ left: pageX, top: pageY, viewKey });
     return false;
   }
 
@@ -51,8 +55,8 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   cover: {
     position: 'absolute',
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    margin: -SIZES.touchTarget / 2,
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    margin: -COVER_SIZE / 2,
   },
 });
