@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
   runEntryAction,
+  selectAllEntries,
   selectEntry,
   typeText,
 } from '@test/support/userActions';
@@ -118,4 +119,27 @@ test('Move finds a nested directory by name, but none within the moved directory
   await pressButton('Move here');
 
   expect(await screen.findByText('“House” moved to Receipts')).toBeOnTheScreen();
+});
+
+test('Rename numbers a selection with its notes following, and Undo restores the names', async () => {
+  const { services } = await createTestServices();
+  await addTestFile(services, 'Lease 2.jpg');
+  await addTestFile(services, 'Lease 3.jpg');
+  await addTestFile(services, 'Lease 3.jpg.asc.note.txt', { content: 'Signed' });
+  const initialNames = await listFileNames(services);
+  await renderApp(services);
+  await selectAllEntries(3);
+  for (const name of ['More', 'Rename']) await pressButton(name);
+
+  await typeText('Name', 'Lease');
+  await pressButton('Rename');
+  await screen.findByText('2 files renamed');
+  expect(await listFileNames(services)).toEqual([
+    'Lease 1.jpg.asc',
+    'Lease 2.jpg.asc',
+    'Lease 2.jpg.asc.note.txt.asc',
+  ]);
+  await pressButton('Undo');
+
+  await waitFor(async () => expect(await listFileNames(services)).toEqual(initialNames));
 });

@@ -2,11 +2,38 @@ import Pencil from 'lucide-react-native/icons/pencil';
 
 import { runBatchAction } from '@/components/batch/runBatchAction';
 import { promptName } from '@/components/directories/promptName';
-import { planSeriesRenames } from '@/services/files/fileSeries';
+import { planSeriesRenames, type SeriesRename } from '@/services/files/fileSeries';
 import { renameFile } from '@/services/files/moveFile';
 import type { Services } from '@/services/Services';
+import { showToast } from '@/store/toastStore';
 import type { FileEntry } from '@/types/files';
+import { parseCaptureTime, parseFileName } from '@/utils/fileNames';
 import { formatCount } from '@/utils/format';
+
+async function runRenames(services: Services, renames: SeriesRename[]): Promise<SeriesRename[]> {
+  const { results } = await runBatchAction({
+    progressTitle: 'Renaming',
+    pastParticiple: 'renamed',
+    items: renames,
+    operation: (rename) => renameFile(services, rename.id, rename.newStem).then(() => rename),
+  });
+  return results;
+}
+
+/** Offers Undo if `renames` replaced a name that somebody had chosen. */
+function reportRenames(services: Services, renames: SeriesRename[]): void {
+  const canUndo = renames.some(({ name }) => parseCaptureTime(name) === null);
+  // In reverse order, each earlier name is free again when it is needed.
+  const inverseRenames = renames
+    .map((rename) => ({ ...rename, newStem: parseFileName(rename.name).stem }))
+    .reverse();
+  const undoAction = { label: 'Undo', onPress: () => runRenames(services, inverseRenames) };
+  showToast({
+    message: `${formatCount(renames.length, 'file')} renamed`,
+    tone: 'success',
+    action: canUndo ? undoAction : undefined,
+  });
+}
 
 /** Asks for one name and gives it to `files`, numbered if there are several. False on Cancel. */
 export async function promptFileNames(
@@ -27,12 +54,7 @@ export async function promptFileNames(
     applyName: (stem) => planSeriesRenames(services, files, stem),
   });
   if (!renames) return false;
-  await runBatchAction({
-    progressTitle: 'Renaming',
-    pastParticiple: 'renamed',
-    items: renames,
-    operation: ({ id, newStem }) => renameFile(services, id, newStem),
-    describeResults: ({ length }) => `${formatCount(length, 'file')} renamed`,
-  });
+  const completedRenames = await runRenames(services, renames);
+  if (completedRenames.length > 0) reportRenames(services, completedRenames);
   return true;
 }
