@@ -57,3 +57,15 @@ test('files reappear where they were after scrolling far and back', async ({
   await expect(tile).toBeVisible();
   await expect.poll(() => tile.boundingBox()).toEqual(initialBox);
 });
+
+test('the large grid shows two files in a row', async ({ page, openScenario }) => {
+  const getWidth = async (name: RegExp) =>
+    (await page.getByRole('button', { name }).boundingBox())?.width;
+  await openScenario('sample');
+  const directoryWidth = await getWidth(/^Health,/);
+
+  await page.getByRole('button', { name: 'Sort' }).click();
+  await page.getByRole('radio', { name: 'Large grid' }).click();
+
+  await expect.poll(() => getWidth(/^Home policy,/)).toBe(directoryWidth);
+});

@@ -77,7 +77,7 @@ export function CollectionScreen({
           <EmptyState
             icon={SearchX}
             title="No results"
-            message={`No name in ${title} has these letters. Try fewer.`}
+            message="Check the spelling, or try fewer letters."
           />
         )
       }

@@ -41,7 +41,7 @@ export const settingsSchema = z.object({
   vibrate: z.boolean().catch(true),
   theme: z.enum(['system', 'light', 'dark', 'black']).catch('system'),
   location: z.enum(STORAGE_LOCATIONS).catch(DEFAULT_LOCATION),
-  layout: z.enum(['grid', 'list']).catch('grid'),
+  layout: z.enum(['grid', 'largeGrid', 'list']).catch('grid'),
   sort: z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }).catch({
     field: 'date',
     isDescending: true,

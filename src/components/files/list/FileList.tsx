@@ -16,11 +16,9 @@ import { CellContainer } from './CellContainer';
 import { ListCell } from './ListCell';
 import { buildListItems, CELL_MARGIN, type ListItem } from './listItems';
 
-// Six columns hold two directories or three files. A wide window has twice as many.
+// Six columns hold two directories, three tiles or two large tiles. A wide window has twice as many.
 const COLUMN_COUNT = 6;
-const COLUMN_SPANS = { directory: 3, file: 2 };
-// Outside its parent, a directory has a longer caption.
-const RESULT_COLUMN_SPANS = { ...COLUMN_SPANS, directory: COLUMN_COUNT };
+const COLUMN_SPANS = { directory: 3, tile: 2, largeTile: 3 };
 const WIDE_WINDOW_WIDTH = 680;
 // By default no item is reported during a fling.
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -58,7 +56,11 @@ export function FileList({
   const isFocused = useIsFocused();
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   const columnCount = isWide ? 2 * COLUMN_COUNT : COLUMN_COUNT;
-  const columnSpans = scope.type === 'directory' ? COLUMN_SPANS : RESULT_COLUMN_SPANS;
+  const columnSpans = {
+    // Outside its parent, a directory has a longer caption.
+    directory: scope.type === 'directory' ? COLUMN_SPANS.directory : COLUMN_COUNT,
+    file: layout === 'largeGrid' ? COLUMN_SPANS.largeTile : COLUMN_SPANS.tile,
+  };
 
   const items = useMemo(
     () =>
@@ -97,7 +99,7 @@ export function FileList({
           }
         />
       )}
-      numColumns={layout === 'grid' ? columnCount : 1}
+      numColumns={layout === 'list' ? 1 : columnCount}
       overrideItemLayout={(itemLayout, { type }) => {
         itemLayout.span = type === 'section' ? columnCount : columnSpans[type];
       }}

@@ -71,11 +71,8 @@ function ListCellContent({
     isSelecting,
     onOpen: canOpen ? () => openFile(file, scope) : showActions,
   };
-  return layout === 'grid' ? (
-    <FileTile {...props} />
-  ) : (
-    <FileRow {...props} onShowActions={showActions} />
-  );
+  if (layout === 'list') return <FileRow {...props} onShowActions={showActions} />;
+  return <FileTile {...props} />;
 }
 
 /** Compares its props by value, because each refetch creates new objects for unchanged rows. */

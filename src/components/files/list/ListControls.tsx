@@ -10,7 +10,7 @@ import type { FileScope } from '@/types/files';
 import { SortSheet } from './SortSheet';
 
 interface ListControlsProps {
-  /** Moves the layout toggle into the sort sheet, which leaves more room for the title. */
+  /** Omits the layout toggle, which leaves more room for the title. The sort sheet has every layout. */
   isCompact?: boolean;
   scopeType?: FileScope['type'];
 }
@@ -18,9 +18,9 @@ interface ListControlsProps {
 /** The sort and layout buttons of a header. */
 export function ListControls({ isCompact = false, scopeType = 'directory' }: ListControlsProps) {
   const [layout, setLayout] = useListLayout(scopeType);
-  const otherLayout = layout === 'grid' ? 'list' : 'grid';
+  const otherLayout = layout === 'list' ? 'grid' : 'list';
   const showSortSheet = () =>
-    showOverlay((close) => <SortSheet hasLayoutControl={isCompact} onClose={() => close(null)} />);
+    showOverlay((close) => <SortSheet scopeType={scopeType} onClose={() => close(null)} />);
 
   return (
     <>

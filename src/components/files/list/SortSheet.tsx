@@ -8,7 +8,9 @@ import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import { SegmentedControl } from '@/components/primitives/SegmentedControl';
 import { Sheet } from '@/components/primitives/Sheet';
 import { SheetRow } from '@/components/primitives/SheetRow';
+import { useListLayout } from '@/hooks/files/useListLayout';
 import { useSetting } from '@/hooks/useSetting';
+import type { FileScope } from '@/types/files';
 
 const SORT_OPTIONS = [
   { label: 'Newest first', icon: CalendarArrowDown, value: { field: 'date', isDescending: true } },
@@ -29,24 +31,28 @@ const SORT_OPTIONS = [
 
 const LAYOUT_OPTIONS = [
   { label: 'Grid', value: 'grid' },
+  { label: 'Large grid', value: 'largeGrid' },
   { label: 'List', value: 'list' },
 ] as const;
 
 interface SortSheetProps {
-  hasLayoutControl: boolean;
+  scopeType: FileScope['type'];
   onClose: () => void;
 }
 
-export function SortSheet({ hasLayoutControl, onClose }: SortSheetProps) {
+export function SortSheet({ scopeType, onClose }: SortSheetProps) {
   const [sort, setSort] = useSetting('sort');
-  const [layout, setLayout] = useSetting('layout');
-  const footer = hasLayoutControl && (
+  const [layout, setLayout] = useListLayout(scopeType);
+  const footer = (
     <SegmentedControl
       isFullWidth
       label="Layout"
       options={LAYOUT_OPTIONS}
       value={layout}
-      onChange={setLayout}
+      onChange={(value) => {
+        onClose();
+        return setLayout(value);
+      }}
     />
   );
   return (
