@@ -168,6 +168,14 @@ describe('changing the owner key in Settings', () => {
     expect(screen.getByText('Earlier backups')).toBeOnTheScreen();
   });
 
+  test('leads from the rotation report to a new backup', async () => {
+    await openKeyActions();
+
+    for (const name of ['Change my key', 'Move now', 'Back up']) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: 'Choose backup folder' })).toBeOnTheScreen();
+  });
+
   test('refuses a key that cannot encrypt', async () => {
     const { services, openKeychain, keys } = await openKeyActions();
     openKeychain.failNextRequest('ENCRYPT');
