@@ -21,6 +21,8 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
+  /** Five groups fit on a line of a dialog at 360 dp and a font scale of 1.3. */
+  fingerprint: { fontSize: 13, lineHeight: 20, fontFamily: 'monospace' },
   monospace: { fontSize: 12, lineHeight: 14, fontFamily: 'monospace' },
 } as const satisfies Record<string, TextStyle>;
 

@@ -42,6 +42,12 @@ export function showErrorToast(error: unknown): void {
   showToast({ message: getUserMessage(error), tone: 'error' });
 }
 
+export function dismissStatusToast(): void {
+  useToastStore.setState(({ toasts }) => ({
+    toasts: toasts.filter((toast) => !isStatusToast(toast)),
+  }));
+}
+
 export function dismissToast(id: number): void {
   useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 }

@@ -17,7 +17,7 @@ const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
 /** A `Date`, an ISO 8601 string or epoch milliseconds. */
 type Timestamp = Date | string | number;
 
-/** Uses decimal units, as Android does: "3.1 MB", "412 MB". */
+/** Uses decimal units, as Android does: "3.1 MB", "412 MB". The space does not break. */
 export function formatByteSize(byteCount: number): string {
   let value = byteCount;
   let unitIndex = 0;
@@ -26,7 +26,7 @@ export function formatByteSize(byteCount: number): string {
     unitIndex += 1;
   }
   const numberFormat = unitIndex > 0 && value < 9.95 ? decimalFormat : integerFormat;
-  return `${numberFormat.format(value)} ${BYTE_UNITS[unitIndex]}`;
+  return `${numberFormat.format(value)}\u00a0${BYTE_UNITS[unitIndex]}`;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -43,6 +43,19 @@ test('Try again saves a photo whose encryption failed', async () => {
   expect(screen.queryByText(/not saved/)).toBeNull();
 });
 
+test('the shutter dismisses the toast of the previous photo', async () => {
+  const context = await openCamera();
+  await pressButton('Take photo');
+  await screen.findByText('Photo encrypted');
+  const [hold] = holdFrames(context, 1);
+
+  await pressButton('Take photo');
+
+  expect(screen.queryByText('Photo encrypted')).toBeNull();
+  hold?.release();
+  expect(await screen.findByText('Photo encrypted')).toBeOnTheScreen();
+});
+
 test('refuses to capture below 50 MB with a toast', async () => {
   const { fileStore } = await openCamera();
   fileStore.setFreeBytes(1_000_000);

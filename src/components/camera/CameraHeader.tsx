@@ -35,11 +35,12 @@ export function CameraHeader({
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        <IconButton icon={X} label="Close camera" onPress={onClose} />
+      <IconButton icon={X} label="Close camera" onPress={onClose} />
+      <View style={styles.center}>
+        <View style={styles.spacer} />
+        {children}
       </View>
-      <View style={styles.center}>{children}</View>
-      <View style={[styles.side, styles.endSide]}>
+      <View style={styles.endButtons}>
         <IconButton
           icon={isTorchEnabled ? Zap : ZapOff}
           tone={isTorchEnabled ? 'warning' : 'default'}
@@ -66,8 +67,9 @@ export function CameraHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
-  side: { flexDirection: 'row', minWidth: 2 * SIZES.touchTarget },
-  endSide: { justifyContent: 'flex-end' },
+  // Balances the second button at the end, unless `children` needs the width.
+  spacer: { flexGrow: 1, maxWidth: SIZES.touchTarget },
+  endButtons: { flexDirection: 'row' },
   center: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   ratioButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
 });

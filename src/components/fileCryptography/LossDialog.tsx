@@ -1,19 +1,15 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import PenOff from 'lucide-react-native/icons/pen-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
 import type { ButtonProps } from '@/components/primitives/Button';
 import { Dialog } from '@/components/primitives/Dialog';
 import { ListRow } from '@/components/primitives/ListRow';
-import type { RowContentProps } from '@/components/primitives/RowContent';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SwitchRow } from '@/components/primitives/SwitchRow';
 import type { Loss } from '@/services/fileCryptography/losses';
 import { getDisplayName } from '@/utils/attachmentNames';
-import { formatFingerprint } from '@/utils/format';
-import { getSignerName } from '@/utils/keyNames';
+
+import { describeLoss } from './describeLoss';
 
 export interface LossAnswer {
   isAccepted: boolean;
@@ -26,36 +22,6 @@ interface LossDialogProps {
   /** Adds Skip, and a switch that repeats the answer for later files. */
   isBatch: boolean;
   onClose: (answer: LossAnswer | null) => void;
-}
-
-function describeLoss(loss: Loss): RowContentProps {
-  switch (loss.type) {
-    case 'signature':
-      return {
-        icon: PenOff,
-        title: `The signature of ${getSignerName(loss.keyId, loss.keyRef, 'your old key')}`,
-        subtitle: 'The file will no longer prove that this key signed it.',
-      };
-    case 'unknownRecipient':
-      return {
-        icon: UserX,
-        title: 'An unknown recipient',
-        subtitle: 'This key will no longer open the file.',
-        detail: formatFingerprint(loss.keyId),
-      };
-    case 'hiddenRecipient':
-      return {
-        icon: UserX,
-        title: 'A hidden recipient',
-        subtitle: 'Their key will no longer open the file.',
-      };
-    case 'passphrase':
-      return {
-        icon: KeyRound,
-        title: 'Its password',
-        subtitle: 'Only keys will open the file.',
-      };
-  }
 }
 
 export function LossDialog({ fileName, losses, isBatch, onClose }: LossDialogProps) {

@@ -21,7 +21,7 @@ export async function acceptChanges(
   const recipientNotice = names ? ` The new version is also addressed to ${names}.` : '';
   const isConfirmed = await showConfirmation({
     icon: TriangleAlert,
-    tone: 'warning',
+    tone: 'error',
     title: `Accept the change to ${describeItems(files)}?`,
     message: `Sealfolio will stop warning about it.${recipientNotice} Accept only a change that you expected.`,
     confirmLabel: 'Accept this version',

@@ -9,7 +9,8 @@ import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useServices } from '@/contexts/ServicesContext';
 import type { HealthEntry, HealthGroup } from '@/types/health';
 import { getDisplayName } from '@/utils/attachmentNames';
-import { formatDate, formatFingerprint } from '@/utils/format';
+import { formatDate } from '@/utils/format';
+import { getSignerName } from '@/utils/keyNames';
 
 import { GROUP_DESCRIPTIONS, isRepairableGroup } from './groupDescriptions';
 import { confirmDismissal } from './repairActions';
@@ -31,7 +32,7 @@ function getCause({ file, group }: HealthFileRowProps): string | null {
   if (errorCode) return ERROR_MESSAGES[errorCode];
   if (group === 'signerWarning') return SIGNATURE_DESCRIPTIONS[sigStatus].title;
   if (group !== 'unknownSigner' || signerKeyId === null) return null;
-  return `Signed by key ${formatFingerprint(signerKeyId)}`;
+  return `Signed by ${getSignerName(signerKeyId, null)}`;
 }
 
 export function HealthFileRow(props: HealthFileRowProps) {

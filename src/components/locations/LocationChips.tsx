@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/primitives/Chip';
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { useVisibleLocations } from '@/hooks/locations/useVisibleLocations';
@@ -42,5 +42,11 @@ export function LocationChips({ value, onChange }: LocationChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    rowGap: SIZES.touchTarget - SIZES.chip,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.xs,
   },
 });

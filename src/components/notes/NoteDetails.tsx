@@ -4,6 +4,7 @@ import { FileThumbnail } from '@/components/files/FileThumbnail';
 import { RowContent } from '@/components/primitives/RowContent';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { SignatureRow } from '@/components/viewer/SignatureRow';
+import { SIZES } from '@/constants/layout';
 import type { Note } from '@/services/notes/loadNote';
 import { getTargetDisplayName, type NoteTarget } from '@/services/notes/noteTargets';
 import type { FileKind } from '@/types/files';
@@ -22,7 +23,7 @@ function TargetRow({ target }: { target: NoteTarget }) {
       title={getTargetDisplayName(target)}
       subtitle={`Attached to this ${file ? KIND_NOUNS[file.kind] : 'folder'}`}
       icon={Folder}
-      leading={file && <FileThumbnail file={file} />}
+      leading={file && <FileThumbnail file={file} size={SIZES.iconTile} />}
       numberOfLines={1}
     />
   );

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
 import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
@@ -29,9 +30,15 @@ export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
   const closeScreen = useCloseScreen();
   const editor = useNoteEditor(initialNote, confirmLosses);
   const { note, fields, isDirty, isSaving, titleError, updateFields } = editor;
+  const titleRef = useRef<TextInput>(null);
   const isBlank = !note.stored && !note.restoredDraft;
 
   async function saveAndClose() {
+    if (!editor.validateFields()) {
+      // The focus scrolls the field and its error into view. A toast would cover both.
+      titleRef.current?.focus();
+      return;
+    }
     await editor.submitNote();
     showToast({ message: 'Note saved', tone: 'success' });
     closeScreen();
@@ -67,6 +74,7 @@ export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
       <NoteDetails note={note} />
       {hasTitle(note) && (
         <TextField
+          ref={titleRef}
           label="Title"
           helperText="The title is the file name, so it is not encrypted."
           error={titleError && ERROR_MESSAGES[titleError]}

@@ -52,6 +52,7 @@ export function NoteScreen() {
     return (
       <EmptyState
         icon={FileX}
+        tone="error"
         title="This note did not open"
         message={error instanceof OperationCanceled ? undefined : getUserMessage(error)}
       >

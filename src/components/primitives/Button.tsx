@@ -69,7 +69,7 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} size="sm" tone={tone} />}
+      {trailingIcon && !isLoading && <Icon icon={trailingIcon} size="sm" tone={tone} />}
     </CompactTouchable>
   );
 }

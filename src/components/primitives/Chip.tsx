@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   surface: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.xs + SPACING.xxs,
     minHeight: SIZES.chip,
     paddingHorizontal: SPACING.md - SIZES.border,
     borderWidth: SIZES.border,

@@ -48,6 +48,7 @@ export function OverlayFrame({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-bottom}
         style={[styles.container, style]}
       >
@@ -59,5 +60,5 @@ export function OverlayFrame({
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { flex: 1, alignItems: 'center' },
 }));

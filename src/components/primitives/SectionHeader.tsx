@@ -31,7 +31,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
-  title: { flex: 1, paddingTop: SPACING.sm },
+  title: { flex: 1, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -1,16 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
-import { PrivateTextInput } from './PrivateTextInput';
+import { PrivateTextInput, type PrivateTextInputProps } from './PrivateTextInput';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<PrivateTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;

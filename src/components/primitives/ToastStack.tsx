@@ -61,14 +61,25 @@ function Toast({ toast }: { toast: ToastEntry }) {
   }
 
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.toast, enterStyle]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.toast, !isStatusToast(toast) && styles.fullWidth, enterStyle]}
+    >
       <View style={styles.content}>
         <Icon {...STATUS_APPEARANCES[tone]} />
         <Text variant="menuItem" style={styles.message}>
           {message}
         </Text>
       </View>
-      {action && <Button isCompact variant="text" label={action.label} onPress={runAction} />}
+      {action && (
+        <Button
+          isCompact
+          variant="text"
+          label={action.label}
+          onPress={runAction}
+          style={styles.action}
+        />
+      )}
     </Animated.View>
   );
 }
@@ -95,6 +106,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.fill,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  fullWidth: { alignSelf: 'stretch', justifyContent: 'space-between' },
+  action: { maxWidth: '36%' },
   content: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,8 +1,7 @@
-import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
-import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
+import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { FullScreenLayer } from '@/components/primitives/FullScreenLayer';
 import { Notice } from '@/components/primitives/Notice';
 import { RowGroup } from '@/components/primitives/RowGroup';
@@ -68,14 +67,7 @@ export function RecipientPicker({
   async function requestClose() {
     const canClose =
       !picker.hasChanges ||
-      (await showConfirmation({
-        icon: Users,
-        tone: 'warning',
-        title: 'Discard your changes?',
-        message: 'The recipients will stay as they were.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
+      (await confirmDiscard('Keep editing', 'The recipients will stay as they were.'));
     if (canClose) onClose(null);
   }
 

@@ -8,7 +8,6 @@ import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDi
 import { Text } from '@/components/primitives/Text';
 import type { LabeledAction } from '@/components/primitives/types';
 import { SPACING } from '@/constants/layout';
-import { TYPOGRAPHY } from '@/constants/typography';
 import type { KeyRef } from '@/types/keys';
 import { formatFingerprint } from '@/utils/format';
 import { getDisplayUserId, getKeyName } from '@/utils/keyNames';
@@ -32,7 +31,7 @@ function describeKey(keyRef: KeyRef): DialogContent {
           <Text variant="sectionLabel" tone="muted" align="center">
             Fingerprint
           </Text>
-          <Text selectable align="center" style={styles.fingerprint}>
+          <Text selectable variant="fingerprint" align="center">
             {formatFingerprintLines(keyRef.fingerprint)}
           </Text>
         </Card>
@@ -55,6 +54,5 @@ export async function showKeyDetails(keyRef: KeyRef, action?: LabeledAction): Pr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
-  fingerprint: { fontFamily: TYPOGRAPHY.monospace.fontFamily },
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

@@ -51,6 +51,7 @@ export function FileDetails({ file }: { file: FileEntry }) {
     getDirectory(database, location),
   );
   const directoryNames = root ? getRelativeSegments(getParentPath(file.path), root.path) : [];
+  const directoryPath = [LOCATION_NAMES[location], ...directoryNames].join(' / ');
   const recipientLines = [
     ...ownerKeyIds.map((keyId) => `${OWNER_NAME} (${formatFingerprint(keyId)})`),
     ...recipients.map((keyRef) => describeKey(keyRef.keyId, keyRef)),
@@ -60,7 +61,7 @@ export function FileDetails({ file }: { file: FileEntry }) {
   return (
     <View style={styles.rows}>
       <DetailRow label="File name" value={file.name} />
-      <DetailRow label="Folder" value={[LOCATION_NAMES[location], ...directoryNames].join(' / ')} />
+      <DetailRow label="Folder" value={file.trashedAt === null ? directoryPath : 'Trash'} />
       <DetailRow label="Size" value={formatByteSize(file.sizeBytes)} />
       <DetailRow label="Taken" value={capturedAt && formatDateTime(capturedAt)} />
       <DetailRow label="Modified" value={formatDateTime(file.modifiedAt)} />

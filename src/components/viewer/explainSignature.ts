@@ -18,7 +18,7 @@ async function offerAcceptance(services: Services, fileId: string): Promise<void
 
 async function offerVerification(services: Services, fileId: string, keyId: string): Promise<void> {
   const description = SIGNATURE_DESCRIPTIONS.unknownKey;
-  const message = `${description.message}\n\nKey ID: ${formatFingerprint(keyId)}`;
+  const message = `${description.message}\n\nKey ID:\n${formatFingerprint(keyId)}`;
   const labels = { confirmLabel: 'Check again', cancelLabel: 'Close' };
   if (!(await showConfirmation({ ...description, message, ...labels }))) return;
   const { file } = await verifyFile(services, fileId);

@@ -7,7 +7,7 @@ import { findFile } from '@/database/files/fileLookups';
 import { captureBurst } from '@/services/capture/captureBurst';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
 import { createCameraStore } from '@/store/cameraStore';
-import { showErrorToast, showToast } from '@/store/toastStore';
+import { dismissStatusToast, showErrorToast, showToast } from '@/store/toastStore';
 import type { CameraSession } from '@/types/imaging';
 import { waitForState } from '@/utils/waitForState';
 
@@ -32,6 +32,8 @@ export function useCapture({ hasToasts = true } = {}) {
   async function runBurst(session: CameraSession, target: CaptureTarget): Promise<void> {
     const { burst, retakeFileId } = store.getState();
     if (burst) return;
+    // The toast of the previous photo would cover the burst count and seem to confirm this one.
+    dismissStatusToast();
     const frameCount = retakeFileId ? 1 : services.settingsStore.getSettings().burstCount;
     const abortController = new AbortController();
     abortControllerRef.current = abortController;

@@ -33,7 +33,7 @@ export function useNoteEditor(initialNote: LoadedNote, confirmLosses: ConfirmLos
   const [note, setNote] = useState(initialNote);
   const [fields, setFields] = useState(note.restoredDraft?.fields ?? note.savedFields);
   const [isSaving, setIsSaving] = useState(false);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [wasValidated, setWasValidated] = useState(false);
   const { draftWriter, draftError } = useDraftWriter(note.draftId);
 
   function updateFields(changes: Partial<NoteFields>) {
@@ -49,9 +49,14 @@ export function useNoteEditor(initialNote: LoadedNote, confirmLosses: ConfirmLos
     setFields({ ...fields, title: draft.displayName });
   }
 
+  /** Returns false if the title is invalid. From then on, `titleError` also reports an empty one. */
+  function validateFields(): boolean {
+    setWasValidated(true);
+    return validateTitle(note, fields) === null;
+  }
+
   /** Rejects unless the note was stored. The fields and the draft outlive any failure. */
   async function submitNote(): Promise<void> {
-    setWasSubmitted(true);
     setIsSaving(true);
     try {
       await draftWriter.flushUpdate();
@@ -79,9 +84,10 @@ export function useNoteEditor(initialNote: LoadedNote, confirmLosses: ConfirmLos
     fields,
     isDirty: hasUnsavedChanges(note, fields),
     isSaving,
-    titleError: wasSubmitted || fields.title !== '' ? validateTitle(note, fields) : null,
+    titleError: wasValidated || fields.title !== '' ? validateTitle(note, fields) : null,
     draftError,
     updateFields,
+    validateFields,
     submitNote,
     discardDraft: () => draftWriter.discardDraft(),
   };

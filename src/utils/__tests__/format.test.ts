@@ -11,14 +11,14 @@ const localizeDecimal = (value: number) =>
   value.toLocaleString(undefined, { minimumFractionDigits: 1 });
 
 test.each([
-  [0, '0 B'],
-  [999, '999 B'],
-  [1000, `${localizeDecimal(1)} kB`],
-  [9_960, '10 kB'],
-  [999_600, `${localizeDecimal(1)} MB`],
-  [3_140_000, `${localizeDecimal(3.1)} MB`],
-  [412_000_000, '412 MB'],
-  [64e9, '64 GB'],
+  [0, '0\u00a0B'],
+  [999, '999\u00a0B'],
+  [1000, `${localizeDecimal(1)}\u00a0kB`],
+  [9_960, '10\u00a0kB'],
+  [999_600, `${localizeDecimal(1)}\u00a0MB`],
+  [3_140_000, `${localizeDecimal(3.1)}\u00a0MB`],
+  [412_000_000, '412\u00a0MB'],
+  [64e9, '64\u00a0GB'],
 ])('formats %d bytes as %s', (byteCount, expected) => {
   expect(formatByteSize(byteCount)).toBe(expected);
 });

@@ -72,7 +72,10 @@ export const decryptAction = createRecursiveAction({
       pastParticiple: 'decrypted',
       items: files,
       operation: ({ id }) => decryptFile(services, id),
-      describeResults: ({ length }) => `${formatCount(length, 'file')} decrypted`,
+      // The screen of the plain copies confirms them, and a toast would cover its warning.
+      describeResults: isTemporary
+        ? undefined
+        : ({ length }) => `${formatCount(length, 'file')} decrypted`,
     });
     if (isTemporary && results.length > 0) router.navigate('/plain-copies');
     return true;

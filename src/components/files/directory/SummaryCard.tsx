@@ -43,7 +43,7 @@ export function SummaryCard({
         <View accessible style={styles.text}>
           <Text variant="rowTitle" style={styles.countLine}>
             <Text variant="title">{encryptedCount.toLocaleString()}</Text>
-            {encryptedCount === 1 ? ' encrypted file' : ' encrypted files'}
+            {` encrypted\u00a0${encryptedCount === 1 ? 'file' : 'files'}`}
           </Text>
           <Text variant="caption" tone="muted">
             {describeTotals(totals, backupTotals)}

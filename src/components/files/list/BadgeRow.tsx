@@ -19,7 +19,7 @@ export function BadgeRow({ badges, size, neutralTone = 'default', style }: Badge
   if (badges.length === 0) return null;
   const resolveTone = (tone: Tone) => (tone === 'default' ? neutralTone : tone);
   return (
-    <View aria-hidden style={[styles.row, style]}>
+    <View aria-hidden style={[styles.row, { gap: SPACING[size] }, style]}>
       {badges.map(({ label, icon, tone }) =>
         icon ? (
           <Icon key={label} icon={icon} size={size} tone={resolveTone(tone)} />
@@ -34,5 +34,5 @@ export function BadgeRow({ badges, size, neutralTone = 'default', style }: Badge
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { getFileBadges } from '@/components/files/fileBadges';
 import { FileThumbnail } from '@/components/files/FileThumbnail';
 import { Text } from '@/components/primitives/Text';
 import { RADII, SPACING } from '@/constants/layout';
+import { TYPOGRAPHY } from '@/constants/typography';
 import { createThemedStyles, ThemeProvider } from '@/contexts/ThemeContext';
 import type { FileEntry, FileScope } from '@/types/files';
 import { getDisplayName } from '@/utils/attachmentNames';
@@ -15,6 +16,7 @@ import { SelectableEntry } from './SelectableEntry';
 import { SelectionMark } from './SelectionMark';
 import { useFileContext } from './useFileContext';
 
+const NAME_LINE_COUNT = 2;
 const SELECTED_BORDER_WIDTH = 3;
 const BADGE_INSET = 2 * SELECTED_BORDER_WIDTH;
 
@@ -31,6 +33,9 @@ export interface FileTileProps {
 export function FileTile({ file, scope, ...props }: FileTileProps) {
   const styles = useStyles();
   const { accessibleName, context } = useFileContext(file, scope);
+  // All tiles have one height, because FlashList overlaps two rows when the tallest cell shrinks.
+  const lineCount = NAME_LINE_COUNT + (context === null ? 0 : 1);
+  const minHeight = lineCount * TYPOGRAPHY.label.lineHeight * PixelRatio.getFontScale();
   return (
     <SelectableEntry {...props} id={file.id} label={accessibleName} style={styles.tile}>
       {(isSelected) => (
@@ -43,10 +48,10 @@ export function FileTile({ file, scope, ...props }: FileTileProps) {
             </ThemeProvider>
             {props.isSelecting && <SelectionMark isSelected={isSelected} isOverImage />}
           </View>
-          <View style={styles.text}>
+          <View style={[styles.text, { minHeight }]}>
             <HighlightedText
               variant="label"
-              numberOfLines={2}
+              numberOfLines={NAME_LINE_COUNT}
               text={getDisplayName(file.name).replace(CAPTURE_DATE_PATTERN, '$1\n')}
               scope={scope}
             />
@@ -85,5 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.badge,
     backgroundColor: colors.imageOverlay,
   },
-  text: { paddingTop: 6, paddingBottom: SPACING.xs },
+  text: { marginTop: SPACING.xs },
 }));

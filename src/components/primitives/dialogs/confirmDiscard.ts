@@ -2,12 +2,15 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { showConfirmation } from './showConfirmation';
 
-export function confirmDiscard(cancelLabel: string): Promise<boolean> {
+export function confirmDiscard(
+  cancelLabel: string,
+  message = 'What you have not saved will be lost.',
+): Promise<boolean> {
   return showConfirmation({
     icon: Trash,
     tone: 'error',
     title: 'Discard unsaved changes?',
-    message: 'What you have not saved will be lost.',
+    message,
     confirmLabel: 'Discard',
     cancelLabel,
   });

@@ -6,7 +6,7 @@ import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
 import { showOverlay } from '@/store/overlayStore';
 import { getUserMessage, OperationCanceled } from '@/utils/errors';
 
-import { showConfirmation } from './showConfirmation';
+import { confirmDiscard } from './confirmDiscard';
 
 interface TextPromptOptions extends Omit<DialogContent, 'children'> {
   label: string;
@@ -59,15 +59,7 @@ function TextPrompt({
   });
 
   async function confirmClose() {
-    const canClose =
-      text === initialValue ||
-      (await showConfirmation({
-        tone: 'error',
-        title: 'Discard what you typed?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
-    if (canClose) onClose(null);
+    if (text === initialValue || (await confirmDiscard('Keep editing'))) onClose(null);
   }
 
   return (
