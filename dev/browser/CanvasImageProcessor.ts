@@ -30,6 +30,10 @@ export class CanvasImageProcessor implements ImageProcessor {
     const context = canvas.getContext('2d', { willReadFrequently: true });
     if (!context) throw new Error('OffscreenCanvas has no 2d context');
 
+    if (format === 'jpeg') {
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, canvas.width, canvas.height);
+    }
     // A canvas applies its transformations in reverse order.
     context.scale(outputSize.width / crop.width, outputSize.height / crop.height);
     context.translate(rotatedSize.width / 2 - crop.originX, rotatedSize.height / 2 - crop.originY);

@@ -81,3 +81,6 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 export const LOGO_COLORS = { background: '#1D4ED8', page: '#FFFFFF', corner: '#A9BDF5' };
+
+/** Behind the transparent areas of a photo in both themes, as in its thumbnail and its PDF page. */
+export const PHOTO_BACKGROUND = { backgroundColor: '#FFFFFF' };

@@ -9,6 +9,7 @@ import {
 import type { ImageFormat, ImageSize, ImageTransform } from '@/types/imaging';
 import { AppError } from '@/utils/errors';
 
+import { imageModule } from '../../modules/app-storage';
 import { fileStore } from './fileStore';
 import { convertUriToPath } from './fileUris';
 import { mapNativeErrors, mapStorageErrors } from './nativeErrors';
@@ -41,11 +42,15 @@ export async function saveTransformedImage(
     if (rotationDegrees) context.rotate(rotationDegrees);
     if (crop) context.crop(crop);
   });
-  const outputImage = await renderImage(croppedImage, (context) => {
+  let outputImage = await renderImage(croppedImage, (context) => {
     for (const size of getDownscaleSteps(croppedImage, maxEdgePixels)) context.resize(size);
   }).finally(() => croppedImage.release());
 
   try {
+    // A camera frame is passed as a reference, and is opaque.
+    if (transform.format === 'jpeg' && typeof source === 'string') {
+      outputImage = await removeTransparency(outputImage);
+    }
     await writeImage(outputImage, transform);
     return { width: outputImage.width, height: outputImage.height };
   } finally {
@@ -55,17 +60,30 @@ export async function saveTransformedImage(
 
 function renderImage(
   source: ImageSource,
-  addOperations: (context: ImageManipulatorContext) => void,
+  addOperations?: (context: ImageManipulatorContext) => void,
 ): Promise<ImageRef> {
   return mapNativeErrors(async () => {
     const context = ImageManipulator.manipulate(source);
     try {
-      addOperations(context);
+      addOperations?.(context);
       return await context.renderAsync();
     } finally {
       context.release();
     }
   }, 'imageUnreadable');
+}
+
+/** Android encodes transparent pixels as black in a JPEG. `image` is released if it is replaced. */
+async function removeTransparency(image: ImageRef): Promise<ImageRef> {
+  const flattenedImage = await mapNativeErrors(
+    () => imageModule.flattenImage(image),
+    'imageUnreadable',
+  );
+  if (!flattenedImage) return image;
+  // Only the manipulator's own references can be saved.
+  const opaqueImage = await renderImage(flattenedImage).finally(() => flattenedImage.release());
+  image.release();
+  return opaqueImage;
 }
 
 /** Each step at most halves the size: beyond that, Android's bilinear filter aliases text. */

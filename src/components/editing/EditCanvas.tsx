@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { PrivateImage } from '@/components/primitives/PrivateImage';
+import { PHOTO_BACKGROUND } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { rotateSize, type CropBounds, type PhotoEdit } from '@/services/editing/photoEdit';
 import type { ImageSize } from '@/types/imaging';
@@ -48,7 +49,7 @@ export function EditCanvas({ uri, edit, onCropChange, onDecodeFailure }: EditCan
           testID="editor-photo"
           uri={uri}
           contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, imageSize && PHOTO_BACKGROUND]}
           // A resize decodes again, and its rounded size must not cause another resize.
           onLoad={({ source }) => setDecodedSize((size) => size ?? source)}
           onError={onDecodeFailure}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { PrivateImage } from '@/components/primitives/PrivateImage';
+import { PHOTO_BACKGROUND } from '@/constants/colors';
 import type { ImageSize } from '@/types/imaging';
 
 const MAX_SCALE = 4;
@@ -31,7 +32,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
         <PrivateImage
           uri={uri}
           contentFit="fill"
-          style={{ width, height, opacity: aspectRatio ? 1 : 0 }}
+          style={[PHOTO_BACKGROUND, { width, height, opacity: aspectRatio ? 1 : 0 }]}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={onError}
         />

@@ -4,6 +4,7 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { PrivateImage } from '@/components/primitives/PrivateImage';
 import { Spinner } from '@/components/primitives/Spinner';
+import { PHOTO_BACKGROUND } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -38,6 +39,7 @@ export function PhotoPage({
   const hasPlaceholder = decodedImage?.uri !== uri && file.sigStatus !== 'invalid';
   // The gallery limits panning to this view, so it must have the shape of the image.
   const size = decodedImage ? fitContainer(decodedImage.aspectRatio, containerSize) : containerSize;
+  const hasBackground = decodedImage && content?.contentType.mimeType !== 'image/jpeg';
 
   return (
     <View aria-hidden style={[styles.page, size]}>
@@ -54,7 +56,7 @@ export function PhotoPage({
           testID="viewer-photo"
           uri={uri}
           contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, hasBackground && PHOTO_BACKGROUND]}
           onLoad={({ source }) =>
             setDecodedImage({ uri, aspectRatio: source.width / source.height })
           }

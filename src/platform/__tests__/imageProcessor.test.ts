@@ -15,6 +15,7 @@ const COMPLETE_PNG = Buffer.from('89504e470d0a1a0a0000000049454e44ae426082', 'he
 const mockFiles = new Map<string, Uint8Array>();
 const mockRenamePath = jest.fn<Promise<void>, [string, string]>();
 const mockManipulate = jest.fn(createContext);
+const mockFlattenImage = jest.fn<Promise<ImageSize | null>, [ImageSize]>();
 const decodeImage = jest.fn<ImageSize, []>();
 const encodeImage = jest.fn<Uint8Array, [object]>();
 const liveReferences = new Set<symbol>();
@@ -23,6 +24,9 @@ let operations: string[] = [];
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: (source: string | ImageSize) => mockManipulate(source) },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('../../../modules/app-storage', () => ({
+  imageModule: { flattenImage: (image: ImageSize) => mockFlattenImage(image) },
 }));
 jest.mock('../fileStore', () => ({
   fileStore: {
@@ -85,6 +89,7 @@ beforeEach(() => {
   mockFiles.clear();
   liveReferences.clear();
   operations = [];
+  mockFlattenImage.mockResolvedValue(null);
   decodeImage.mockImplementation(() => ({ width: 4000, height: 3000 }));
   encodeImage.mockImplementation(() => COMPLETE_JPEG);
   mockRenamePath.mockImplementation(async (sourcePath, targetPath) => {
@@ -110,6 +115,25 @@ test('encodes once, at the requested quality and without base64', async () => {
   await transformImage({ quality: 75, maxEdgePixels: 400 });
 
   expect(encodeImage.mock.calls).toEqual([[{ format: 'jpeg', compress: 0.75 }]]);
+});
+
+test('encodes a transparent image as JPEG from its flattened, downscaled copy', async () => {
+  const flattenedImage = createImage({ width: 400, height: 300 });
+  mockFlattenImage.mockResolvedValue(flattenedImage);
+
+  await transformImage({ maxEdgePixels: 400 });
+
+  expect(mockFlattenImage.mock.calls).toMatchObject([[{ width: 400, height: 300 }]]);
+  expect(mockManipulate.mock.lastCall?.[0]).toBe(flattenedImage);
+  expect(liveReferences.size).toBe(0);
+});
+
+test('keeps the transparency of a PNG output', async () => {
+  encodeImage.mockImplementation(() => COMPLETE_PNG);
+
+  await transformImage({ format: 'png' });
+
+  expect(mockFlattenImage).not.toHaveBeenCalled();
 });
 
 test('replaces an existing output file', async () => {
@@ -168,6 +192,11 @@ test.each([
     cause: 'decoding fails',
     code: 'imageUnreadable',
     injectFailure: () => decodeImage.mockImplementation(() => throwError('Loading bitmap failed')),
+  },
+  {
+    cause: 'flattening fails',
+    code: 'imageUnreadable',
+    injectFailure: () => mockFlattenImage.mockRejectedValue(new Error('OutOfMemoryError')),
   },
   {
     cause: 'the encoder cannot create its file',
