@@ -29,7 +29,12 @@ export function isSignatureName(name: string): boolean {
   return foldCase(name).endsWith(SIGNATURE_SUFFIX);
 }
 
-/** GnuPG names an armored signature `a.jpg.asc`, but only `a.jpg.sig` attaches to `a.jpg`. */
+/** Returns the name that `gpg -ab` gives the signature of `targetName`. */
+export function getArmoredSignatureName(targetName: string): string {
+  return `${targetName}.asc`;
+}
+
+/** Returns `a.jpg.sig` for the signature `a.jpg.asc`, whose name the ciphertext of `a.jpg` needs. */
 export function normalizeSignatureName(name: string): string {
   return name.replace(SAVED_SIGNATURE_SUFFIX, '') + SIGNATURE_SUFFIX;
 }
@@ -65,6 +70,10 @@ export function getNewAttachmentName(
   oldTargetName: string,
   newTargetName: string,
 ): string {
+  // Only the `.sig` name is reserved for the signature of `newTargetName`.
+  if (foldCase(name) === foldCase(getArmoredSignatureName(oldTargetName))) {
+    return newTargetName + SIGNATURE_SUFFIX;
+  }
   return mapAttachmentNames(oldTargetName, newTargetName).get(foldCase(name)) ?? name;
 }
 

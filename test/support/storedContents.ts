@@ -116,7 +116,7 @@ export async function expectNoInvalidFile(services: Services): Promise<void> {
   expect(files.filter(({ sigStatus }) => sigStatus === 'invalid')).toEqual([]);
   for (const file of files.filter(({ name }) => !name.endsWith('.sig'))) {
     const hashes = [file.sha256];
-    for (const { path } of [file, ...(await listSignatures(database, file))]) {
+    for (const { path } of [file, ...(await listSignatures(services, file))]) {
       hashes.push(computeDigest(await fileStore.readBytes(path)));
     }
     // With one distinct hash, the file is as recorded and has no detached signature.

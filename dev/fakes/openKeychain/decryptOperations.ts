@@ -1,11 +1,19 @@
 import { Buffer } from 'buffer';
 import * as openpgp from 'openpgp';
 
+import { createBufferSource } from '@/services/files/byteSource';
+import { findBinaryEnd } from '@/services/files/messageEnd';
 import type { OpenKeychainRequest } from '@/types/openKeychain';
 
 import type { KeychainState } from './KeychainState';
 import { canDecrypt, getKeyId, isInsecure } from './keyProperties';
-import { parseMessage, parseSignature, toBytes, type OpenPgpMessage } from './openPgpData';
+import {
+  isBinary,
+  parseMessage,
+  parseSignature,
+  toBytes,
+  type OpenPgpMessage,
+} from './openPgpData';
 import {
   createFailure,
   createSuccess,
@@ -46,12 +54,24 @@ async function readContent(
   return createSuccess(extras, toBytes(content.getLiteralData() ?? ''));
 }
 
+/**
+ * openpgp.js rejects a cipher that `key` does not prefer, and OpenKeychain does not. The exported key
+ * is unaffected. Camellia and IDEA, which OpenKeychain opens as insecure, are not implemented.
+ */
+function allowAllCiphers(key: openpgp.PrivateKey): void {
+  const { aes256, aes192, aes128, twofish, blowfish } = openpgp.enums.symmetric;
+  for (const signature of key.users.flatMap(({ selfCertifications }) => selfCertifications)) {
+    signature.preferredSymmetricAlgorithms = [aes256, aes192, aes128, twofish, blowfish];
+  }
+}
+
 async function decryptWithKey(
   state: KeychainState,
   input: Uint8Array,
   message: OpenPgpMessage,
   key: openpgp.PrivateKey,
 ): Promise<OperationResult> {
+  allowAllCiphers(key);
   const [decryptedKey] = await openpgp.decryptSessionKeys({ message, decryptionKeys: key });
   if (!decryptedKey?.algorithm) return createFailure(NO_KEY_MESSAGE);
   const sessionKey = { data: decryptedKey.data, algorithm: decryptedKey.algorithm };
@@ -100,6 +120,13 @@ async function verifyClearSignedText(
     { ...extras, decryptionResult: DECRYPTION_RESULT.notEncrypted },
     toBytes(`${cleartext.getText()}\n`),
   );
+}
+
+/** OpenKeychain reads one message and ignores the rest, which openpgp.js rejects in binary input. */
+async function removeTrailingBytes(input: Uint8Array): Promise<Uint8Array> {
+  if (!isBinary(input)) return input;
+  const source = createBufferSource(Buffer.from(input.buffer, input.byteOffset, input.byteLength));
+  return input.subarray(0, await findBinaryEnd(source));
 }
 
 async function decryptInput(state: KeychainState, input: Uint8Array): Promise<OperationResult> {
@@ -153,7 +180,7 @@ export async function decryptAndVerify(
   try {
     return detachedSignature
       ? await verifyDetachedSignature(state, input, detachedSignature)
-      : await decryptInput(state, input);
+      : await decryptInput(state, await removeTrailingBytes(input));
   } catch (error) {
     return createFailure(String(error));
   }

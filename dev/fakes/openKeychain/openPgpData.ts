@@ -13,7 +13,7 @@ export function toBytes(data: Uint8Array | string): Uint8Array {
 }
 
 /** Bit 7 is set in the first byte of every binary packet. */
-function isBinary(bytes: Uint8Array): boolean {
+export function isBinary(bytes: Uint8Array): boolean {
   return (bytes[0] ?? 0) >= 0x80;
 }
 

@@ -1,3 +1,4 @@
+import { getPlaintextLabel } from '@/components/files/fileBadges';
 import { Button } from '@/components/primitives/Button';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
@@ -20,7 +21,7 @@ function describeResult({ file, signer, status }: VerificationResult): string | 
   const clauses: string[] = [];
   if (file.signerKeyId) clauses.push(`Signed by ${getSignerName(file.signerKeyId, signer)}`);
   else if (status === 'changed') clauses.push('Unsigned');
-  if (file.containsPlaintext) clauses.push('Not encrypted');
+  if (file.containsPlaintext) clauses.push(getPlaintextLabel(file));
   return status === 'damaged' ? undefined : clauses.join(' · ');
 }
 

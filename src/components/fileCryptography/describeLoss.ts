@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -33,6 +34,12 @@ export function describeLoss(loss: Loss): RowContentProps {
         icon: KeyRound,
         title: 'Its password',
         subtitle: 'Only keys will open the file.',
+      };
+    case 'surroundingText':
+      return {
+        icon: FileText,
+        title: 'Its unencrypted text',
+        subtitle: 'For example, the greeting or footer of an e-mail.',
       };
   }
 }

@@ -40,12 +40,18 @@ function getSignatureBadge({ signed, sigStatus }: FileEntry): FileBadge | null {
   return sigStatus === 'unchecked' && !signed ? null : SIGNATURE_BADGES[sigStatus];
 }
 
+/** A saved mail has plaintext around its encrypted message. */
+export function getPlaintextLabel({ encrypted }: FileEntry): string {
+  return encrypted ? 'Partly encrypted' : 'Not encrypted';
+}
+
 export function getFileBadges(file: FileEntry): FileBadge[] {
   const badges: FileBadge[] = [];
   const signatureBadge = getSignatureBadge(file);
-  if (file.encrypted) badges.push({ label: 'Encrypted', icon: Lock, tone: 'default' });
   if (file.containsPlaintext) {
-    badges.push({ label: 'Not encrypted', icon: LockOpen, tone: 'warning' });
+    badges.push({ label: getPlaintextLabel(file), icon: LockOpen, tone: 'warning' });
+  } else if (file.encrypted) {
+    badges.push({ label: 'Encrypted', icon: Lock, tone: 'default' });
   }
   if (signatureBadge) badges.push(signatureBadge);
   if (file.hasNote || file.noteTargetId !== null) badges.push(NOTE_BADGE);

@@ -52,11 +52,11 @@ function PublicKeySummary({ file }: DocumentProps) {
 function SignatureSummary({ file }: DocumentProps) {
   const { data: signedFile } = useIndexQuery(
     ['signedFile', file.directoryId, file.name],
-    ({ database }) => findSignedFile(database, file),
+    (services) => findSignedFile(services, file),
   );
   const unattachedMessage = isSignatureName(file.name)
     ? 'The file that it covers is not in this folder. Copy that file in, with the same name but without “.sig”.'
-    : 'It is not checked, because its name does not end with “.sig”. Use Copy in on it and its file together.';
+    : 'No file in this folder is checked with it. Use Copy in on it and its file together.';
   const message =
     signedFile === null
       ? unattachedMessage

@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import { encryptAction } from '@/components/files/actions/encryptAction';
 import { noteAction } from '@/components/files/actions/noteAction';
-import { NOTE_BADGE } from '@/components/files/fileBadges';
+import { getPlaintextLabel, NOTE_BADGE } from '@/components/files/fileBadges';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { useServices } from '@/contexts/ServicesContext';
@@ -51,7 +51,7 @@ export function StatusCard({ file, content }: StatusCardProps) {
         <ListRow
           icon={LockOpen}
           iconTone="warning"
-          title="Not encrypted"
+          title={getPlaintextLabel(file)}
           subtitle={canEncrypt ? 'Tap to encrypt it' : undefined}
           onPress={canEncrypt ? encryptFile : undefined}
         />

@@ -78,8 +78,13 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
   },
   notOpenPgp: {
     ...FORMAT_FAILURE,
-    message:
-      'If it is a saved e-mail, use Copy in, which takes the message out of the text. Otherwise its download may have failed, so get it again.',
+    message: 'Its download may have failed. Get the file again.',
+    actions: [],
+  },
+  fileHasSeveralBlocks: {
+    ...FORMAT_FAILURE,
+    title: 'This file holds several OpenPGP messages or keys.',
+    message: 'Copy it out and save each one as its own file, or ask the sender for separate files.',
     actions: [],
   },
   fileDamaged: {

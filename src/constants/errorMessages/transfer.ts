@@ -1,7 +1,7 @@
 export const TRANSFER_MESSAGES = {
   importNotOpenPgp:
     'This is not an OpenPGP file. Its download may have failed, or an editor changed it.',
-  importSeveralBlocks:
+  fileHasSeveralBlocks:
     'This file holds several OpenPGP messages or keys. Save each one as its own file.',
   importSecretKey: 'This is a secret key, which Sealfolio never stores. Import it in OpenKeychain.',
   importSignatureInvalid: 'The signature of this file does not match. It may have been changed.',

@@ -5,6 +5,7 @@ import {
   readMessageHeader,
   type MessageHeader,
 } from '@/security/packets/messageHeader';
+import type { FileStore } from '@/types/fileStore';
 import { AppError } from '@/utils/errors';
 
 import { removeByteOrderMark } from './byteOrderMark';
@@ -22,17 +23,25 @@ function createDecryptError(code: ErrorCode, { type, dataFormat, recipientKeyIds
   );
 }
 
+/** Rejects with the cause if the header of `input` shows that its decryption would fail. */
+export async function readDecryptableHeader(
+  fileStore: FileStore,
+  { input, ownerKeys }: Pick<DecryptRequest, 'input' | 'ownerKeys'>,
+): Promise<MessageHeader> {
+  const header =
+    'path' in input
+      ? await readMessageHeader(fileStore, input.path)
+      : parseMessageHeader(input.bytes);
+  const errorCode = diagnoseHeader(header, ownerKeys);
+  if (errorCode) throw createDecryptError(errorCode, header);
+  return header;
+}
+
 export async function decryptData(
   context: OperationContext,
   { input, outputPath, maxOutputBytes, ownerKeys, allowPrompt = true }: DecryptRequest,
 ): Promise<DecryptResult> {
-  const header =
-    'path' in input
-      ? await readMessageHeader(context.fileStore, input.path)
-      : parseMessageHeader(input.bytes);
-  const headerErrorCode = diagnoseHeader(header, ownerKeys);
-  if (headerErrorCode) throw createDecryptError(headerErrorCode, header);
-
+  const header = await readDecryptableHeader(context.fileStore, { input, ownerKeys });
   const message = header.armor ? await removeByteOrderMark(context.fileStore, input) : input;
   const response = await context.queue.sendRequest(
     { action: 'DECRYPT_VERIFY', ...getInputFields(message), outputPath, maxOutputBytes },

@@ -62,7 +62,8 @@ async function restoreIndexFields(
 ): Promise<void> {
   const { capturedAt, isFavorite, kind } = entry;
   if (file.sha256 === null) {
-    const sha256 = file.encrypted ? getEntryObject(entry).objectSha256 : entry.sha256;
+    const isOriginal = file.sizeBytes === entry.sizeBytes;
+    const sha256 = isOriginal ? entry.sha256 : getEntryObject(entry).objectSha256;
     await recordVerification(dependencies, file, { sha256, kind });
   }
   if (file.capturedAt === null && capturedAt !== null) {

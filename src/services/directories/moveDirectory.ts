@@ -58,7 +58,7 @@ async function moveToOtherLocation(
       const file = await findFile(database, id);
       // It has followed its target, or another operation or app has moved or deleted it.
       if (file?.directoryId !== source.id || !(await fileStore.getFileStat(file.path))) return;
-      const attachments = await listAttachments(database, file);
+      const attachments = await listAttachments(dependencies, file);
       const directory = await getDirectory(database, target.id);
       await relocateMembers(dependencies, file, attachments, directory, file.name);
     });

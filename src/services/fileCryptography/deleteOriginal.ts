@@ -32,7 +32,7 @@ export async function deleteOriginal(
     const current = await getFile(database, original.id);
     await assertUnchanged(fileStore, { path: current.path, sha256: original.sha256 });
     if (current.isFavorite) await setFavorite(dependencies, [encryptedFile], true);
-    for (const member of [current, ...(await listSignatures(database, current))]) {
+    for (const member of [current, ...(await listSignatures(dependencies, current))]) {
       if (foldCase(member.name) === foldCase(sharedSignatureName)) {
         const changes = { signed: true, sigStatus: 'unchecked' } as const;
         await database.runStatements(buildFileUpdate(encryptedFile.id, changes));

@@ -1,7 +1,12 @@
 import { getDirectory } from '@/database/directories';
 import { findFilesByName, getFile } from '@/database/files/fileLookups';
 import type { FileEntry } from '@/types/files';
-import { getNewAttachmentName, getSignatureNames, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import {
+  getNewAttachmentName,
+  getSignatureNames,
+  normalizeSignatureName,
+  SIGNATURE_SUFFIX,
+} from '@/utils/attachmentNames';
 import { AppError, hasErrorCode } from '@/utils/errors';
 import { getInnerFileName } from '@/utils/fileNames';
 import { foldCase } from '@/utils/text';
@@ -10,6 +15,7 @@ import { addEncryptedFile } from '../files/addEncryptedFile';
 import { addFile } from '../files/addFile';
 import { listNotes, listSignatures } from '../files/attachments';
 import { deleteFile } from '../files/deleteFile';
+import { hasSurroundingText } from '../files/inspectFile';
 import { relocateFiles } from '../files/moveFile';
 import { getOwnerKeyIds } from '../keys/keyLookup';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
@@ -23,7 +29,7 @@ export interface Encryption {
   /** The plaintext file, with the hash that it had when it was encrypted. */
   original: FileEntry;
   encryptedFile: FileEntry;
-  /** The signatures of a signed-only message, which are lost if `original` is deleted. */
+  /** What is lost if `original` is deleted: the signatures of a message, and any text around it. */
   losses: Loss[];
 }
 
@@ -83,7 +89,7 @@ export function encryptFile(
   fileId: string,
   recipientKeyIds: string[],
 ): Promise<Encryption> {
-  const { database, settingsStore, thumbnailCache } = dependencies;
+  const { database, fileStore, settingsStore, thumbnailCache } = dependencies;
   return withFileContent(dependencies, fileId, async (content) => {
     const { file: original, contentPath, decryption } = content;
     assertNotInvalid(content);
@@ -94,9 +100,11 @@ export function encryptFile(
       );
     }
     const losses = decryption ? (await planReencryption(dependencies, content)).losses : [];
+    if (await hasSurroundingText(fileStore, original)) losses.push({ type: 'surroundingText' });
     const innerFileName = decryption ? getInnerFileName(original.name) : original.name;
-    const contentSignature = (await listSignatures(database, original)).find(
-      ({ name }) => foldCase(name) === foldCase(innerFileName + SIGNATURE_SUFFIX),
+    const contentSignature = (await listSignatures(dependencies, original)).find(
+      ({ name }) =>
+        foldCase(normalizeSignatureName(name)) === foldCase(innerFileName + SIGNATURE_SUFFIX),
     );
 
     const sign = shouldSign(dependencies, original);
@@ -107,7 +115,7 @@ export function encryptFile(
       directoryId: original.directoryId,
       capturedAt: original.capturedAt,
       modifiedAt: original.modifiedAt,
-      attachmentNames: contentSignature && [contentSignature.name],
+      attachmentNames: contentSignature && [normalizeSignatureName(contentSignature.name)],
     });
     if (!decryption) await discardIfSourceChanged(dependencies, original, file);
     await moveNotes(dependencies, original, file);

@@ -3,12 +3,13 @@ import type { KeyRef, SignatureResult } from '@/types/keys';
 
 import { getOwnerKeyIds, resolveKeyRef, type KeyDependencies } from '../keys/keyLookup';
 
-/** A signature, or a means of decryption, that a file has and its replacement cannot have. */
+/** A signature, a means of decryption or a text that a file has and its replacement cannot have. */
 export type Loss =
   | { type: 'signature'; keyId: string; keyRef: KeyRef | null }
   | { type: 'unknownRecipient'; keyId: string }
   | { type: 'hiddenRecipient' }
-  | { type: 'passphrase' };
+  | { type: 'passphrase' }
+  | { type: 'surroundingText' };
 
 /** Resolves to true if the user accepts `losses`, and to false to leave `file` unchanged. */
 export type ConfirmLosses = (file: FileEntry, losses: Loss[]) => Promise<boolean>;

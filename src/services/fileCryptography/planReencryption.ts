@@ -1,6 +1,8 @@
 import type { DataInput } from '@/security/KeyService';
 import { readMessageHeader } from '@/security/packets/messageHeader';
 
+import { readArmoredBlockHeader } from '../files/armoredBlock';
+import { hasSurroundingText } from '../files/inspectFile';
 import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
 import { verifyDetachedSignatures } from '../verification/detachedSignatures';
@@ -35,9 +37,13 @@ export async function planReencryption(
   // This indexes the signers, so a sender who is also a recipient is then found by subkey ID.
   const losses = await listSignatureLosses(dependencies, signatures);
 
-  const header = await readMessageHeader(dependencies.fileStore, file.path);
+  const { fileStore } = dependencies;
+  const readHeader = (await hasSurroundingText(fileStore, file))
+    ? readArmoredBlockHeader
+    : readMessageHeader;
+  const header = await readHeader(fileStore, file.path);
   // A prompt may have been open since the check, and a changed header would add a recipient.
-  await assertUnchanged(dependencies.fileStore, { path: file.path, sha256: actualSha256 });
+  await assertUnchanged(fileStore, { path: file.path, sha256: actualSha256 });
   const resolved = await resolveRecipients(dependencies, header.recipientKeyIds);
   for (const keyId of resolved.unknownKeyIds) losses.push({ type: 'unknownRecipient', keyId });
   if (header.hasHiddenRecipient) losses.push({ type: 'hiddenRecipient' });

@@ -23,14 +23,14 @@ export interface VerificationResult {
   changedSha256: string | null;
 }
 
-/** Replaces each `.sig` by the file that it covers, if that exists, and lists every file once. */
+/** Replaces each signature by the file that it covers, if that exists, and lists every file once. */
 export async function listVerificationTargets(
-  { database }: Pick<Services, 'database'>,
+  dependencies: Pick<Services, 'database' | 'fileStore'>,
   files: FileEntry[],
 ): Promise<FileEntry[]> {
   const targetsById = new Map<string, FileEntry>();
   for (const file of files) {
-    const target = (await findSignedFile(database, file)) ?? file;
+    const target = (await findSignedFile(dependencies, file)) ?? file;
     targetsById.set(target.id, target);
   }
   return [...targetsById.values()];

@@ -33,7 +33,7 @@ export function deleteFile(
     }
     if (isTrashOnly && file.trashedAt === null) return;
     const notes = includeNotes ? await listNotes(database, file) : [];
-    const members = [file, ...notes, ...(await listUnsharedSignatures(database, file))];
+    const members = [file, ...notes, ...(await listUnsharedSignatures(dependencies, file))];
     await keepScanCurrent(dependencies, [file.directoryId], async () => {
       // The disk goes first, so that this frees space even when the index cannot be written.
       for (const { path } of members) await fileStore.deletePath(path);

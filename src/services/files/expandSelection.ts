@@ -40,7 +40,7 @@ export async function expandSelection(
 
   for (const file of selection.files) {
     throwIfCanceled(signal);
-    addFiles([file, ...(includeAttachments ? await listAttachments(database, file) : [])], []);
+    addFiles([file, ...(includeAttachments ? await listAttachments(dependencies, file) : [])], []);
   }
   for (const directory of omitNestedEntries(selection).directories) {
     await scanSubtree(dependencies, directory.id, signal);

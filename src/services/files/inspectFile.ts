@@ -1,13 +1,16 @@
 import type { FileStore } from '@/types/fileStore';
-import type { FileProperties } from '@/types/files';
+import type { FileEntry, FileProperties } from '@/types/files';
 import {
   CONTENT_SIGNATURE_BYTES,
   detectContentType,
+  GENERIC_MIME_TYPE,
   getKindFromName,
   type ContentType,
 } from '@/utils/contentTypes';
+import { parseFileName } from '@/utils/fileNames';
 
 import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
+import { readArmoredBlockHeader } from './armoredBlock';
 import { openFileSource } from './byteSource';
 import { inspectOpenPgpContent, type InspectionDepth } from './inspectOpenPgpContent';
 
@@ -20,6 +23,12 @@ export async function readContentType(
   return detectContentType(await fileStore.readBytes(plaintextPath, range), fileName);
 }
 
+/** True if the leading bytes alone identify an image, a PDF or a ZIP. */
+export async function hasKnownFormat(fileStore: FileStore, path: string): Promise<boolean> {
+  const { kind, mimeType } = await readContentType(fileStore, path, '');
+  return kind !== 'note' && mimeType !== GENERIC_MIME_TYPE;
+}
+
 export function inspectOpenPgpFile(
   fileStore: FileStore,
   path: string,
@@ -30,6 +39,21 @@ export function inspectOpenPgpFile(
     () => openFileSource(fileStore, path),
     depth,
   );
+}
+
+/** Describes a text, such as a saved mail, that holds the encrypted message that `fileName` claims. */
+async function inspectMessageInText(
+  fileStore: FileStore,
+  path: string,
+  fileName: string,
+): Promise<FileProperties | null> {
+  if (parseFileName(fileName).pgpExtension === '') return null;
+  if (await hasKnownFormat(fileStore, path)) return null;
+  const header = await readArmoredBlockHeader(fileStore, path);
+  if (header.type !== 'encrypted') return null;
+  const { armor, recipientKeyIds } = header;
+  const kind = getKindFromName(fileName);
+  return { armor, recipientKeyIds, kind, encrypted: true, containsPlaintext: true };
 }
 
 /** Classifies the file at `path`, to be listed as `fileName`, with range reads only. */
@@ -58,10 +82,24 @@ export async function inspectFile(
     case 'empty':
       return { ...properties, kind: 'document' };
     case 'notOpenPgp': {
+      const messageProperties = await inspectMessageInText(fileStore, path, fileName);
+      if (messageProperties) return messageProperties;
       const { kind } = await readContentType(fileStore, path, fileName);
       const containsPlaintext =
         kind !== 'zip' || !(await isPlaintextFreeZip(fileStore, path, depth));
       return { ...properties, kind, containsPlaintext };
     }
   }
+}
+
+/** True for a message in a text. It reads the file, because a 0.1.0 row lists it as not encrypted. */
+export async function hasSurroundingText(
+  fileStore: FileStore,
+  { path, name, containsPlaintext }: FileEntry,
+): Promise<boolean> {
+  return (
+    containsPlaintext &&
+    (await inspectMessageInText(fileStore, path, name)) !== null &&
+    (await inspectOpenPgpFile(fileStore, path)).type === 'notOpenPgp'
+  );
 }

@@ -1,4 +1,5 @@
-import { KIB } from '@/constants/limits';
+import { KIB, MAX_HEADER_BYTES } from '@/constants/limits';
+import { parseMessageHeader } from '@/security/packets/messageHeader';
 import { PacketTag, readCurrentFormatLength, readPacketHeader } from '@/security/packets/packet';
 
 import type { ByteSource } from './byteSource';
@@ -37,7 +38,7 @@ function createFieldReader(source: ByteSource) {
 }
 
 /** Follows the packet lengths to the end of the first data packet (RFC 9580, section 4.2). */
-async function findBinaryEnd(source: ByteSource): Promise<number> {
+export async function findBinaryEnd(source: ByteSource): Promise<number> {
   const readField = createFieldReader(source);
   let remainingPartCount = source.sizeBytes / MIN_PART_BYTES;
   let offset = 0;
@@ -58,7 +59,8 @@ async function findBinaryEnd(source: ByteSource): Promise<number> {
 /** Base64 has no dash, so the first dashes after the begin line start the end line. */
 async function findArmorEnd(source: ByteSource): Promise<number> {
   const { sizeBytes } = source;
-  const bodyOffset = ((await source.findText(BEGIN_LINE, 0, 2 * KIB)) ?? 0) + BEGIN_LINE.length;
+  const beginOffset = (await source.findText(BEGIN_LINE, 0, MAX_HEADER_BYTES)) ?? 0;
+  const bodyOffset = beginOffset + BEGIN_LINE.length;
   const endLineOffset = await source.findText(LINE_DASHES, bodyOffset, sizeBytes);
   return endLineOffset === null ? sizeBytes : endLineOffset + END_LINE.length;
 }
@@ -71,4 +73,16 @@ export async function hasContentAfterMessage(source: ByteSource, armor: boolean)
     if (bytes.some((byte) => !BLANK_BYTES.includes(byte))) return true;
   }
   return false;
+}
+
+/** True if another message follows the first encrypted message of `source`. */
+export async function hasSecondMessage(source: ByteSource, armor: boolean): Promise<boolean> {
+  const endOffset = await (armor ? findArmorEnd(source) : findBinaryEnd(source));
+  if (endOffset >= source.sizeBytes) return false;
+  const bytes = await source.readRange(endOffset, MAX_READ_BYTES);
+  const blankByteCount = bytes.findIndex((byte) => !BLANK_BYTES.includes(byte));
+  return (
+    parseMessageHeader(bytes.subarray(Math.max(0, blankByteCount))).type === 'encrypted' ||
+    (await source.findText(BEGIN_LINE, endOffset, source.sizeBytes)) !== null
+  );
 }

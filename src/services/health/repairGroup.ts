@@ -32,7 +32,7 @@ async function repairAndCheckFile(dependencies: RepairDependencies, listedFile: 
   const repair = await repairFile(dependencies, listedFile.id);
   await checkFileHealth(dependencies, repair.file);
   // A damaged signature had made its file `invalid` too.
-  const signedFile = await findSignedFile(dependencies.database, repair.file);
+  const signedFile = await findSignedFile(dependencies, repair.file);
   if (signedFile) await checkFileHealth(dependencies, signedFile);
   return repair;
 }

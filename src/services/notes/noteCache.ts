@@ -22,16 +22,13 @@ const cacheEntrySchema = z.object({
 });
 
 /** A `.sig` file or a key import can change any other signature status while the note stays as is. */
-async function isCacheable(
-  { database, settingsStore }: CryptoDependencies,
-  file: FileEntry,
-): Promise<boolean> {
+async function isCacheable(dependencies: CryptoDependencies, file: FileEntry): Promise<boolean> {
   return (
-    settingsStore.getSettings().noteCache &&
+    dependencies.settingsStore.getSettings().noteCache &&
     file.encrypted &&
     file.kind === 'note' &&
     (file.sigStatus === 'valid' || file.sigStatus === 'none') &&
-    (await listSignatures(database, file)).length === 0
+    (await listSignatures(dependencies, file)).length === 0
   );
 }
 

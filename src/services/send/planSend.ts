@@ -1,12 +1,20 @@
 import type { FileSelection } from '@/types/files';
 import { getNoteTargetName, isSignatureName } from '@/utils/attachmentNames';
+import { throwIfCanceled } from '@/utils/errors';
 import { getSelectionDirectoryId } from '@/utils/selection';
 import { sortInPageOrder } from '@/utils/sortInPageOrder';
 
+import { findSignedFile } from '../files/attachments';
 import { expandSelection, type SelectedFile } from '../files/expandSelection';
 import { listOwnerKeys, type KeyDependencies } from '../keys/keyLookup';
 import type { StorageDependencies } from '../Services';
-import { assertNoFileMatches, assertSendable, findRefusal, isReadableBy } from './sendChecks';
+import {
+  assertNoFileMatches,
+  assertSendable,
+  findOpenError,
+  findRefusal,
+  isReadableBy,
+} from './sendChecks';
 import type { SendContent, SendFormat } from './SendRequest';
 
 export interface SendPlan {
@@ -28,9 +36,13 @@ function isNote({ kind, name }: SelectedFile): boolean {
  * Notes are optional even when they are selected, because "Select all" selects them too. A detached
  * signature is left out, because it would not match a file that was decrypted or lost its metadata.
  */
-function partitionFiles(allFiles: SelectedFile[]) {
+async function partitionFiles(dependencies: StorageDependencies, allFiles: SelectedFile[]) {
   const notes = allFiles.filter(isNote);
-  const files = allFiles.filter((file) => !isNote(file) && !isSignatureName(file.name));
+  const files: SelectedFile[] = [];
+  for (const file of allFiles) {
+    const isSignature = isSignatureName(file.name) || (await findSignedFile(dependencies, file));
+    if (!isNote(file) && !isSignature) files.push(file);
+  }
   if (files.length > 0) return { files, optionalNotes: notes };
   return { files: notes.length > 0 ? notes : allFiles, optionalNotes: [] };
 }
@@ -45,7 +57,10 @@ export async function planSend(
     includeAttachments: true,
     signal,
   });
-  const { files, optionalNotes } = partitionFiles(sortInPageOrder(expanded.files));
+  const { files, optionalNotes } = await partitionFiles(
+    dependencies,
+    sortInPageOrder(expanded.files),
+  );
   const ownerKeys = await listOwnerKeys(dependencies);
   assertNoFileMatches(files, 'notEncryptedToOwner', (file) => !isReadableBy(ownerKeys, file));
 
@@ -61,10 +76,23 @@ export async function planSend(
   const defaultContent = isPdfDefault ? pdfContent : baseContent;
   assertSendable({ ...defaultContent, keepMetadata: true });
 
+  const readableNotes: SelectedFile[] = [];
+  const findError = (file: SelectedFile) => {
+    throwIfCanceled(signal);
+    return findOpenError(dependencies.fileStore, ownerKeys, file);
+  };
+  for (const file of files) {
+    const error = await findError(file);
+    if (error) throw error;
+  }
+  for (const note of optionalNotes) {
+    if (isReadableBy(ownerKeys, note) && !(await findError(note))) readableNotes.push(note);
+  }
+
   return {
     defaultContent,
     formats: hasOnlyPhotos ? ['pdf', baseContent.format] : [baseContent.format],
-    optionalNotes: optionalNotes.filter((note) => isReadableBy(ownerKeys, note)),
+    optionalNotes: readableNotes,
     directoryId: getSelectionDirectoryId(selection),
   };
 }

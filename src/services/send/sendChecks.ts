@@ -1,10 +1,13 @@
 import type { ErrorCode } from '@/constants/errorMessages';
 import { MAX_DOWNSCALED_PAGE_BYTES } from '@/constants/sendLimits';
+import { readDecryptableHeader } from '@/security/openKeychain/decryptData';
+import type { FileStore } from '@/types/fileStore';
 import type { FileEntry } from '@/types/files';
 import type { KeyRef } from '@/types/keys';
 import { AppError } from '@/utils/errors';
 
 import { assertEntryCount, assertZipSize } from '../archive/zip/zipLimits';
+import { findMessageInput, isKnownReadable } from '../verification/messageInput';
 import { hasUnsupportedImageName } from './metadata/unsupportedImages';
 import { assertPageCount, assertPdfSize } from './pdf/pdfLimits';
 import type { SendContent } from './SendRequest';
@@ -36,6 +39,23 @@ export function isReadableBy(ownerKeys: KeyRef[], { encrypted, recipientKeyIds }
   const isRecipient = ({ subkeyIds }: KeyRef) =>
     subkeyIds.some((id) => recipientKeyIds.includes(id));
   return !encrypted || ownerKeys.some(isRecipient);
+}
+
+/** Returns why `file` does not open, as far as its packets show it without decryption, or null. */
+export async function findOpenError(
+  fileStore: FileStore,
+  ownerKeys: KeyRef[],
+  file: FileEntry,
+): Promise<SourceFileError | null> {
+  if (isKnownReadable(file)) return null;
+  try {
+    const input = await findMessageInput(fileStore, file);
+    if (input) await readDecryptableHeader(fileStore, { input, ownerKeys });
+    return null;
+  } catch (error) {
+    if (error instanceof AppError) return new SourceFileError([file], error);
+    throw error;
+  }
 }
 
 /** Checks `content` against the index alone, so that a refusal costs no decryption. */

@@ -48,7 +48,7 @@ export async function countDeletion(
     counts.unselectedNoteIds.push(
       ...notes.map(({ id }) => id).filter((id) => !selectedIds.has(id)),
     );
-    for (const member of [file, ...notes, ...(await listUnsharedSignatures(database, file))]) {
+    for (const member of [file, ...notes, ...(await listUnsharedSignatures(dependencies, file))]) {
       if (member.containsPlaintext) counts.plaintextPaths.add(member.path);
     }
   }

@@ -1,18 +1,17 @@
 import type { MessageHeader } from '@/security/packets/messageHeader';
+import { readArmoredBlock } from '@/services/files/armoredBlock';
 import { AttachmentNameMap } from '@/services/files/attachments';
-import { inspectOpenPgpFile, readContentType } from '@/services/files/inspectFile';
+import { hasKnownFormat, inspectOpenPgpFile } from '@/services/files/inspectFile';
 import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
 import type { CryptoDependencies, Services } from '@/services/Services';
 import type { ExternalFile } from '@/types/documents';
 import type { FileStore } from '@/types/fileStore';
 import { isSignatureName, normalizeSignatureName } from '@/utils/attachmentNames';
-import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
 import { getInnerFileName, parseFileName } from '@/utils/fileNames';
 import { sanitizeFileName } from '@/utils/nameRules';
 
 import { assertFileFits, getMaxFileBytes } from '../storage/freeSpace';
-import { extractArmoredBlock } from './extractArmoredBlock';
 import { storeContent, type ImportSource, type StoredContent } from './storeContent';
 
 export type ImportDependencies = CryptoDependencies & Pick<Services, 'documentStore'>;
@@ -33,12 +32,6 @@ export interface ImportedPublicKey {
 }
 
 export type ImportResult = ImportedFile | ImportedPublicKey;
-
-/** True if the leading bytes alone identify an image, a PDF or a ZIP. */
-async function hasKnownFormat(fileStore: FileStore, path: string): Promise<boolean> {
-  const { kind, mimeType } = await readContentType(fileStore, path, '');
-  return kind !== 'note' && mimeType !== GENERIC_MIME_TYPE;
-}
 
 async function assertImportable(
   fileStore: FileStore,
@@ -87,14 +80,16 @@ function storeUnencryptedMessage(
 /** Classifies the working file `path`, after removing any text around the armor that `name` claims. */
 async function prepareSource(fileStore: FileStore, path: string, name: string) {
   const { type } = await inspectOpenPgpFile(fileStore, path);
-  const isExtracted =
+  const mayHaveBlock =
     (type === 'notOpenPgp' || type === 'damaged') &&
     (parseFileName(name).pgpExtension !== '' || isSignatureName(name)) &&
-    !(await hasKnownFormat(fileStore, path)) &&
-    (await extractArmoredBlock(fileStore, path));
+    !(await hasKnownFormat(fileStore, path));
+  const block = mayHaveBlock ? await readArmoredBlock(fileStore, path) : null;
+  if (!block) return { type, isTextDropped: false };
+  await fileStore.writeBytes(path, block);
   return {
-    type: isExtracted ? (await inspectOpenPgpFile(fileStore, path)).type : type,
-    isTextDropped: isExtracted && type === 'notOpenPgp',
+    type: (await inspectOpenPgpFile(fileStore, path)).type,
+    isTextDropped: type === 'notOpenPgp',
   };
 }
 

@@ -111,7 +111,7 @@ export function trashFile(
     const file = await findFile(database, fileId);
     if (!file || file.trashedAt !== null) return null;
     const notes = (await listNotes(database, file)).filter(({ id }) => options.noteIds.has(id));
-    const signatures = await listUnsharedSignatures(database, file);
+    const signatures = await listUnsharedSignatures(dependencies, file);
     const members = await classifyMembers(dependencies, [file, ...notes, ...signatures]);
     assertConfirmed(members.plaintext, options);
     await deletePermanently(dependencies, [...members.plaintext, ...members.vanished]);

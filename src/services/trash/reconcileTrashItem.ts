@@ -37,11 +37,12 @@ async function removeEmptyItem(
 }
 
 /** Makes Trash list each file of `item` that is not attached to another one. */
-async function completeItem({ database }: StorageDependencies, item: TrashItem): Promise<void> {
+async function completeItem(dependencies: StorageDependencies, item: TrashItem): Promise<void> {
+  const { database } = dependencies;
   const files = item.type === 'file' ? await listDirectoryFiles(database, item.id) : [];
   const attachmentIds = new Set<string>();
   for (const file of files) {
-    for (const { id } of await listAttachments(database, file)) attachmentIds.add(id);
+    for (const { id } of await listAttachments(dependencies, file)) attachmentIds.add(id);
   }
   await database.runStatements(
     ...files.map(({ id }) =>

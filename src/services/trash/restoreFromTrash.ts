@@ -79,7 +79,7 @@ async function restoreFile(dependencies: StorageDependencies, fileId: string): P
 
   await withStorageLock(async () => {
     const parent = await getDirectory(database, parentId);
-    const attachments = await listAttachments(database, file);
+    const attachments = await listAttachments(dependencies, file);
     const requestedName = sanitizeFileName(file.name);
     // Only the names that move are checked, so the file gets back a note that the user had kept.
     const movedNames = [requestedName, ...attachments.map(({ name }) => sanitizeFileName(name))];

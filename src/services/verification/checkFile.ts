@@ -1,17 +1,16 @@
 import { getFile } from '@/database/files/fileLookups';
 import { listStaleSignatureIds } from '@/database/staleSignatures';
 import type { DataInput, DecryptRequest, DecryptResult } from '@/security/KeyService';
-import { readMessageHeader } from '@/security/packets/messageHeader';
 import type { FileEntry } from '@/types/files';
 import type { SignatureResult } from '@/types/keys';
 import { AppError, hasErrorCode, OperationCanceled } from '@/utils/errors';
-import { parseFileName } from '@/utils/fileNames';
 
 import { recoverReplacements } from '../files/replaceFile';
 import { listOwnerKeys } from '../keys/keyLookup';
 import { refreshFile } from '../scan/reconcileFiles';
 import type { CryptoDependencies } from '../Services';
 import { deleteStaleSignatures, verifyDetachedSignatures } from './detachedSignatures';
+import { findMessageInput } from './messageInput';
 import { recordVerification } from './recordVerification';
 
 export interface OpenOptions {
@@ -33,16 +32,6 @@ export interface FileCheck {
 type Output = Pick<DecryptRequest, 'outputPath' | 'maxOutputBytes'>;
 
 const NO_SIGNATURE: SignatureResult = { status: 'none', signerKeyId: null };
-
-/** True if the key manager must read `file`, or must name the cause why it cannot. */
-async function isMessage({ fileStore }: CryptoDependencies, file: FileEntry): Promise<boolean> {
-  if (file.encrypted) return true;
-  const { type } = await readMessageHeader(fileStore, file.path);
-  if (type === 'unencrypted' || type === 'empty') return true;
-  const isUnknownContent =
-    type === 'damaged' || (type === 'notOpenPgp' && file.kind === 'document');
-  return isUnknownContent && parseFileName(file.name).pgpExtension !== '';
-}
 
 /** Returns the worst result among `embedded` and the detached signatures of `file`. */
 async function verifySignatures(
@@ -83,12 +72,13 @@ async function checkStoredBytes(
   const sha256 = file.sha256 ?? actualSha256;
   const isChanged = sha256 !== actualSha256;
 
+  const input = await findMessageInput(fileStore, file);
   let decryption: DecryptResult | null = null;
   try {
-    if (await isMessage(dependencies, file)) {
+    if (input) {
       decryption = await keyService.decryptData({
         ...output,
-        input: { path: file.path },
+        input,
         ownerKeys: options.tryOtherKeys ? null : await listOwnerKeys(dependencies),
         allowPrompt: options.allowPrompt,
       });

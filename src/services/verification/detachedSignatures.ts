@@ -2,7 +2,7 @@ import { MAX_HEADER_BYTES } from '@/constants/limits';
 import type { DataInput } from '@/security/KeyService';
 import type { FileEntry } from '@/types/files';
 import type { SignatureResult } from '@/types/keys';
-import { SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
+import { isSignatureName, SIGNATURE_SUFFIX } from '@/utils/attachmentNames';
 import { ignoreErrorCodes } from '@/utils/errors';
 import { foldCase } from '@/utils/text';
 
@@ -14,16 +14,17 @@ export interface DetachedSignature extends SignatureResult {
   signatureFile: FileEntry;
 }
 
-/** Verifies each `.sig` of `file`. One over the decrypted content is skipped if `content` is null. */
+/** Verifies each signature of `file`. One over the decrypted content is skipped if `content` is null. */
 export async function verifyDetachedSignatures(
   { database, fileStore, keyService }: Pick<Services, 'database' | 'fileStore' | 'keyService'>,
   file: FileEntry,
   content: DataInput | null,
 ): Promise<DetachedSignature[]> {
   const signatures: DetachedSignature[] = [];
-  for (const signatureFile of await listSignatures(database, file)) {
+  for (const signatureFile of await listSignatures({ database, fileStore }, file)) {
     const { name, path } = signatureFile;
-    const coversStoredBytes = foldCase(name) === foldCase(file.name + SIGNATURE_SUFFIX);
+    const coversStoredBytes =
+      !isSignatureName(name) || foldCase(name) === foldCase(file.name + SIGNATURE_SUFFIX);
     const input = coversStoredBytes ? { path: file.path } : content;
     if (!input) continue;
     const range = { offset: 0, length: MAX_HEADER_BYTES };

@@ -12,7 +12,7 @@ export async function verifyFile(
   options?: OpenOptions,
 ): Promise<FileCheck> {
   const { database, plaintextStore } = dependencies;
-  const signatures = await listSignatures(database, await getFile(database, fileId));
+  const signatures = await listSignatures(dependencies, await getFile(database, fileId));
   if (signatures.length === 0) return checkFile(dependencies, fileId, {}, options);
   return plaintextStore.withWorkingFile((outputPath) =>
     checkFile(dependencies, fileId, { outputPath }, options),

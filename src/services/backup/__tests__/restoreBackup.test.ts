@@ -32,6 +32,7 @@ import {
 } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { encryptBytes, signBytes } from '@test/support/testKeys';
+import { concatBytes } from '@test/support/testPackets';
 
 const GROUP_AFTER_CONFLICT = [
   'Lease (2).jpg.asc',
@@ -83,6 +84,23 @@ test('brings back favorites and dates after the loss of the database', async () 
 
   expect(await restoreFromDrive(target)).toMatchObject({ restoredCount: 0, skippedCount: 5 });
   expect(await describeTree(target)).toEqual(await describeTree(source));
+});
+
+test('records the own hash of a message that the backup had to encrypt again', async () => {
+  const source = await createTestServices();
+  const message = await encryptBytes('Policy', { recipients: [source.keys.owner], armor: true });
+  const { path } = await addExternalFile(
+    source.services,
+    'a.txt.asc',
+    concatBytes(message, 'Footer'),
+  );
+  await backUpToDrive(source);
+  const target = await restartWithoutDatabase(source);
+
+  await restoreFromDrive(target);
+
+  const sha256 = await target.fileStore.computeSha256(path);
+  expect(await listFiles(target.services)).toMatchObject([{ sha256 }]);
 });
 
 test('offers the earlier backup after an empty install has backed up', async () => {

@@ -22,18 +22,22 @@ test.each<[string, (context: TestContext, file: FileEntry) => Promise<unknown>]>
     async ({ services }, file) =>
       saveNoteChanges(services, await loadNoteFile(services, file), { body: 'New' }),
   ],
-])('%s does not drop the second message of a file', async (_name, replaceContent) => {
+])('%s drops neither a second message nor a footer', async (_name, replaceContent) => {
   const context = await createTestServices();
   const options = { recipients: [context.keys.owner], armor: true };
   const message = await encryptBytes('Policy #A12\n'.repeat(500), options);
-  const content = concatBytes(message, message);
-  const file = await addExternalFile(context.services, 'Mail.txt.asc', content);
+  const samples = [
+    { code: 'fileHasSeveralBlocks', content: concatBytes(message, message) },
+    { code: 'fileHasOtherContent', content: concatBytes(message, 'Sent from my phone') },
+  ];
 
-  await expect(replaceContent(context, file)).rejects.toMatchObject({
-    code: 'fileHasOtherContent',
-  });
+  for (const { code, content } of samples) {
+    const file = await addExternalFile(context.services, `${code}.txt.asc`, content);
 
-  expect(await context.fileStore.getFileStat(file.path)).toMatchObject({
-    sizeBytes: content.length,
-  });
+    await expect(replaceContent(context, file)).rejects.toMatchObject({ code });
+
+    expect(await context.fileStore.getFileStat(file.path)).toMatchObject({
+      sizeBytes: content.length,
+    });
+  }
 });

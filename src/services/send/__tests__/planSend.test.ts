@@ -7,9 +7,9 @@ import { buildFileEntry } from '@test/support/fileEntries';
 import { planSend } from '../planSend';
 import { findRefusal } from '../sendChecks';
 
-/** Not encrypted, so that planning needs no recipient. */
+/** Not encrypted and already hashed, so that planning needs no recipient and no bytes. */
 function buildReadableFile(overrides: Partial<FileEntry>): FileEntry {
-  return buildFileEntry({ encrypted: false, ...overrides });
+  return buildFileEntry({ encrypted: false, sha256: '0'.repeat(64), ...overrides });
 }
 
 const PHOTO = buildReadableFile({ name: 'a.jpg.asc' });

@@ -60,7 +60,7 @@ test('keeps the indentation and the quotes of a clear-signed text', async () => 
 });
 
 test.each([
-  ['importSeveralBlocks', () => `${armor}\n${armor}`],
+  ['fileHasSeveralBlocks', () => `${armor}\n${armor}`],
   ['importSecretKey', () => `My key\n${context.keys.unknown.privateKey.armor()}`],
   ['importNotOpenPgp', () => `Hello\n${armor.slice(0, -40)}`],
 ])('rejects with %s', async (code, createText) => {
