@@ -111,7 +111,7 @@ export async function expectIndexToMatchDisk(services: Services): Promise<void> 
 
 /** The result depends only on the recorded hash and the stored bytes, so each case runs once. */
 export async function expectNoInvalidFile(services: Services): Promise<void> {
-  const { database, fileStore } = services;
+  const { fileStore } = services;
   const files = await listIndexedFiles(services);
   expect(files.filter(({ sigStatus }) => sigStatus === 'invalid')).toEqual([]);
   for (const file of files.filter(({ name }) => !name.endsWith('.sig'))) {
