@@ -32,13 +32,12 @@ export class BrowserSqlConnection extends SqlJsConnection {
     return super.queryRows(sql, parameters);
   }
 
-  /** `export` reopens the connection, which would abort a transaction and resets every pragma. */
   private async saveDatabase(): Promise<void> {
     if (this.isInTransaction()) return;
     const pragmaStatements = CONNECTION_PRAGMAS.map(
       (name) => `PRAGMA ${name} = ${this.database.exec(`PRAGMA ${name}`)[0]?.values[0]};`,
     );
-    const bytes = this.database.export();
+    const bytes = this.exportDatabase();
     this.database.exec(pragmaStatements.join(''));
     await set(STORAGE_KEY, bytes);
   }

@@ -1,11 +1,13 @@
-import type { Database } from 'sql.js';
+import type { Database, Statement } from 'sql.js';
 
+import { MAX_CACHED_STATEMENT_COUNT } from '@/constants/limits';
 import type { SqlConnection, SqlValue } from '@/types/adapters';
 import { AppError } from '@/utils/errors';
 
 /** Real SQLite in memory. `PRAGMA max_page_count` simulates a full disk. */
 export class SqlJsConnection implements SqlConnection {
-  readonly database: Database;
+  protected readonly database: Database;
+  private readonly statementsBySql = new Map<string, Statement>();
 
   constructor(database: Database) {
     this.database = database;
@@ -16,12 +18,13 @@ export class SqlJsConnection implements SqlConnection {
   }
 
   async runStatement(sql: string, parameters: SqlValue[]): Promise<void> {
-    mapSqlErrors(() => this.database.run(sql, parameters));
+    mapSqlErrors(() => this.getStatement(sql).run(parameters));
   }
 
   async queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
-    const statement = mapSqlErrors(() => this.database.prepare(sql, parameters));
+    const statement = mapSqlErrors(() => this.getStatement(sql));
     try {
+      statement.bind(parameters);
       // Like expo-sqlite, and unlike `getAsObject`, this reads the column names once.
       const columnNames = statement.getColumnNames();
       const rows: Row[] = [];
@@ -34,8 +37,27 @@ export class SqlJsConnection implements SqlConnection {
       }
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
+  }
+
+  /** sql.js reopens the connection for this, which aborts a transaction and resets every pragma. */
+  exportDatabase(): Uint8Array {
+    this.freeStatements();
+    return this.database.export();
+  }
+
+  /** Like the Android adapter, this compiles each SQL text once. */
+  private getStatement(sql: string): Statement {
+    if (this.statementsBySql.size >= MAX_CACHED_STATEMENT_COUNT) this.freeStatements();
+    const statement = this.statementsBySql.get(sql) ?? this.database.prepare(sql);
+    this.statementsBySql.set(sql, statement);
+    return statement;
+  }
+
+  private freeStatements(): void {
+    this.statementsBySql.forEach((statement) => statement.free());
+    this.statementsBySql.clear();
   }
 }
 

@@ -11,3 +11,4 @@ export const MAX_NOTE_BYTES = 1024 * KIB;
 export const MAX_NAME_LENGTH = 64;
 export const MAX_FILE_NAME_BYTES = 255;
 export const MAX_DIRECTORY_DEPTH = 32;
+export const MAX_CACHED_STATEMENT_COUNT = 200;

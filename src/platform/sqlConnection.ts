@@ -5,6 +5,7 @@ import { ignoreFailure } from '@/utils/errors';
 
 import { mapStorageErrors } from './nativeErrors';
 import { preferenceStore } from './preferenceStore';
+import { createStatementCache } from './statementCache';
 
 const DATABASE_NAME = 'index.db';
 const CORRUPTION_FLAG_KEY = 'hasIndexReportedCorruption';
@@ -85,20 +86,28 @@ function runSql<Result>(operation: () => Promise<Result>): Promise<Result> {
   );
 }
 
-/** Opens `files/SQLite/index.db`. Calls run on a thread pool, so overlapping ones have no order. */
+/** Opens `files/SQLite/index.db`. */
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await mapStorageErrors(openReadableDatabase);
+  const getStatement = createStatementCache(database);
+
+  function executeStatement<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+    return runSql(async () => {
+      const statement = await getStatement(sql);
+      const cursor = await statement.executeAsync<Row>(escapeParameters(parameters));
+      return cursor.getAllAsync();
+    });
+  }
+
   return {
     executeScript(sql) {
       return runSql(() => database.execAsync(sql));
     },
     async runStatement(sql, parameters) {
-      await runSql(() => database.runAsync(sql, escapeParameters(parameters)));
+      await executeStatement(sql, parameters);
     },
     async queryRows<Row>(sql: string, parameters: SqlValue[]) {
-      const rows = await runSql(() =>
-        database.getAllAsync<Row & Record<string, SqlValue>>(sql, escapeParameters(parameters)),
-      );
+      const rows = await executeStatement<Row & Record<string, SqlValue>>(sql, parameters);
       rows.forEach(unescapeRow);
       return rows;
     },

@@ -5,7 +5,10 @@ import type { OpenKeychainLauncher, OpenKeychainModule } from './openKeychain';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Parameters are positional. A full disk rejects with `diskFull`. */
+/**
+ * One SQLite connection, whose calls must not overlap. Parameters are positional. A full disk
+ * rejects with `diskFull`.
+ */
 export interface SqlConnection {
   /** Runs one or more statements that have no parameters. */
   executeScript(sql: string): Promise<void>;

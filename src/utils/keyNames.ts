@@ -31,7 +31,11 @@ export function getKeyName(keyRef: Pick<KeyRef, 'keyId' | 'userId' | 'isOwn'>): 
 }
 
 /** Names a signer within a sentence. `keyRef` is null if the key manager lacks the key. */
-export function getSignerName(keyId: string, keyRef: KeyRef | null, ownKeyName = 'you'): string {
+export function getSignerName(
+  keyId: string,
+  keyRef: Pick<KeyRef, 'isOwn' | 'keyId' | 'userId'> | null,
+  ownKeyName = 'you',
+): string {
   if (!keyRef) return `key ${formatFingerprint(keyId)}`;
   return keyRef.isOwn ? ownKeyName : getKeyName(keyRef);
 }

@@ -83,7 +83,7 @@ export class LeakScanner {
     await this.scanPath('');
     const areas = {
       ...this.recordsByArea,
-      database: this.context.sqlConnection.database.export(),
+      database: this.context.sqlConnection.exportDatabase(),
       outcome,
     };
     const leakedAreas = Object.entries(areas).filter(([, content]) => containsMarker(content));

@@ -1,14 +1,23 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { MAX_CACHED_STATEMENT_COUNT } from '@/constants/limits';
+
 import { openSqlConnection } from '../sqlConnection';
 
 const mockExecute = jest.fn().mockResolvedValue([]);
 const mockClose = jest.fn();
+const mockFinalize = jest.fn().mockRejectedValue(new Error('The last run failed'));
+const mockPrepare = jest.fn(async (sql: string) => ({
+  executeAsync: async (parameters: unknown[]) => ({
+    getAllAsync: () => mockExecute(sql, parameters),
+  }),
+  finalizeAsync: mockFinalize,
+}));
 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(async () => ({
     execAsync: mockExecute,
-    runAsync: mockExecute,
+    prepareAsync: mockPrepare,
     getAllAsync: mockExecute,
     closeAsync: mockClose,
   })),
@@ -46,6 +55,26 @@ test("stores a name with Expo's reference prefix in another form and reads it ba
   expect(storedName).not.toContain('__expo_dynamic_extension__#');
   expect(mockExecute).toHaveBeenLastCalledWith(expect.any(String), [storedName]);
   expect(rows).toEqual([{ name }]);
+});
+
+test('compiles a repeated statement once', async () => {
+  const connection = await openSqlConnection();
+
+  await connection.queryRows('SELECT ?', [1]);
+  await connection.queryRows('SELECT ?', [2]);
+
+  expect(mockPrepare).toHaveBeenCalledTimes(1);
+  expect(mockExecute).toHaveBeenLastCalledWith('SELECT ?', [2]);
+});
+
+test('finalizes the cached statements when there are too many', async () => {
+  const connection = await openSqlConnection();
+
+  for (let index = 0; index <= MAX_CACHED_STATEMENT_COUNT; index += 1) {
+    await connection.queryRows(`SELECT ${index}`, []);
+  }
+
+  expect(mockFinalize).toHaveBeenCalledTimes(MAX_CACHED_STATEMENT_COUNT);
 });
 
 test('keeps a readable database', async () => {
