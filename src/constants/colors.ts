@@ -80,6 +80,8 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+export const DISABLED_OPACITY = 0.45;
+
 export const LOGO_COLORS = { background: '#1D4ED8', page: '#FFFFFF', corner: '#A9BDF5' };
 
 /** Behind the transparent areas of a photo in both themes, as in its thumbnail and its PDF page. */

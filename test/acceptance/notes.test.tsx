@@ -32,6 +32,20 @@ test('a plaintext note is encrypted from its notice', async () => {
   expect(await screen.findByRole('button', { name: /^List, Encrypted/ })).toBeOnTheScreen();
 });
 
+test('Save reports a missing title once, beside its field', async () => {
+  const { services } = await createTestServices();
+  await renderApp(services);
+  await pressButton('Add');
+  await pressButton('New note');
+  await typeText('Note text', 'Policy #A12');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a title.');
+  expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  expect(screen.getAllByText('Enter a title.')).toHaveLength(1);
+});
+
 test('system Back asks before unsaved text is discarded', async () => {
   const { services } = await typeNoteOnPhoto();
 

@@ -69,3 +69,19 @@ test('the large grid shows two files in a row', async ({ page, openScenario }) =
 
   await expect.poll(() => getWidth(/^Home policy,/)).toBe(directoryWidth);
 });
+
+test('tiles have one height, whether their names take one line or two', async ({
+  page,
+  openScenario,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openScenario('sample');
+  await page.getByRole('button', { name: /^Tax 2026,/ }).click();
+
+  const getHeight = (name: RegExp) =>
+    page.getByRole('button', { name }).evaluate((tile) => tile.clientHeight);
+
+  await expect
+    .poll(async () => (await getHeight(/^Insurance premium,/)) - (await getHeight(/^Questions,/)))
+    .toBe(0);
+});

@@ -1,6 +1,5 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
 
 import { infoAction } from '@/components/files/actions/infoAction';
 import { noteAction } from '@/components/files/actions/noteAction';
@@ -10,9 +9,8 @@ import { EmptyState } from '@/components/primitives/EmptyState';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
-import { Skeleton } from '@/components/primitives/Skeleton';
+import { SkeletonRows } from '@/components/primitives/SkeletonRows';
 import { OpenFailure } from '@/components/viewer/OpenFailure';
-import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useArchive } from '@/hooks/archive/useArchive';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -26,18 +24,6 @@ import { selectFile } from '@/utils/selection';
 import { ArchiveContents } from './ArchiveContents';
 import { isArchiveFault } from './isArchiveFault';
 import { unzipFiles } from './unzipFiles';
-
-const SKELETON_ROW_COUNT = 5;
-
-function ArchiveSkeleton() {
-  return (
-    <View accessible role="progressbar" aria-label="Opening ZIP" style={styles.skeleton}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton key={index} height={SIZES.row} borderRadius={RADII.card} />
-      ))}
-    </View>
-  );
-}
 
 function formatSubtitle(file: FileEntry, entries: ArchiveEntry[] | undefined): string {
   const fileCount = entries?.filter(({ isDirectory }) => !isDirectory).length;
@@ -83,7 +69,7 @@ export function ArchiveScreen({ fileId }: { fileId: string }) {
       return file && entries ? (
         <ArchiveContents file={file} entries={entries} />
       ) : (
-        <ArchiveSkeleton />
+        <SkeletonRows label="Opening ZIP" />
       );
     }
     if (file && !isArchiveFault(error)) {
@@ -114,5 +100,3 @@ export function ArchiveScreen({ fileId }: { fileId: string }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.sm } });

@@ -108,6 +108,6 @@ export function FileListScreen({
 }
 
 const styles = StyleSheet.create({
-  // The height of `LargeHeader`, so that the list does not move when selection mode starts.
-  header: { minHeight: SIZES.header, justifyContent: 'center' },
+  // Keeps the list from moving when `header` loads.
+  header: { minHeight: SIZES.header },
 });

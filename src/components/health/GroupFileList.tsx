@@ -4,8 +4,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { ErrorState } from '@/components/primitives/ErrorState';
 import { Notice } from '@/components/primitives/Notice';
-import { Skeleton } from '@/components/primitives/Skeleton';
-import { ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
+import { SkeletonRows } from '@/components/primitives/SkeletonRows';
+import { ROW_PADDING, SPACING } from '@/constants/layout';
 import { useIsHidden } from '@/contexts/HiddenContext';
 import { useGroupFiles } from '@/hooks/health/useHealthQueries';
 import type { HealthGroup } from '@/types/health';
@@ -20,7 +20,7 @@ export function GroupFileList({ group }: { group: HealthGroup }) {
   const isHidden = useIsHidden();
 
   if (error) return <ErrorState title="Could not read the files" error={error} onRetry={refetch} />;
-  if (!files) return <Skeleton height={SIZES.row} />;
+  if (!files) return <SkeletonRows label="Loading files" />;
   if (files.length === 0) {
     return (
       <EmptyState icon={BadgeCheck} tone="success" title={emptyTitle} message={emptyMessage} />

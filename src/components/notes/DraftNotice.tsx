@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { Notice } from '@/components/primitives/Notice';
 import { useNoteDrafts } from '@/hooks/notes/useNoteDrafts';
-import { getUserMessage } from '@/utils/errors';
 
 /** Offers each note that was typed and neither saved nor discarded. */
 export function DraftNotice() {
@@ -15,14 +15,7 @@ export function DraftNotice() {
   }
 
   if (error) {
-    return (
-      <Notice
-        tone="error"
-        title="Unsaved notes could not be read"
-        message={getUserMessage(error)}
-        action={{ label: 'Try again', onPress: refetch }}
-      />
-    );
+    return <ErrorNotice title="Unsaved notes could not be read" error={error} onRetry={refetch} />;
   }
   return drafts.map(({ id, displayName }) => (
     <Notice

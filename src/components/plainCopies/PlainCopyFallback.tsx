@@ -1,12 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
-import { Skeleton } from '@/components/primitives/Skeleton';
-import { SIZES } from '@/constants/layout';
-import { getUserMessage } from '@/utils/errors';
+import { ErrorState } from '@/components/primitives/ErrorState';
+import { SkeletonRows } from '@/components/primitives/SkeletonRows';
 
 export const LIFETIME_MESSAGE =
   'Plain copies are removed a minute after you leave Sealfolio, and when it restarts. Your encrypted files stay.';
@@ -18,12 +15,14 @@ interface PlainCopyFallbackProps {
 
 /** The loading, error and empty states of a query that has no copy to show. */
 export function PlainCopyFallback({ query, emptyTitle }: PlainCopyFallbackProps) {
-  if (query.isPending) return <Skeleton height={SIZES.row} />;
+  if (query.isPending) return <SkeletonRows label="Loading plain copies" />;
   if (query.error) {
     return (
-      <EmptyState icon={TriangleAlert} tone="error" title={getUserMessage(query.error)}>
-        <Button label="Try again" onPress={() => query.refetch()} />
-      </EmptyState>
+      <ErrorState
+        title="Could not read the plain copies"
+        error={query.error}
+        onRetry={query.refetch}
+      />
     );
   }
   const message = `To make one, select a file and choose Decrypt. ${LIFETIME_MESSAGE}`;

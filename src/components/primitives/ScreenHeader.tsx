@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    minHeight: SIZES.header,
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.sm,
   },

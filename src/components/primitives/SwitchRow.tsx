@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { DISABLED_OPACITY } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -36,11 +37,14 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
       aria-checked={value}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
+      style={styles.row}
     >
       <RowContent
         {...contentProps}
         trailing={
-          <View style={[styles.track, value && styles.checkedTrack]}>
+          <View
+            style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}
+          >
             <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
           </View>
         }
@@ -50,6 +54,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Only the track is dimmed, because the subtitle says why the switch is disabled.
+  row: { opacity: 1 },
+  disabledTrack: { opacity: DISABLED_OPACITY },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

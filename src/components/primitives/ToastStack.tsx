@@ -16,7 +16,7 @@ import { Icon } from './Icon';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { Text } from './Text';
 
-/** Toasts are dark in every theme, so that they stand out from the cards below them. */
+/** Toasts are dark with a light border in every theme, so that they stand out from the cards below them. */
 export function ToastStack() {
   const styles = useStyles();
   const toasts = useToastStore((state) => state.toasts);
@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     padding: SPACING.xs,
     borderWidth: SIZES.border,
-    borderColor: colors.border,
+    borderColor: colors.mutedText,
     borderRadius: RADII.card,
     backgroundColor: colors.fill,
     boxShadow: `0 8px 24px ${colors.shadow}`,

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { DISABLED_OPACITY } from '@/constants/colors';
 import { SIZES } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
@@ -61,7 +62,7 @@ export function Touchable({
 
 const useStyles = createThemedStyles((colors) => ({
   target: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, overflow: 'hidden' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   pressedLayer: {
     ...StyleSheet.absoluteFill,
     backgroundColor: colors.pressed,

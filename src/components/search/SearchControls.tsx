@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/primitives/Chip';
@@ -27,12 +28,21 @@ export function SearchControls({
   onChangeText,
   onChangeFilter,
 }: SearchControlsProps) {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function selectFilter(value: SearchFilter) {
+    onChangeFilter(value);
+    // The edge of the screen cuts off the last chip.
+    if (value === FILTER_OPTIONS.at(-1)?.value) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <View>
       <View style={styles.field}>
         <SearchField label="Search files" text={text} onChangeText={onChangeText} />
       </View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="radiogroup"
         aria-label="Filter"
@@ -47,7 +57,7 @@ export function SearchControls({
             label={label}
             icon={value === filter ? Check : undefined}
             isSelected={value === filter}
-            onPress={() => onChangeFilter(value)}
+            onPress={() => selectFilter(value)}
           />
         ))}
       </ScrollView>

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Layers from 'lucide-react-native/icons/layers';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ListRow } from '@/components/primitives/ListRow';
+import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
-import { SIZES } from '@/constants/layout';
+import { RADII, SIZES } from '@/constants/layout';
 import { MIN_FREE_BYTES } from '@/constants/limits';
 import { useCaches } from '@/hooks/settings/useCaches';
 import { useStorageUsage } from '@/hooks/settings/useStorageUsage';
-import { getUserMessage } from '@/utils/errors';
 import { formatByteSize, formatCount } from '@/utils/format';
 
 import { SettingsSection } from './SettingsSection';
@@ -22,19 +22,14 @@ export function StorageSection() {
 
   if (!usage) {
     return (
-      <SettingsSection title="Storage">
+      <>
+        <SectionHeader title="Storage" />
         {error ? (
-          <ListRow
-            icon={TriangleAlert}
-            iconTone="error"
-            title="Try again"
-            subtitle={getUserMessage(error)}
-            onPress={() => refetch()}
-          />
+          <ErrorNotice error={error} onRetry={refetch} />
         ) : (
-          <Skeleton height={SIZES.row} />
+          <Skeleton height={SIZES.row} borderRadius={RADII.card} />
         )}
-      </SettingsSection>
+      </>
     );
   }
 

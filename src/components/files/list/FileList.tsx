@@ -19,6 +19,7 @@ import { buildListItems, CELL_MARGIN, type ListItem } from './listItems';
 // Six columns hold two directories, three tiles or two large tiles. A wide window has twice as many.
 const COLUMN_COUNT = 6;
 const COLUMN_SPANS = { directory: 3, tile: 2, largeTile: 3 };
+const MIN_DIRECTORY_PAIR_WIDTH = 300;
 const WIDE_WINDOW_WIDTH = 680;
 // By default no item is reported during a fling.
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -54,11 +55,13 @@ export function FileList({
   // A hidden list can measure its rows as empty, and would then load every page.
   const isHidden = useIsHidden();
   const isFocused = useIsFocused();
-  const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
-  const columnCount = isWide ? 2 * COLUMN_COUNT : COLUMN_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= WIDE_WINDOW_WIDTH ? 2 * COLUMN_COUNT : COLUMN_COUNT;
+  // A directory needs a whole row for large text, and for its longer caption outside its parent.
+  const hasDirectoryPairs =
+    scope.type === 'directory' && width / fontScale >= MIN_DIRECTORY_PAIR_WIDTH;
   const columnSpans = {
-    // Outside its parent, a directory has a longer caption.
-    directory: scope.type === 'directory' ? COLUMN_SPANS.directory : COLUMN_COUNT,
+    directory: hasDirectoryPairs ? COLUMN_SPANS.directory : COLUMN_COUNT,
     file: layout === 'largeGrid' ? COLUMN_SPANS.largeTile : COLUMN_SPANS.tile,
   };
 
