@@ -16,6 +16,9 @@ export interface SampleFile {
   isFavorite?: boolean;
 }
 
+/** 64 characters. */
+export const LONG_NAME = 'Household insurance claim for the water damage in the back rooms';
+
 export const FAVORITE_DIRECTORY_NAMES = ['Tax 2026'];
 
 /** Newest first. */

@@ -1,3 +1,4 @@
+import JSZip from 'jszip';
 import * as openpgp from 'openpgp';
 
 import { getParentPath, joinPath } from '@/utils/paths';
@@ -8,8 +9,8 @@ import { fetchSampleBytes, SAMPLE_IMAGES } from '@dev/samples';
 import { encryptBytes, getTestKeys, revokeKeyPair, signBytes } from '@test/support/testKeys';
 import { createSyntheticMessage, encryptWithPassphrase } from '@test/support/testPackets';
 
-/** 64 characters. */
-const LONG_NAME = 'Household insurance claim for the water damage in the back rooms';
+import { LONG_NAME } from './sampleFiles';
+
 const WEAK_KEY_CONFIG = { minRSABits: 1024 };
 
 /** Writes one file for each signature status and for each reason why a file does not open. */
@@ -64,6 +65,14 @@ export async function writeProblemFiles(adapters: BrowserAdapters): Promise<void
     'Unreadable/OCB.jpg.gpg': createSyntheticMessage(owner.subkeyIds, 'ocb'),
     'Unreadable/New format.jpg.gpg': createSyntheticMessage(owner.subkeyIds, 'seipdV2'),
     'Unreadable/Cut off.jpg.gpg': encryptBytes(image.subarray(0, 16), { recipients }),
+    'Unusual/Empty.zip': new JSZip().generateAsync({ type: 'uint8array' }),
+    'Unusual/Unsafe.zip': new JSZip()
+      .file('Lease.jpg', image)
+      .file('/Outside.txt', 'Outside')
+      .generateAsync({ type: 'uint8array' }),
+    'Unusual/Receipt.jpg.sig': signature.write(),
+    'Unusual/Garbled note.txt.gpg': encryptBytes('Caf\ufffd on Monday', { recipients }),
+    'Unusual/Foreign note.txt.gpg': encryptBytes('Paid', { recipients: [unknown] }),
     'Contract.pdf.gpg': encryptBytes('%PDF-1.7', { recipients, signer: accountant }),
     'Accountant key.asc': accountant.publicKey.armor(),
     'Incomplete.zip': 'PK\x03\x04',

@@ -1,27 +1,5 @@
 import { expect, test } from './support/fixtures';
 
-test('Send', async ({ app, page, openScenario }) => {
-  await openScenario('sample');
-  await app.pressButtons('Select', /^Home policy,/, /^Drill receipt,/, /^Blood panel,/);
-  await app.captureState('selection', '3 selected');
-  await app.pressButtons('Send');
-  await app.captureState('send-no-recipient', 'Choose who it is for');
-  await page.getByRole('checkbox', { name: 'Accountant' }).click();
-  await app.captureState('send-pdf', 'Send 3 photos');
-  await app.pressButtons('Reorder');
-  await app.captureState('send-page-order', 'Reverse');
-  await app.pressButtons('Done');
-  await page.getByRole('radio', { name: 'One ZIP' }).click();
-  await app.captureState('send-zip', 'Keep photo metadata');
-  await page.evaluate(() =>
-    window.previewAdapters.openKeychain.failNextRequest('SIGN_AND_ENCRYPT'),
-  );
-  await app.pressButtons('Encrypt and send');
-  await app.captureState('send-failure', 'Nothing was sent');
-
-  expect(app.invalidControls).toEqual([]);
-});
-
 test('actions on one file', async ({ app, openScenario }) => {
   await openScenario('sample');
   await app.pressButtons('Select', /^Drill receipt,/, 'More');
@@ -42,56 +20,88 @@ test('actions on one file', async ({ app, openScenario }) => {
   await app.pressButtons('Cancel', /^Delete/);
   await app.captureState('plain-copies-empty', 'No plain copies');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });
 
-test('ZIP, Copy in and received files', async ({ app, page, openScenario }) => {
+test('actions on a directory', async ({ app, device, openScenario }) => {
+  await openScenario('sample');
+  await app.pressButtons('Select', /^Tax 2026,/, 'More', 'Encrypt');
+  await app.captureState('nothing-to-do', 'Nothing to do');
+  await app.pressButtons('Close', 'More', 'Change who can open it', 'Save');
+  await app.captureState('recipients-batch', 'will be removed');
+  await device.holdCalls('openKeychain.executeRequest', 'DECRYPT_VERIFY');
+  await app.pressButtons('Change');
+  await app.waitForText('Encrypting again');
+  await app.pressButtons('Cancel');
+  await app.captureState('stopping', 'Stopping');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('deletion on a full disk', async ({ app, device, page, openScenario }) => {
+  await openScenario('sample');
+  await app.pressButtons('Select', /^Drill receipt,/);
+  await device.setFreeBytes(0);
+  await page.evaluate(() => {
+    const { fileStore } = window.previewAdapters;
+    // In the fake file store, a rename needs no free space.
+    fileStore.renamePath = (path) => fileStore.appendBytes(path, new Uint8Array(1));
+  });
+  await app.pressButtons('Delete');
+  await app.captureState('delete-file', 'You can restore it');
+  await app.pressButtons('Delete');
+  await app.captureState('delete-failure', 'could not be deleted');
+  await app.pressButtons('Close');
+  await app.captureState('delete-without-trash', 'too full to use Trash');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('plain copies', async ({ app, device, page, openScenario }) => {
+  await openScenario('problem-files');
+  await app.pressButtons('Select', /^Contract,/, /^Unusual,/, 'More', 'Decrypt');
+  await app.captureState('decrypt-failures', 'could not be decrypted');
+  await device.holdCalls('fileStore.listDirectory');
+  await app.pressButtons('Close');
+  await app.captureState('plain-copies-loading', 'Loading plain copies');
+  await device.clearFaults();
+  await app.pressButtons(/^Actions for Contract/);
+  await app.captureState('plain-copy-actions', /^Plain copy$/);
+  await app.closeOverlay();
+  await app.pressButtons(/^Contract\.pdf/);
+  await app.captureState('plain-copy-document', 'cannot show this file');
+  await app.pressButtons('Back', /^Garbled note/);
+  await app.captureState('plain-copy-note', 'on Monday');
+  await app.pressButtons('Back');
+  await device.failCalls('fileStore.readBytes');
+  await app.pressButtons(/^Contract\.pdf/);
+  await app.captureState('plain-copy-failure', 'Try again');
+  await device.clearFaults();
+  await device.setForeground(false);
+  await page.evaluate(() => window.previewAdapters.purgeScheduler.runPendingPurge());
+  await device.setForeground(true);
+  await app.captureState('plain-copy-removed', 'This plain copy was removed');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('decryption in a shared location', async ({ app, openScenario }) => {
   await openScenario('older-device');
   await app.pressButtons(/change location$/);
-  await app.captureState('older-device-locations', 'No other app can see it');
-  await app.closeOverlay();
-  await app.pressButtons(/^Move 2026,/);
-  await app.captureState('zip-contents', 'Old lease');
-  await app.pressButtons('Unzip');
-  await app.captureState('unzip-target', 'Unzip here');
-  await app.closeOverlay();
-  await app.pressButtons('Back');
-  await page.evaluate(async () => {
-    const { documentStore, incomingFileSource } = window.previewAdapters;
-    const files = [new File(['Paid'], 'Invoice.txt'), new File(['<html>'], 'Statement.pdf.gpg')];
-    incomingFileSource.sendFiles(await documentStore.addBrowserFiles(files));
-  });
-  await app.captureState('received', 'Copy in 2 files');
-  const hold = await page.evaluateHandle(() =>
-    window.previewAdapters.openKeychain.holdNextRequest(() => true),
+  await app.selectOption('Pictures');
+  await app.captureState('shared-location', 'This folder is empty');
+  await app.pressButtons(
+    'Open camera',
+    'Take photo',
+    'Close camera',
+    'Select',
+    /Encrypted/,
+    'More',
+    'Decrypt',
   );
-  await app.pressButtons('Copy in');
-  await app.captureState('progress', 'Copying in');
-  await hold.evaluate((request) => request.release());
-  await app.captureState('partial-failure', 'could not be copied in');
+  await app.captureState('decrypt-destination', 'Temporary copy');
+  await app.pressButtons('Save in Pictures');
+  await app.captureState('decrypt-warning', 'Save without encryption?');
 
-  expect(app.invalidControls).toEqual([]);
-});
-
-test('notes', async ({ app, page, openScenario }) => {
-  await openScenario('sample');
-  const hold = await page.evaluateHandle(() =>
-    window.previewAdapters.openKeychain.holdNextRequest('DECRYPT_VERIFY'),
-  );
-  await app.pressButtons(/^Home policy note,/);
-  await app.captureState('note-loading', 'Opening note');
-  await hold.evaluate((request) => request.release());
-  await app.captureState('note-attached', 'Attached to this photo');
-  await app.pressButtons('Back', 'Add', 'New note');
-  await app.captureState('note-new', 'Not saved yet');
-  await page.getByLabel('Title').fill('Questions');
-  await page.getByLabel('Note text').fill('Is the bicycle covered?');
-  await app.pressButtons('Back');
-  await app.captureState('note-discard', 'will be lost');
-  await page.evaluate(() => window.previewAdapters.openKeychain.requirePassphrase());
-  await app.pressButtons('Keep editing', 'Save', 'Cancel');
-  await page.goto('/');
-  await app.captureState('note-draft', 'Unsaved note');
-
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });

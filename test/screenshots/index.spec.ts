@@ -19,11 +19,16 @@ test('an empty location', async ({ app, page, openScenario }) => {
   await app.captureState('directories-only', /^Tax,/);
   await app.pressButtons(/^Tax,/);
   await app.captureState('directory-empty', 'This folder is empty');
+  await app.pressButtons('More', 'Rename');
+  await app.captureState('rename-directory', 'Rename folder');
+  await page.getByRole('textbox').fill('Taxes');
+  await page.keyboard.press('Escape');
+  await app.captureState('discard-name', 'will be lost');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });
 
-test('Index', async ({ app, page, openScenario }) => {
+test('Index', async ({ app, device, openScenario }) => {
   await openScenario('sample');
   await app.captureState('grid', 'Tax 2026');
   await app.pressButtons(/change location$/);
@@ -40,18 +45,56 @@ test('Index', async ({ app, page, openScenario }) => {
   await app.captureState('delete-directory', 'This includes');
   await app.pressButtons('Cancel', 'Back', 'Show as list');
   await app.captureState('list', 'Actions for Identity card');
-  await page.evaluate(() => {
-    window.previewAdapters.fileStore.getFileStat = () => Promise.reject(new Error('Injected EIO'));
-  });
+  await device.failCalls('fileStore.getFileStat');
   await app.pressButtons(/^House,/);
   await app.captureState('scan-failure', 'Could not read the files');
-  await page.evaluate(() => {
-    window.previewAdapters.sqlConnection.queryRows = () => new Promise(() => undefined);
-  });
+  await device.holdCalls('sqlConnection.queryRows');
   await app.openTab('Favorites');
   await app.captureState('loading', 'Loading files');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
+});
+
+test('locations', async ({ app, openScenario }) => {
+  await openScenario('sample');
+  await app.pressButtons(/change location$/, 'Copy out');
+  await app.captureState('copy-out-explanation', 'Copy out all');
+  await app.pressButtons('Close', /change location$/);
+  await app.selectOption('Private folder');
+  await app.captureState('private-location', 'Files you decrypt appear here');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('a denied storage permission', async ({ app, page, openScenario }) => {
+  await openScenario('older-device');
+  await page.evaluate(() => {
+    const { storagePermission } = window.previewAdapters.device;
+    storagePermission.status = 'undetermined';
+    storagePermission.requestResult = 'denied';
+  });
+  await app.pressButtons(/change location$/);
+  await app.selectOption('Pictures');
+  await app.captureToast('storage-denied', 'needs the storage permission');
+  await app.pressButtons(/change location$/);
+  await app.captureState('locations-hidden', 'Allow storage access');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('large tiles, and selection in a list', async ({ app, openScenario }) => {
+  await openScenario('sample');
+  await app.pressButtons(/^Tax 2026,/, 'Sort');
+  await app.selectOption('Large grid');
+  await app.captureState('large-tiles', /^Tool receipt,/);
+  await app.pressButtons('Back', 'Show as list', 'Select');
+  await app.captureState('selection-empty', '0 selected');
+  await app.pressButtons(/^House,/, /^Home policy,/);
+  await app.captureState('selection-list', '2 selected');
+  await app.pressButtons('More');
+  await app.captureState('selection-actions', '2 items');
+
+  expect(app.defects).toEqual([]);
 });
 
 test('10,000 files', async ({ app, openScenario }) => {
@@ -60,32 +103,5 @@ test('10,000 files', async ({ app, openScenario }) => {
   await app.pressButtons('Select', 'Select all');
   await app.captureState('large-selection', 'Deselect all');
 
-  expect(app.invalidControls).toEqual([]);
-});
-
-test('Favorites, Search and Trash', async ({ app, page, openScenario }) => {
-  await openScenario('sample');
-  await app.openTab('Favorites');
-  await app.captureState('favorites', /^Lab report,/);
-  await app.openTab('Search');
-  await app.captureState('search-empty', 'Find a file');
-  await page.getByLabel('Search files').fill('passport');
-  await app.captureState('search-no-results', 'No results');
-  await page.getByLabel('Search files').fill('rec');
-  await app.captureState('search-results', '2 results');
-  await app.openTab('Home');
-  await app.pressButtons(/^Home policy,/, 'Delete');
-  await app.captureState('delete-with-note', 'Delete with note');
-  await app.pressButtons('Delete with note');
-  await app.captureState('undo', 'Undo');
-  await app.pressButtons('Back');
-  await app.openTab('Trash');
-  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
-  await app.captureState('trash', 'days left');
-  await app.pressButtons(/^Empty/);
-  await app.captureState('trash-confirmation', 'cannot be undone');
-  await app.pressButtons('Cancel', /^Home policy,/);
-  await app.captureState('trash-item', /^Restore$/);
-
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });

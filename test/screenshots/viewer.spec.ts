@@ -15,14 +15,12 @@ const UNREADABLE_FILE_NAMES = [
 
 const createSlug = (name: string) => name.toLowerCase().replaceAll(' ', '-');
 
-test('Viewer and the photo editor', async ({ app, page, openScenario }) => {
+test('Viewer and the photo editor', async ({ app, device, openScenario }) => {
   await openScenario('sample');
-  const hold = await page.evaluateHandle(() =>
-    window.previewAdapters.openKeychain.holdNextRequest('DECRYPT_VERIFY'),
-  );
+  await device.holdCalls('openKeychain.executeRequest', 'DECRYPT_VERIFY');
   await app.pressButtons(/^Home policy,/);
   await app.captureState('decrypting', 'Decrypting');
-  await hold.evaluate((request) => request.release());
+  await device.clearFaults();
   await app.captureState('photo', 'Signed by you');
   await app.pressButtons('Info');
   await app.captureState('info', 'SHA-256');
@@ -31,8 +29,10 @@ test('Viewer and the photo editor', async ({ app, page, openScenario }) => {
   await app.captureState('actions', 'Rotate and crop');
   await app.pressButtons('Rotate and crop', 'Rotate left');
   await app.captureState('editor', 'Crop area');
+  await app.pressButtons('Close');
+  await app.captureState('editor-discard', 'will be lost');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });
 
 test('signature statuses', async ({ app, openScenario }) => {
@@ -55,8 +55,29 @@ test('signature statuses', async ({ app, openScenario }) => {
   await app.captureState('signature-badges', /^Revoked,/);
   await app.pressButtons('More', 'Verify');
   await app.captureState('verification-result', 'files checked');
+  await app.pressButtons('Done', /^Unknown,/, /^Unknown key/);
+  await app.captureState('unknown-key-explanation', 'Check again');
+  await app.pressButtons('Close', 'Back');
+  await app.openTab('Search');
+  await app.selectOption('Needs attention');
+  await app.captureState('signature-list', 'Invalid: changed');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
+});
+
+test('a file that was replaced', async ({ app, device, openScenario }) => {
+  await openScenario('sample');
+  await device.overwriteFile('Blood panel.jpg.asc', 'Tax 2026/Tool receipt.jpg.asc');
+  await app.pressButtons(/^Blood panel,/);
+  await app.captureState('changed', 'Changed after it was saved');
+  await app.pressButtons(/^Changed after/);
+  await app.captureState('accept-change', 'Accept this version');
+  await app.pressButtons('Cancel', 'More', 'Verify');
+  await app.captureState('verification-changed', 'Accept Blood panel');
+  await app.pressButtons('Accept Blood panel');
+  await app.captureState('accept-verified-change', 'also addressed to');
+
+  expect(app.defects).toEqual([]);
 });
 
 test('files that do not open', async ({ app, openScenario }) => {
@@ -68,7 +89,7 @@ test('files that do not open', async ({ app, openScenario }) => {
     await app.pressButtons('Back');
   }
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
 });
 
 test('other kinds of files', async ({ app, openScenario }) => {
@@ -90,7 +111,34 @@ test('other kinds of files', async ({ app, openScenario }) => {
   await app.pressButtons('Cancel', 'More', 'Encrypt', 'Encrypt and sign');
   await app.captureState('delete-original', 'Delete the original?');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
+});
+
+test('plaintext warnings and unusual files', async ({ app, device, page, openScenario }) => {
+  await openScenario('problem-files');
+  await app.pressButtons(/^Contract,/, 'Open in another app');
+  await app.captureState('other-app-warning', 'Open in another app?');
+  await app.pressButtons('Cancel', 'Back', /^Plain photo,/, 'More', 'Share');
+  await app.captureState('share-warning', 'Share unencrypted');
+  await app.pressButtons('Cancel', 'Back', /^Unusual,/, /^Receipt/);
+  await app.captureState('kind-signature', 'is not in this folder');
+  await page.evaluate(() => {
+    const { openKeychain } = window.previewAdapters;
+    const executeRequest = openKeychain.executeRequest.bind(openKeychain);
+    // 0 is `OpenPgpDecryptionResult.RESULT_INSECURE`.
+    openKeychain.executeRequest = async (request) => ({
+      ...(await executeRequest(request)),
+      decryptionResult: 0,
+    });
+  });
+  await app.pressButtons('Back', 'Back', /^Signatures,/, /^Unsigned,/);
+  await app.captureState('weak-encryption', 'Weak encryption');
+  await app.pressButtons('Back');
+  await device.failCalls('sqlConnection.queryRows');
+  await app.pressButtons(/^Unsigned,/);
+  await app.captureState('index-failure', 'open the file again');
+
+  expect(app.defects).toEqual([]);
 });
 
 test('64-character names', async ({ app, openScenario }) => {
@@ -108,6 +156,27 @@ test('64-character names', async ({ app, openScenario }) => {
   await app.captureState('long-name-rename', 'Rename file');
   await app.pressButtons('Cancel', 'Recipients', 'Remove Accountant', 'Save');
   await app.captureState('long-name-losses', 'for good');
+  await app.pressButtons('Cancel', 'More');
+  await app.captureState('long-name-actions', 'Rotate and crop');
+  await app.pressButtons('Rotate and crop', 'Rotate left');
+  await app.captureState('long-name-editor', 'Crop area');
+  await app.pressButtons('Save copy');
+  await app.captureState('long-name-copy-losses', 'Save the copy anyway?');
 
-  expect(app.invalidControls).toEqual([]);
+  expect(app.defects).toEqual([]);
+});
+
+test('a photo that the editor cannot open', async ({ app, device, openScenario }) => {
+  await openScenario('problem-files');
+  await app.pressButtons(/^Signatures,/, 'Select', /^Invalid,/, 'More');
+  await device.failCalls('openKeychain.executeRequest', 'DECRYPT_VERIFY');
+  await device.holdCalls('openKeychain.executeRequest', 'DECRYPT_VERIFY');
+  await app.pressButtons('Rotate and crop');
+  await app.captureState('editor-loading', 'Decrypting');
+  await device.clearFaults();
+  await app.captureState('editor-failure', 'Try again');
+  await app.pressButtons('Try again');
+  await app.captureState('editor-invalid', 'A copy would hide that');
+
+  expect(app.defects).toEqual([]);
 });

@@ -1,20 +1,38 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { findAccessibilityDefects, findLayoutDefects } from './findDefects';
+import { expireToasts } from './toastTimers';
 
 type TextMatcher = string | RegExp;
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
-const CONTROL_SELECTOR = '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
-const MIN_TARGET_SIZE = 48;
 
-// Neighbors differ in one property, and the last variant is the one in which a flow continues.
+const SMALL_SCREEN = { width: 360, height: 640 };
+const LARGE_SCREEN = { width: 412, height: 892 };
+
+// The size and the font scale affect only the layout, and the color scheme only the contrast.
+const DEFAULT_VARIANT = {
+  ...LARGE_SCREEN,
+  colorScheme: 'light',
+  fontScale: 1,
+  checks: [findAccessibilityDefects, findLayoutDefects],
+} as const;
 const VARIANTS = [
-  { width: 360, height: 640, colorScheme: 'light' },
-  { width: 360, height: 640, colorScheme: 'dark' },
-  { width: 412, height: 892, colorScheme: 'dark' },
-  { width: 412, height: 892, colorScheme: 'light' },
+  DEFAULT_VARIANT,
+  { ...LARGE_SCREEN, colorScheme: 'dark', fontScale: 1, checks: [findAccessibilityDefects] },
+  { ...SMALL_SCREEN, colorScheme: 'dark', fontScale: 1, checks: [] },
+  { ...SMALL_SCREEN, colorScheme: 'light', fontScale: 1, checks: [findLayoutDefects] },
+  { ...SMALL_SCREEN, colorScheme: 'light', fontScale: 1.3, checks: [findLayoutDefects] },
 ] as const;
+
+type Variant = (typeof VARIANTS)[number];
+
+/** Runs in the page. Like Android's font scale, it scales font sizes and line heights only. */
+function setFontScale(fontScale: number): void {
+  document.documentElement.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
+}
 
 /** Runs in the page. A list needs several frames to measure its rows after a resize. */
 async function waitForLayout(): Promise<void> {
@@ -27,21 +45,10 @@ async function waitForLayout(): Promise<void> {
   await Promise.allSettled(images.map((image) => image.decode()));
 }
 
-/** Runs in the page. Returns the markup of each control that is too small or has no name. */
-function findInvalidControls(controls: HTMLElement[], minSize: number): string[] {
-  return controls
-    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
-    .filter(
-      ({ offsetWidth, offsetHeight, ariaLabel, textContent }) =>
-        Math.min(offsetWidth, offsetHeight) < minSize || !(ariaLabel || textContent),
-    )
-    .map(({ outerHTML }) => outerHTML.slice(0, 120));
-}
-
 /** Drives the preview through a flow and captures its states. */
 export class Walkthrough {
-  /** The controls of all captured states that are too small or have no accessible name. */
-  readonly invalidControls: string[] = [];
+  /** What the checks found in all captured states. */
+  readonly defects: string[] = [];
 
   constructor(
     private readonly page: Page,
@@ -58,6 +65,10 @@ export class Walkthrough {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async selectOption(name: TextMatcher): Promise<void> {
+    await this.page.getByRole('radio', { name }).last().click();
+  }
+
   async scrollToHeading(name: string): Promise<void> {
     const heading = this.page.getByRole('heading', { name, exact: true });
     await heading.evaluate((element) => element.scrollIntoView());
@@ -70,20 +81,50 @@ export class Walkthrough {
     await overlay?.waitForElementState('hidden');
   }
 
-  /** Asserts that `expectedText` shows, as text or as a label, and saves one image for each variant. */
+  /** Asserts that `expectedText` shows, as text or as a label, and captures it without toasts. */
   async captureState(stateName: string, expectedText: TextMatcher): Promise<void> {
+    const subject = await this.waitForText(expectedText);
+    await this.captureVariants(stateName, async () => {
+      await expireToasts(this.page);
+      // A virtualized list may have unmounted the subject on the small screen.
+      await subject.evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
+    });
+    await expect(subject, `stateName=${stateName} must last for all variants`).toBeVisible();
+  }
+
+  async captureToast(stateName: string, expectedText: TextMatcher): Promise<void> {
+    await this.waitForText(expectedText);
+    await this.captureVariants(stateName);
+    await expireToasts(this.page);
+  }
+
+  async waitForText(text: TextMatcher): Promise<Locator> {
+    const matches = this.page.getByText(text).or(this.page.getByLabel(text));
+    const match = matches.filter({ visible: true }).last();
+    await expect(match).toBeVisible();
+    return match;
+  }
+
+  private async applyVariant({ width, height, colorScheme, fontScale }: Variant): Promise<void> {
+    await this.page.setViewportSize({ width, height });
+    await this.page.emulateMedia({ colorScheme });
+    await this.page.evaluate(setFontScale, fontScale);
+    await this.page.evaluate(waitForLayout);
+  }
+
+  private async captureVariants(stateName: string, preparePage?: () => Promise<void>) {
     const { page } = this;
-    const matches = page.getByText(expectedText).or(page.getByLabel(expectedText));
-    await expect(matches.filter({ visible: true }).last()).toBeVisible();
-    for (const { width, height, colorScheme } of VARIANTS) {
-      await page.setViewportSize({ width, height });
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(waitForLayout);
-      const fileName = `${stateName}.${width}x${height}.${colorScheme}.png`;
+    for (const variant of VARIANTS) {
+      const { width, height, colorScheme, fontScale, checks } = variant;
+      await this.applyVariant(variant);
+      await preparePage?.();
+      const variantName = fontScale === 1 ? colorScheme : 'large-text';
+      const fileName = `${stateName}.${width}x${height}.${variantName}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, this.directoryName, fileName) });
+      for (const findDefects of checks) {
+        this.defects.push(...(await findDefects(page)).map((defect) => `${fileName}: ${defect}`));
+      }
     }
-    const controls = page.locator(CONTROL_SELECTOR);
-    const invalidControls = await controls.evaluateAll(findInvalidControls, MIN_TARGET_SIZE);
-    this.invalidControls.push(...invalidControls.map((markup) => `${stateName}: ${markup}`));
+    await this.applyVariant(DEFAULT_VARIANT);
   }
 }

@@ -1,0 +1,60 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import type { Walkthrough } from './support/Walkthrough';
+
+async function copyInFile(app: Walkthrough, page: Page, name: string, bytes: Uint8Array) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await app.pressButtons('Add', 'Copy in');
+  const chooser = await chooserPromise;
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+}
+
+test('reading a PDF', async ({ app, device, openScenario }) => {
+  await openScenario('sample');
+  await device.failCalls('pdfRenderer.renderPage', '"pageIndex":2');
+  await device.holdCalls('pdfRenderer.renderPage', '"pageIndex":3');
+  await app.pressButtons(/^Tax 2026,/, /^Tax return,/, 'Next page', 'Next page');
+  await app.captureState('page-failure', 'This page did not open');
+  await app.pressButtons('Next page');
+  await app.captureState('page-loading', 'Page 4 of 4');
+  await device.clearFaults();
+  await app.pressButtons('Back', /^Tax return,/, 'More');
+  await app.captureState('actions', 'Open in another app');
+  await app.closeOverlay();
+  await app.captureState('first-page', 'Page 1 of 4');
+  await app.pressButtons('Back');
+  await app.captureState('thumbnail', /^Tax return,/);
+
+  expect(app.defects).toEqual([]);
+});
+
+test('a PDF that replaced another file', async ({ app, device, openScenario }) => {
+  await openScenario('sample');
+  await device.overwriteFile('Blood panel.jpg.asc', 'Tax 2026/Tax return.pdf.gpg');
+  await app.pressButtons(/^Blood panel,/, 'Next page');
+  await app.captureState('invalid', 'Changed after it was saved');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('documents that need another app', async ({ app, openScenario }) => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.encrypt({ userPassword: 'test' });
+  await openScenario('empty');
+  await copyInFile(app, page, 'Payslip.pdf', await pdf.save());
+  await app.pressButtons(/^Payslip,/);
+  await app.captureState('password', 'This PDF has a password');
+  await app.pressButtons('Back');
+  await copyInFile(app, page, 'Letter.docx', new Uint8Array(16));
+  await app.pressButtons(/^Letter,/);
+  await app.captureState('other-document', 'DOCX document');
+
+  expect(app.defects).toEqual([]);
+});
