@@ -5,12 +5,36 @@ import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { createArchive } from '@/services/archive/createArchive';
-import { trashFile } from '@/services/trash/moveToTrash';
+import { replaceArchive } from '@/services/archive/replaceArchive';
+import type { Services } from '@/services/Services';
+import type { StoredContent } from '@/services/transfer/storeContent';
 import { showToast } from '@/store/toastStore';
+import type { FileSelection } from '@/types/files';
 import { formatCount } from '@/utils/format';
 import { countEntries } from '@/utils/selection';
 
 import type { FileAction } from './FileAction';
+
+/** Offers Retry while files fail. `incompleteId` is the archive of the previous attempt. */
+async function runZip(
+  services: Services,
+  selection: FileSelection,
+  incompleteId?: string,
+): Promise<StoredContent | null> {
+  const { archive, failures } = await runWithProgress('Zipping', (control) =>
+    incompleteId
+      ? replaceArchive(services, incompleteId, selection, control)
+      : createArchive(services, selection, control),
+  );
+  if (failures.length === 0) return archive;
+  const shouldRetry = await showFailures({
+    title: `${formatCount(failures.length, 'file')} could not be zipped`,
+    message: archive ? `${archive.file.name} holds the rest.` : undefined,
+    failures,
+    canRetry: true,
+  });
+  return shouldRetry ? runZip(services, selection, archive?.file.id) : archive;
+}
 
 export const zipAction: FileAction = {
   label: 'Zip',
@@ -18,23 +42,7 @@ export const zipAction: FileAction = {
   isAvailable: (selection) => countEntries(selection) > 0,
 
   async runAction(services, selection) {
-    const { archive, failures } = await runWithProgress('Zipping', (control) =>
-      createArchive(services, selection, control),
-    );
-    if (failures.length > 0) {
-      const shouldRetry = await showFailures({
-        title: `${formatCount(failures.length, 'file')} could not be zipped`,
-        message: archive ? `${archive.file.name} holds the rest.` : undefined,
-        failures,
-        canRetry: true,
-      });
-      if (shouldRetry) {
-        // The new archive replaces the incomplete one, and takes its name.
-        const options = { noteIds: new Set<string>(), plaintextPaths: new Set<string>() };
-        if (archive) await trashFile(services, archive.file.id, options);
-        return zipAction.runAction(services, selection);
-      }
-    }
+    const archive = await runZip(services, selection);
     if (archive?.wasPlaintext) {
       await showMessageDialog({
         icon: Lock,
