@@ -57,7 +57,8 @@ async function listMatchingKeyIds(database: Database, term: string): Promise<str
     .flatMap(({ subkeyIds }) => subkeyIds.split(' '));
 }
 
-function buildFilterCondition(filter: SearchFilter): SqlStatement {
+/** Returns a class condition. */
+export function buildFilterCondition(filter: SearchFilter): SqlStatement {
   if (filter === 'all') return buildSql`TRUE`;
   if (filter !== 'needsAttention') return buildSql`f.kind = ${filter}`;
   return buildSql`(f.sig_status IN ('invalid', 'unknownKey') OR f.contains_plaintext = 1)`;

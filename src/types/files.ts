@@ -90,14 +90,24 @@ export interface SearchScope {
   filter: SearchFilter;
 }
 
-export interface CollectionScope {
-  type: 'favorites' | 'trash';
+interface ScopeFilters {
   /** Keeps the entries whose names contain it. */
   query?: string;
+  /** Any value but `all` keeps no directory. */
+  filter?: SearchFilter;
+}
+
+export interface DirectoryScope extends ScopeFilters {
+  type: 'directory';
+  directoryId: string;
+}
+
+export interface CollectionScope extends ScopeFilters {
+  type: 'favorites' | 'trash';
 }
 
 /** The set of files that a list shows and that Viewer pages through. */
-export type FileScope = { type: 'directory'; directoryId: string } | CollectionScope | SearchScope;
+export type FileScope = DirectoryScope | CollectionScope | SearchScope;
 
 /** The subject of a file action. */
 export interface FileSelection {

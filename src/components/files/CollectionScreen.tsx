@@ -1,16 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 
-import { EmptyState } from '@/components/primitives/EmptyState';
 import { IconButton } from '@/components/primitives/IconButton';
 import { LargeHeader } from '@/components/primitives/LargeHeader';
-import { SearchField } from '@/components/search/SearchField';
-import { SPACING } from '@/constants/layout';
+import { ListSearchBar } from '@/components/search/ListSearchBar';
+import { NoResults } from '@/components/search/NoResults';
 import { useFileListing } from '@/hooks/files/useFileListing';
-import { useSearchText } from '@/hooks/search/useSearchText';
-import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
+import { useListSearch } from '@/hooks/search/useListSearch';
 import type { CollectionScope } from '@/types/files';
 
 import { FileListScreen } from './FileListScreen';
@@ -36,15 +33,9 @@ export function CollectionScreen({
   emptyState,
   ...listProps
 }: CollectionScreenProps) {
-  const [isSearching, setIsSearching] = useState(false);
-  const { text, setText, query } = useSearchText();
-  const listing = useFileListing(useMemo(() => ({ type, query }), [type, query]));
-
-  function toggleSearch() {
-    setText('');
-    setIsSearching(!isSearching);
-  }
-  useScreenBackHandler(toggleSearch, isSearching);
+  const search = useListSearch();
+  const { isOpen: isSearching, query, filter, toggleSearch } = search;
+  const listing = useFileListing(useMemo(() => ({ type, query, filter }), [type, query, filter]));
 
   const actions = (isSearching || !listing.isEmpty) && (
     <>
@@ -62,29 +53,9 @@ export function CollectionScreen({
       listing={listing}
       scopeName={title}
       header={<LargeHeader title={title} subtitle={subtitle} actions={actions} />}
-      toolbar={
-        isSearching && (
-          <View style={styles.field}>
-            <SearchField label="File or folder name" text={text} onChangeText={setText} />
-          </View>
-        )
-      }
+      toolbar={<ListSearchBar search={search} hasFilters={type === 'favorites'} />}
       listHeader={!listing.isEmpty && !isSearching && bulkControl}
-      emptyState={
-        query === '' ? (
-          emptyState
-        ) : (
-          <EmptyState
-            icon={SearchX}
-            title="No results"
-            message="Check the spelling, or try fewer letters."
-          />
-        )
-      }
+      emptyState={search.isFiltering ? <NoResults filter={filter} /> : emptyState}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
-});

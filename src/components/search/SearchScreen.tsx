@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 
 import { RESULT_ACTIONS } from '@/components/files/actions/fileActions';
 import { FileListScreen } from '@/components/files/FileListScreen';
@@ -10,6 +9,7 @@ import { LargeHeader } from '@/components/primitives/LargeHeader';
 import { useSearch } from '@/hooks/search/useSearch';
 import type { SearchScope } from '@/types/files';
 
+import { NoResults } from './NoResults';
 import { SearchControls } from './SearchControls';
 
 function EmptySearch({ scope: { query, filter } }: { scope: SearchScope }) {
@@ -32,17 +32,7 @@ function EmptySearch({ scope: { query, filter } }: { scope: SearchScope }) {
       />
     );
   }
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No results"
-      message={
-        filter === 'all'
-          ? 'Check the spelling, or try fewer letters.'
-          : 'Try another filter, or choose All.'
-      }
-    />
-  );
+  return <NoResults filter={filter} />;
 }
 
 export function SearchScreen() {

@@ -3,7 +3,7 @@ import { getSortKey } from '@/utils/fileNames';
 import { getSearchTerm } from '@/utils/searchText';
 
 import type { Database } from '../Database';
-import { listDirectorySummaries, queryDirectorySummaries } from '../directories';
+import { queryDirectorySummaries } from '../directories';
 import { findSearchTotals, prepareDirectoryNameMatch, prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
 import { buildClassSampleQuery, getClassTotals } from './fileClasses';
@@ -136,21 +136,17 @@ export async function listScopeDirectories(
   database: Database,
   scope: FileScope,
 ): Promise<DirectorySummary[]> {
-  switch (scope.type) {
-    case 'directory':
-      return listDirectorySummaries(database, scope.directoryId);
-    case 'favorites':
-    case 'trash': {
-      const nameCondition = await prepareDirectoryNameMatch(database, scope.query);
-      return queryDirectorySummaries(
-        database,
-        buildSql`${COLLECTION_DIRECTORIES[scope.type]} AND ${nameCondition}`,
-      );
-    }
-    case 'search':
-      if (scope.filter !== 'all' || getSearchTerm(scope.query) === '') return [];
-      return queryDirectorySummaries(database, await prepareDirectorySearch(database, scope.query));
+  if (scope.filter && scope.filter !== 'all') return [];
+  if (scope.type === 'search') {
+    if (getSearchTerm(scope.query) === '') return [];
+    return queryDirectorySummaries(database, await prepareDirectorySearch(database, scope.query));
   }
+  const condition =
+    scope.type === 'directory'
+      ? buildSql`d.parent_id = ${scope.directoryId}`
+      : COLLECTION_DIRECTORIES[scope.type];
+  const nameCondition = await prepareDirectoryNameMatch(database, scope.query);
+  return queryDirectorySummaries(database, buildSql`${condition} AND ${nameCondition}`);
 }
 
 /** Lists one file for each combination of the properties that decide which actions apply. */

@@ -1,7 +1,12 @@
-import type { FileKind, FileScope, FileSort } from '@/types/files';
+import type { CollectionScope, DirectoryScope, FileKind, FileScope, FileSort } from '@/types/files';
 
 import type { Database } from '../Database';
-import { prepareFileNameMatch, prepareFileSearch, type FileMatch } from '../search';
+import {
+  buildFilterCondition,
+  prepareFileNameMatch,
+  prepareFileSearch,
+  type FileMatch,
+} from '../search';
 import { buildSql, type SqlStatement } from '../sql';
 import { prepareCandidateSource } from './fileCandidates';
 import { IS_OUTSIDE_TRASH } from './fileClasses';
@@ -43,33 +48,29 @@ const SCOPE_INDEXES = {
   },
 };
 
-const COLLECTION_MATCHES = {
-  favorites: {
-    condition: buildSql`f.is_favorite = 1 AND ${IS_OUTSIDE_TRASH}`,
-    isClassCondition: true,
-  },
-  trash: { condition: buildSql`f.deleted_at IS NOT NULL`, isClassCondition: false },
-};
-
-async function prepareScopeMatch(database: Database, scope: FileScope): Promise<FileMatch> {
+function buildScopeCondition(scope: DirectoryScope | CollectionScope): SqlStatement {
   switch (scope.type) {
     case 'directory':
-      return { condition: buildSql`f.directory_id = ${scope.directoryId}`, isClassCondition: true };
+      return buildSql`f.directory_id = ${scope.directoryId}`;
     case 'favorites':
-    case 'trash': {
-      const match = COLLECTION_MATCHES[scope.type];
-      if (!scope.query) return match;
-      const nameCondition = await prepareFileNameMatch(database, scope.query);
-      return {
-        condition: buildSql`${match.condition} AND ${nameCondition}`,
-        isClassCondition: false,
-      };
-    }
-    case 'search': {
-      const match = await prepareFileSearch(database, scope);
-      return { ...match, condition: buildSql`${match.condition} AND ${IS_OUTSIDE_TRASH}` };
-    }
+      return buildSql`f.is_favorite = 1 AND ${IS_OUTSIDE_TRASH}`;
+    case 'trash':
+      return buildSql`f.deleted_at IS NOT NULL`;
   }
+}
+
+async function prepareScopeMatch(database: Database, scope: FileScope): Promise<FileMatch> {
+  if (scope.type === 'search') {
+    const match = await prepareFileSearch(database, scope);
+    return { ...match, condition: buildSql`${match.condition} AND ${IS_OUTSIDE_TRASH}` };
+  }
+  const { query, filter = 'all' } = scope;
+  const nameCondition = query ? await prepareFileNameMatch(database, query) : true;
+  return {
+    condition: buildSql`
+      ${buildScopeCondition(scope)} AND ${buildFilterCondition(filter)} AND ${nameCondition}`,
+    isClassCondition: !query && scope.type !== 'trash',
+  };
 }
 
 export async function prepareScopeQuery(

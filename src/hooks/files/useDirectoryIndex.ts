@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { findDirectory } from '@/database/directories';
 import { getSubtreeTotals } from '@/database/directoryTotals';
+import { useListSearch } from '@/hooks/search/useListSearch';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import type { FileScope } from '@/types/files';
 import { AppError, hasErrorCode } from '@/utils/errors';
@@ -11,7 +12,12 @@ import { useFileListing } from './useFileListing';
 
 /** The state of the Index screen of one directory. */
 export function useDirectoryIndex(directoryId: string) {
-  const scope = useMemo<FileScope>(() => ({ type: 'directory', directoryId }), [directoryId]);
+  const search = useListSearch();
+  const { query } = search;
+  const scope = useMemo<FileScope>(
+    () => ({ type: 'directory', directoryId, query }),
+    [directoryId, query],
+  );
   const listing = useFileListing(scope);
   const scan = useDirectoryScan(directoryId);
   const { data: details } = useIndexQuery(['directoryIndex', directoryId], async ({ database }) => {
@@ -25,5 +31,5 @@ export function useDirectoryIndex(directoryId: string) {
     ? new AppError('directoryNotFound', `directory does not exist (directoryId=${directoryId})`)
     : scan.error;
 
-  return { details, isMissing, listing, scan: { ...scan, error } };
+  return { details, isMissing, listing, search, scan: { ...scan, error } };
 }

@@ -1,18 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useFileListing } from '@/hooks/files/useFileListing';
-import { endSelection } from '@/store/selectionStore';
-import type { SearchFilter, SearchScope } from '@/types/files';
+import type { SearchScope } from '@/types/files';
 
-import { useSearchText } from './useSearchText';
+import { useSearchInput } from './useSearchInput';
 
 export function useSearch() {
-  const { text, setText, query } = useSearchText();
-  const [filter, setFilter] = useState<SearchFilter>('all');
+  const { query, filter, ...input } = useSearchInput();
   const scope = useMemo<SearchScope>(() => ({ type: 'search', query, filter }), [query, filter]);
-
-  // After "Select all", the selection would otherwise extend to the new results.
-  useEffect(endSelection, [filter]);
-
-  return { text, setText, setFilter, scope, listing: useFileListing(scope) };
+  return { ...input, scope, listing: useFileListing(scope) };
 }

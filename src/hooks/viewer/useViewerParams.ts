@@ -4,14 +4,14 @@ import { z } from 'zod/v3';
 import type { FileScope } from '@/types/files';
 import { parseJson } from '@/utils/json';
 
+const filtersSchema = z.object({
+  query: z.string(),
+  filter: z.enum(['all', 'photo', 'note', 'zip', 'document', 'needsAttention']),
+});
 const scopeSchema = z.union([
-  z.object({ type: z.literal('directory'), directoryId: z.string() }),
-  z.object({ type: z.enum(['favorites', 'trash']), query: z.string().optional() }),
-  z.object({
-    type: z.literal('search'),
-    query: z.string(),
-    filter: z.enum(['all', 'photo', 'note', 'zip', 'document', 'needsAttention']),
-  }),
+  filtersSchema.partial().extend({ type: z.literal('directory'), directoryId: z.string() }),
+  filtersSchema.partial().extend({ type: z.enum(['favorites', 'trash']) }),
+  filtersSchema.extend({ type: z.literal('search') }),
 ]);
 
 /** A missing or malformed `scope` parameter opens the file without neighbors. */

@@ -108,7 +108,7 @@ export class ViewerCursor {
       listFilePage(database, { ...page, sort: reverseSort(sort) }),
       listFilePage(database, { ...page, sort }),
     ]);
-    if (scope.type === 'favorites' || scope.type === 'search') {
+    if (scope.type === 'favorites' || scope.type === 'search' || scope.query) {
       // The current file can stop matching these scopes, and it still counts while it is shown.
       const index = await countFilesBefore(database, filter, sort, file);
       const laterCount = await countFilesBefore(database, filter, reverseSort(sort), file);

@@ -2,8 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useWindowDimensions } from 'react-native';
 
+import type { FileAction } from '@/components/files/actions/FileAction';
+import { FILE_ACTIONS } from '@/components/files/actions/fileActions';
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
 import { ListControls } from '@/components/files/list/ListControls';
 import { switchLocation } from '@/components/locations/switchLocation';
@@ -14,6 +18,7 @@ import { LOCATION_NAMES } from '@/constants/locations';
 import { useServices } from '@/contexts/ServicesContext';
 import { findDirectory } from '@/database/directories';
 import { useIsLockEnabled } from '@/hooks/lock/useIsLockEnabled';
+import type { ListSearch } from '@/hooks/search/useListSearch';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { DirectoryEntry } from '@/types/files';
 import { formatCount } from '@/utils/format';
@@ -28,9 +33,10 @@ interface DirectoryHeaderProps {
   directory: DirectoryEntry;
   fileCount: number;
   isEmpty: boolean;
+  search: ListSearch;
 }
 
-export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHeaderProps) {
+export function DirectoryHeader({ directory, fileCount, isEmpty, search }: DirectoryHeaderProps) {
   const services = useServices();
   const closeScreen = useCloseScreen();
   const isRoot = directory.parentId === null;
@@ -39,8 +45,19 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
   const hasLockButton = useIsLockEnabled() && isHome;
   const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
 
+  const findAction: FileAction = {
+    label: 'Find in this folder',
+    icon: Search,
+    isAvailable: () => !isEmpty,
+    async runAction() {
+      search.toggleSearch();
+      return true;
+    },
+  };
+
   async function showDirectoryActions() {
-    await showActionSheet(services, selectDirectory(directory));
+    const actionSet = { ...FILE_ACTIONS, rowActions: [findAction, ...FILE_ACTIONS.rowActions] };
+    await showActionSheet(services, selectDirectory(directory), actionSet);
     if (!(await findDirectory(services.database, directory.id))) closeScreen();
   }
 
@@ -75,7 +92,10 @@ export function DirectoryHeader({ directory, fileCount, isEmpty }: DirectoryHead
       actions={
         <>
           {actions}
-          {!isRoot && (
+          {search.isOpen && (
+            <IconButton icon={SearchX} label="Close search" onPress={search.toggleSearch} />
+          )}
+          {!isRoot && !search.isOpen && (
             <IconButton icon={EllipsisVertical} label="More" onPress={showDirectoryActions} />
           )}
         </>

@@ -1,3 +1,4 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback } from 'react';
 
 import { CaptureNotice } from '@/components/camera/CaptureNotice';
@@ -7,6 +8,8 @@ import { FileListScreen } from '@/components/files/FileListScreen';
 import { ListSkeleton } from '@/components/files/list/ListSkeleton';
 import { DraftNotice } from '@/components/notes/DraftNotice';
 import { PlainCopiesRow } from '@/components/plainCopies/PlainCopiesRow';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { ListSearchBar } from '@/components/search/ListSearchBar';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDirectoryIndex } from '@/hooks/files/useDirectoryIndex';
 
@@ -18,7 +21,7 @@ import { SummaryCard } from './SummaryCard';
 /** Lists the root of a location or one of its subdirectories. */
 export function IndexScreen({ directoryId }: { directoryId: string }) {
   const services = useServices();
-  const { details, isMissing, listing, scan } = useDirectoryIndex(directoryId);
+  const { details, isMissing, listing, scan, search } = useDirectoryIndex(directoryId);
   const isRoot = details?.directory.parentId === null;
   const addDirectory = useCallback(
     () => promptNewDirectory(services, directoryId),
@@ -26,7 +29,7 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
   );
 
   function renderFooter() {
-    if (listing.files.length > 0 || scan.error) return null;
+    if (listing.files.length > 0 || scan.error || search.isFiltering) return null;
     return scan.isFirstScanRunning ? <ListSkeleton layout={listing.layout} /> : <NoFilesFooter />;
   }
 
@@ -44,9 +47,11 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
             directory={details.directory}
             fileCount={details.totals.fileCount}
             isEmpty={listing.isEmpty}
+            search={search}
           />
         )
       }
+      toolbar={<ListSearchBar search={search} />}
       listHeader={
         <>
           <CaptureNotice />
@@ -58,7 +63,17 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
         </>
       }
       listFooter={renderFooter()}
-      emptyState={<EmptyDirectory directoryId={directoryId} />}
+      emptyState={
+        search.isFiltering ? (
+          <EmptyState
+            icon={SearchX}
+            title="No results in this folder"
+            message="The Search tab also looks in the folders inside it."
+          />
+        ) : (
+          <EmptyDirectory directoryId={directoryId} />
+        )
+      }
       onNewDirectory={addDirectory}
     />
   );

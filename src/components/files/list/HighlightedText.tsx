@@ -12,7 +12,7 @@ interface HighlightedTextProps {
 
 /** Colors the part of `text` that a search matched. */
 export function HighlightedText({ text, scope, ...textProps }: HighlightedTextProps) {
-  const parts = scope.type !== 'directory' && scope.query ? splitAtMatch(text, scope.query) : null;
+  const parts = scope.query ? splitAtMatch(text, scope.query) : null;
   if (!parts) return <Text {...textProps}>{text}</Text>;
   const [before, match, after] = parts;
   return (
