@@ -7,4 +7,5 @@ export const TRANSFER_MESSAGES = {
   importSignatureInvalid: 'The signature of this file does not match. It may have been changed.',
   importTargetFailed: 'This belongs to a file that could not be copied in.',
   noteFollowsTarget: 'This note moves only with the file or folder that it is attached to.',
+  selectionChanged: 'The list changed after Select all, so nothing was done. Select again.',
 };

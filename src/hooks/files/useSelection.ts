@@ -5,9 +5,16 @@ import { useServices } from '@/contexts/ServicesContext';
 import { listAllFiles, listRepresentativeFiles } from '@/database/files/filePages';
 import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import type { TaskControl } from '@/services/batch/runBatch';
-import { endSelection, isEntrySelected, useSelectionStore } from '@/store/selectionStore';
-import type { FileSelection } from '@/types/files';
-import { throwIfCanceled } from '@/utils/errors';
+import {
+  endSelection,
+  isEntrySelected,
+  selectAllEntries,
+  selectEntries,
+  startSelection,
+  useSelectionStore,
+} from '@/store/selectionStore';
+import type { FileEntry, FileSelection } from '@/types/files';
+import { AppError, throwIfCanceled } from '@/utils/errors';
 import { sumSizeBytes } from '@/utils/sumSizeBytes';
 
 import type { FileListing } from './useFileListing';
@@ -25,20 +32,46 @@ export function useSelectionMode(): boolean {
 export function useSelection(listing: FileListing) {
   const { database } = useServices();
   const state = useSelectionStore();
+  const { selectAllTotals, toggledIds } = state;
   const { scope, sort, totals } = listing;
+  const listedCount = totals.fileCount + listing.directories.length;
 
   const isSelected = ({ id }: { id: string }) => isEntrySelected(state, id);
   const files = listing.files.filter(isSelected);
   const directories = listing.directories.filter(isSelected);
-  const hasUnloadedFiles = state.isInverted && listing.hasUnloadedFiles;
-  const unloadedCount = hasUnloadedFiles ? totals.fileCount - listing.files.length : 0;
-  const unloadedBytes = hasUnloadedFiles ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
-  const entryCount = files.length + directories.length + unloadedCount;
+  const loadedCount = files.length + directories.length;
+  const expectedCount = selectAllTotals ? listedCount - toggledIds.size : toggledIds.size;
+  // Also without "Select all": new files can shift a selected file to an unloaded page.
+  const hasUnloadedFiles =
+    listing.hasUnloadedFiles && (selectAllTotals !== null || expectedCount > loadedCount);
+  const entryCount = hasUnloadedFiles ? expectedCount : loadedCount;
+  const unloadedBytes = selectAllTotals ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
+
+  function selectAll(): void {
+    if (listing.hasUnloadedFiles) {
+      selectAllEntries({ entryCount: listedCount, sizeBytes: totals.sizeBytes });
+    } else {
+      selectEntries([...listing.directories, ...listing.files].map(({ id }) => id));
+    }
+  }
+
+  /** Exclusions cannot tell an entry that arrived after "Select all" from a selected one. */
+  function assertListUnchanged(allFiles: FileEntry[]): void {
+    if (!selectAllTotals) return;
+    const count = allFiles.length + listing.directories.length;
+    const sizeBytes = sumSizeBytes(allFiles);
+    if (count === selectAllTotals.entryCount && sizeBytes === selectAllTotals.sizeBytes) return;
+    startSelection();
+    throw new AppError(
+      'selectionChanged',
+      `entryCount=${count} or sizeBytes=${sizeBytes} differs from selectAllTotals=${JSON.stringify(selectAllTotals)}`,
+    );
+  }
 
   /** Returns enough of the selection to tell which actions apply. A file may occur twice. */
   async function loadSample(): Promise<FileSelection> {
-    if (!hasUnloadedFiles) return { files, directories };
-    const otherFiles = await listRepresentativeFiles(database, scope, [...state.toggledIds]);
+    if (!hasUnloadedFiles || !selectAllTotals) return { files, directories };
+    const otherFiles = await listRepresentativeFiles(database, scope, [...toggledIds]);
     return { files: [...files, ...otherFiles], directories };
   }
 
@@ -47,15 +80,18 @@ export function useSelection(listing: FileListing) {
       throwIfCanceled(signal);
       onProgress?.({ completedCount, totalCount: totals.fileCount });
     });
+    assertListUnchanged(allFiles);
     return { files: allFiles.filter(isSelected), directories };
   }
 
   return {
     entryCount,
     sizeBytes: sumSizeBytes(files) + sumSizeBytes(directories) + unloadedBytes,
-    areAllSelected: entryCount === totals.fileCount + listing.directories.length,
+    areAllSelected: entryCount === listedCount,
     loadedEntries: { files, directories },
-    hasUnloadedFiles,
+    /** Whether an action needs `loadAllEntries` in place of `loadedEntries`. */
+    needsLoading: hasUnloadedFiles || selectAllTotals !== null,
+    selectAll,
     loadSample,
     loadAllEntries,
   };

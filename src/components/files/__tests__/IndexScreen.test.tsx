@@ -1,70 +1,36 @@
-import { openDirectory } from '@/components/files/openFile';
-import { backUpToDrive } from '@test/support/testBackup';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { moveAction } from '@/components/files/actions/moveAction';
 import { getFileBadges } from '@/components/files/fileBadges';
+import { openDirectory } from '@/components/files/openFile';
 import { createDirectory, ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { deleteDirectory } from '@/services/directories/deleteDirectory';
-import { scanDirectory } from '@/services/scan/scanDirectory';
-import { selectAllEntries } from '@/store/selectionStore';
+import { startSelection } from '@/store/selectionStore';
 import { AppError } from '@/utils/errors';
 import { createTestServices } from '@test/support/createTestServices';
 import { EMPTY_INDEX_TEXT, renderApp, setAppState } from '@test/support/renderApp';
+import {
+  createScanFixture,
+  listScanNames,
+  renderScans,
+  scrollToScan,
+} from '@test/support/renderScans';
+import { backUpToDrive } from '@test/support/testBackup';
 import { addTestFile } from '@test/support/testFiles';
-import { pressButton, pressControl, pressSystemBack, selectEntry } from '@test/support/userActions';
+import {
+  pressButton,
+  pressControl,
+  pressSystemBack,
+  selectAllEntries,
+  selectEntry,
+} from '@test/support/userActions';
 
 // Each render of a tile calls `getFileBadges` once.
 jest.mock('@/components/files/fileBadges', () => {
   const fileBadges = jest.requireActual('@/components/files/fileBadges');
   return { ...fileBadges, getFileBadges: jest.fn(fileBadges.getFileBadges) };
 });
-
-/** Stores `Scan 1`. `writeScans` adds copies of it as a file manager would. */
-async function createFixture() {
-  const context = await createTestServices({
-    settings: { sort: { field: 'name', isDescending: false } },
-  });
-  const { path } = await addTestFile(context.services, 'Scan 1.jpg');
-  const bytes = await context.fileStore.readBytes(path);
-  async function writeScans(lastNumber: number) {
-    for (let number = 2; number <= lastNumber; number++) {
-      await context.fileStore.writeBytes(path.replace('Scan 1', `Scan ${number}`), bytes);
-    }
-  }
-  return { ...context, writeScans };
-}
-
-/** Tests with many files use the list layout, which fills the viewport with fewer cells. */
-async function renderScans(fileCount: number, layout: 'grid' | 'list' = 'grid') {
-  const fixture = await createFixture();
-  await fixture.services.settingsStore.updateSettings({ layout });
-  await fixture.writeScans(fileCount);
-  await createDirectory(fixture.services, 'appPublic', 'Tax');
-  await scanDirectory(fixture.services, 'appPublic');
-  await renderApp(fixture.services);
-  await screen.findByText('Scan 1');
-  return fixture;
-}
-
-function listScanNames(): string[] {
-  return screen.queryAllByText(/^Scan \d+$/).map(({ props }) => props.children);
-}
-
-/** Scrolls down until a file with `number` or a higher one is rendered. */
-async function scrollToScan(number: number): Promise<void> {
-  let offset = 0;
-  await waitFor(
-    () => {
-      offset += 3500;
-      const nativeEvent = { contentOffset: { x: 0, y: offset } };
-      fireEvent.scroll(screen.getByTestId('file-list'), { nativeEvent });
-      expect(listScanNames().some((name) => Number(name.slice(5)) >= number)).toBe(true);
-    },
-    { timeout: 30_000 },
-  );
-}
 
 describe('browsing', () => {
   test('shows the empty state only after the first scan', async () => {
@@ -99,7 +65,7 @@ describe('browsing', () => {
     ['resume', () => setAppState('background').then(() => setAppState('active'))],
     ['pull to refresh', () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())],
   ])('finds a file from another app on %s', async (_trigger, triggerScan) => {
-    const { services, writeScans } = await createFixture();
+    const { services, writeScans } = await createScanFixture();
     await writeScans(2);
     await renderApp(services);
     await screen.findByText('Scan 2');
@@ -199,9 +165,8 @@ describe('selection', () => {
   test('passes files that were never loaded to an action after "Select all"', async () => {
     await renderScans(300, 'list');
     const runAction = jest.spyOn(moveAction, 'runAction').mockResolvedValue(true);
-    for (const label of ['Select', 'Select all', /^Scan 2,/]) {
-      fireEvent.press(screen.getByLabelText(label));
-    }
+    await selectAllEntries(301);
+    fireEvent.press(screen.getByLabelText(/^Scan 2,/));
     await screen.findByText('300 selected');
 
     fireEvent.press(screen.getByLabelText('Move'));
@@ -217,7 +182,8 @@ describe('selection', () => {
     await renderScans(610, 'list');
     await scrollToScan(601);
 
-    act(selectAllEntries);
+    act(startSelection);
+    await pressButton('Select all');
 
     expect(await screen.findByText('611 selected')).toBeOnTheScreen();
   });

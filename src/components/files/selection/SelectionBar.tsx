@@ -18,11 +18,11 @@ interface SelectionBarProps {
 
 export function SelectionBar({ listing, actionSet }: SelectionBarProps) {
   const services = useServices();
-  const { entryCount, loadedEntries, hasUnloadedFiles, loadSample, loadAllEntries } =
+  const { entryCount, loadedEntries, needsLoading, loadSample, loadAllEntries } =
     useSelection(listing);
 
   async function runAction(action: FileAction) {
-    const selection = hasUnloadedFiles
+    const selection = needsLoading
       ? await runWithProgress('Finding files', loadAllEntries)
       : loadedEntries;
     if (await action.runAction(services, selection)) endSelection();

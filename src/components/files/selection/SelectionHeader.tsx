@@ -5,7 +5,7 @@ import { IconButton } from '@/components/primitives/IconButton';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import type { FileListing } from '@/hooks/files/useFileListing';
 import { useSelection } from '@/hooks/files/useSelection';
-import { endSelection, selectAllEntries, startSelection } from '@/store/selectionStore';
+import { endSelection, startSelection } from '@/store/selectionStore';
 import { formatByteSize } from '@/utils/format';
 
 interface SelectionHeaderProps {
@@ -14,7 +14,7 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({ listing, scopeName }: SelectionHeaderProps) {
-  const { entryCount, sizeBytes, areAllSelected } = useSelection(listing);
+  const { entryCount, sizeBytes, areAllSelected, selectAll } = useSelection(listing);
   return (
     <ScreenHeader
       title={`${entryCount.toLocaleString()} selected`}
@@ -25,7 +25,12 @@ export function SelectionHeader({ listing, scopeName }: SelectionHeaderProps) {
         areAllSelected ? (
           <IconButton icon={ListX} label="Deselect all" onPress={startSelection} />
         ) : (
-          <IconButton icon={ListChecks} label="Select all" onPress={selectAllEntries} />
+          <IconButton
+            icon={ListChecks}
+            label="Select all"
+            isDisabled={!listing.areTotalsExact}
+            onPress={selectAll}
+          />
         )
       }
     />
