@@ -6,3 +6,8 @@ declare module '*.jpg' {
   const asset: { uri: string };
   export default asset;
 }
+
+declare module '*.pdf' {
+  const uri: string;
+  export default uri;
+}

@@ -16,6 +16,7 @@ import { BrowserSqlConnection } from './BrowserSqlConnection';
 import { CanvasImageProcessor } from './CanvasImageProcessor';
 import { createSampleCamera } from './createSampleCamera';
 import { downloadFile } from './fileTransfer';
+import { PdfiumRenderer } from './PdfiumRenderer';
 import { createKeyValueStore } from './persistence';
 
 export type BrowserAdapters = Awaited<ReturnType<typeof createBrowserAdapters>>;
@@ -47,6 +48,7 @@ export async function createBrowserAdapters({ isCameraDenied, isOlderDevice }: S
     incomingFileSource: new FakeIncomingFileSource(),
     openKeychain,
     openKeychainLauncher: openKeychain,
+    pdfRenderer: new PdfiumRenderer(fileStore, imageProcessor),
     preferenceStore: createKeyValueStore('preferences'),
     purgeScheduler: new FakePurgeScheduler(fileStore),
     secretStore: createKeyValueStore('secrets'),

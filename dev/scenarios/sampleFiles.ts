@@ -1,4 +1,4 @@
-import type { SAMPLE_IMAGES } from '@dev/samples';
+import type { SAMPLE_IMAGES, SAMPLE_PDFS } from '@dev/samples';
 import type { TestKeys } from '@test/support/testKeys';
 
 type SampleImageName = keyof typeof SAMPLE_IMAGES;
@@ -6,7 +6,11 @@ type SampleImageName = keyof typeof SAMPLE_IMAGES;
 export interface SampleFile {
   /** Relative to the root of the default location. */
   path: string;
-  content: { image: SampleImageName } | { text: string } | { entries: SampleFile[] };
+  content:
+    | { image: SampleImageName }
+    | { pdf: keyof typeof SAMPLE_PDFS }
+    | { text: string }
+    | { entries: SampleFile[] };
   /** The default is the owner alone. */
   recipients?: (keyof TestKeys)[];
   /** The default is the owner. */
@@ -65,6 +69,12 @@ export const SAMPLE_FILES: SampleFile[] = [
     path: 'Tax 2026/Accountant copy.jpg.asc',
     content: { image: 'receipt' },
     recipients: ['accountant'],
+    signer: 'accountant',
+  },
+  {
+    path: 'Tax 2026/Tax return.pdf.gpg',
+    content: { pdf: 'taxReturn' },
+    recipients: ['owner', 'accountant'],
     signer: 'accountant',
   },
   { path: 'Health/Lab report.jpg.asc', content: { image: 'labResults' }, isFavorite: true },

@@ -1,7 +1,7 @@
 import { JSZip } from '@/services/archive/zip/JSZip';
 import type { Adapters } from '@/types/adapters';
 import { getBaseName, getParentPath, joinPath } from '@/utils/paths';
-import { fetchSampleBytes, SAMPLE_IMAGES } from '@dev/samples';
+import { fetchSampleBytes, SAMPLE_IMAGES, SAMPLE_PDFS } from '@dev/samples';
 import { encryptBytes, getTestKeys } from '@test/support/testKeys';
 
 import { SAMPLE_FILES, type SampleFile } from './sampleFiles';
@@ -10,6 +10,10 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 type SeedAdapters = Pick<Adapters, 'clock' | 'fileStore' | 'storagePaths'>;
+
+function getAsset(content: Extract<SampleFile['content'], { image: string } | { pdf: string }>) {
+  return 'pdf' in content ? SAMPLE_PDFS[content.pdf] : SAMPLE_IMAGES[content.image];
+}
 
 async function createStoredBytes({
   path,
@@ -23,8 +27,7 @@ async function createStoredBytes({
     return archive.generateAsync({ type: 'uint8array' });
   }
   const keys = await getTestKeys();
-  const plaintext =
-    'text' in content ? content.text : await fetchSampleBytes(SAMPLE_IMAGES[content.image]);
+  const plaintext = 'text' in content ? content.text : await fetchSampleBytes(getAsset(content));
   return encryptBytes(plaintext, {
     recipients: recipients.map((name) => keys[name]),
     signer: keys[signer],

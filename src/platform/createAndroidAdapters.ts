@@ -10,6 +10,7 @@ import { fileStore } from './fileStore';
 import { imageProcessor } from './imageProcessor';
 import { incomingFileSource } from './incomingFileSource';
 import { openKeychain, openKeychainLauncher } from './openKeychain';
+import { pdfRenderer } from './pdfRenderer';
 import { preferenceStore } from './preferenceStore';
 import { purgeScheduler } from './purgeScheduler';
 import { secretStore } from './secretStore';
@@ -32,6 +33,7 @@ export async function createAndroidAdapters(): Promise<Adapters> {
     incomingFileSource,
     openKeychain,
     openKeychainLauncher,
+    pdfRenderer,
     preferenceStore,
     purgeScheduler,
     secretStore,

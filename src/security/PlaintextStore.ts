@@ -131,6 +131,12 @@ export class PlaintextStore {
     }
   }
 
+  /** True while the app is unlocked and in the foreground, which the `viewer` area requires. */
+  isAppActive(): boolean {
+    const { isLocked, backgroundSinceMs } = this.state.getState();
+    return !isLocked && backgroundSinceMs === null;
+  }
+
   /** True after `BACKGROUND_TIMEOUT_MS` in the background. */
   hasTimedOut(): boolean {
     const { backgroundSinceMs } = this.state.getState();

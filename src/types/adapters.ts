@@ -1,6 +1,6 @@
 import type { DocumentStore, IncomingFileSource, ShareSheet, SystemPicker } from './documents';
 import type { FileStore, StoragePaths } from './fileStore';
-import type { Camera, ImageProcessor, PermissionStatus } from './imaging';
+import type { Camera, ImageProcessor, PdfRenderer, PermissionStatus } from './imaging';
 import type { OpenKeychainLauncher, OpenKeychainModule } from './openKeychain';
 
 export type SqlValue = string | number | null;
@@ -106,6 +106,7 @@ export interface Adapters {
   incomingFileSource: IncomingFileSource;
   openKeychain: OpenKeychainModule;
   openKeychainLauncher: OpenKeychainLauncher;
+  pdfRenderer: PdfRenderer;
   /** async-storage. */
   preferenceStore: KeyValueStore;
   purgeScheduler: PurgeScheduler;

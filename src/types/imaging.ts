@@ -32,6 +32,23 @@ export interface ImageProcessor {
   transformImage(sourcePath: string, transform: ImageTransform): Promise<ImageSize>;
 }
 
+export interface PageRequest {
+  /** Zero-based. */
+  pageIndex: number;
+  /** A path in internal storage whose directory exists. */
+  outputPath: string;
+  longEdgePixels: number;
+  /** 1 to 100. */
+  quality: number;
+}
+
+/** Parses natively. Each method rejects with `pdfPasswordRequired` or `pdfUnreadable` if that fails. */
+export interface PdfRenderer {
+  getPageCount(path: string): Promise<number>;
+  /** Writes one page as a JPEG with a white background. */
+  renderPage(path: string, request: PageRequest): Promise<ImageSize>;
+}
+
 /** An upright bitmap in native memory: about 48 MB at 12 megapixels, until it is released. */
 export interface CameraFrame extends ImageSize {
   saveImage(transform: ImageTransform): Promise<ImageSize>;

@@ -22,6 +22,7 @@ interface KnownFormat {
 
 export const CONTENT_SIGNATURE_BYTES = 512;
 export const GENERIC_MIME_TYPE = 'application/octet-stream';
+export const PDF_MIME_TYPE = 'application/pdf';
 
 const PDF_SIGNATURE = /^(\xef\xbb\xbf)?\s*%PDF-/;
 const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
@@ -47,7 +48,7 @@ const KNOWN_FORMATS: KnownFormat[] = [
   createPhotoFormat('image/webp', ['.webp'], /^RIFF.{4}WEBP/s),
   createPhotoFormat('image/avif', ['.avif'], /^.{4}ftyp(avi[fs]|mif1.{4,20}avif)/s),
   createPhotoFormat('image/heic', ['.heic', '.heif'], /^.{4}ftyp(he[iv][cx]|m[is]f1)/s),
-  { kind: 'document', mimeType: 'application/pdf', extensions: ['.pdf'], signature: PDF_SIGNATURE },
+  { kind: 'document', mimeType: PDF_MIME_TYPE, extensions: ['.pdf'], signature: PDF_SIGNATURE },
   { kind: 'zip', mimeType: 'application/zip', extensions: ['.zip'], signature: ZIP_SIGNATURE },
 ];
 

@@ -5,6 +5,7 @@ import { openNewNote } from '@/components/notes/openNewNote';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { ensureDirectoryPath } from '@/services/directories/createDirectory';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
+import { createTestPdf } from '@test/support/FakePdfRenderer';
 import { openRoute, renderApp, setAppState } from '@test/support/renderApp';
 import { findPlaintextPaths, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
@@ -38,14 +39,17 @@ function expectFileNames({ services }: TestContext, names: string[], directoryId
 test('opens the encrypted PDF that started the app, after a confirmation', async () => {
   const context = await createTestServices();
   const { owner, accountant } = context.keys;
-  const ciphertext = await encryptBytes('%PDF-1.7', { recipients: [owner], signer: accountant });
+  const ciphertext = await encryptBytes(createTestPdf(2), {
+    recipients: [owner],
+    signer: accountant,
+  });
   await shareFile(context, 'Return.pdf.gpg', ciphertext);
   await renderApp(context.services);
 
   await screen.findByRole('button', { name: /^Copy into App folder/ });
   await pressButton('Copy in');
 
-  expect(await screen.findByText('PDF document')).toBeOnTheScreen();
+  expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
   expect(await screen.findByText('Valid signature')).toBeOnTheScreen();
 });
 

@@ -122,7 +122,10 @@ test.each([
 
 test('hands a document to another app only after a confirmation', async () => {
   const { services, shareSheet } = await createTestServices();
-  await renderViewer(services, await addTestFile(services, 'Return.pdf', { content: '%PDF-1.7' }));
+  await renderViewer(
+    services,
+    await addTestFile(services, 'Letter.docx', { content: new Uint8Array(16) }),
+  );
 
   await pressButton('Open in another app');
   expect(shareSheet.openedFiles).toEqual([]);

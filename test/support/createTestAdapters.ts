@@ -22,6 +22,7 @@ import { addSampleKeys } from '@dev/scenarios/sampleKeys';
 
 import { FakeCamera } from './FakeCamera';
 import { FakeImageProcessor } from './FakeImageProcessor';
+import { FakePdfRenderer } from './FakePdfRenderer';
 import { NodeFileStore } from './NodeFileStore';
 
 export interface TestAdapterOptions<Store extends FileStore = MemoryFileStore> {
@@ -68,6 +69,7 @@ export async function createTestAdapters<Store extends FileStore = MemoryFileSto
     incomingFileSource: new FakeIncomingFileSource(),
     openKeychain,
     openKeychainLauncher: openKeychain,
+    pdfRenderer: new FakePdfRenderer(fileStore),
     preferenceStore: new MemoryKeyValueStore(),
     purgeScheduler: new FakePurgeScheduler(fileStore),
     secretStore: new MemoryKeyValueStore(),

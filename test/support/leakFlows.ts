@@ -20,12 +20,11 @@ import { createImportBatch } from '@/services/transfer/createImportBatch';
 import { exportToDirectory, exportToSaveTarget } from '@/services/transfer/exportFile';
 import { importFile } from '@/services/transfer/importFile';
 import { shareFile } from '@/services/transfer/shareFile';
-import { ContentLoader } from '@/services/viewer/ContentLoader';
 import { openInOtherApp } from '@/services/viewer/openInOtherApp';
 import { selectFile } from '@/utils/selection';
-import { waitForState } from '@/utils/waitForState';
 
 import type { TestContext } from './createTestServices';
+import { createTestPdf } from './FakePdfRenderer';
 import { addDetachedSignature, switchOwnerKey } from './fileCryptography';
 import type { LeakScanner } from './LeakScanner';
 import { buildZip, createTestExtraction } from './testArchives';
@@ -38,6 +37,7 @@ import { addTestDraft, loadNoteFile, saveNoteChanges } from './testNotes';
 import { concatBytes } from './testPackets';
 import { sendTestFiles } from './testSend';
 import { restoreAllEntries, trashEntry } from './testTrash';
+import { viewFile } from './viewFile';
 
 type FlowFixture = Awaited<ReturnType<typeof createFlowFixture>>;
 
@@ -90,15 +90,6 @@ function queueSaveTarget({ systemPicker }: TestContext, signal: AbortSignal): vo
   if (!signal.aborted) systemPicker.queueSaveTarget();
 }
 
-async function viewFile({ file, services }: FlowFixture) {
-  const loader = new ContentLoader(services);
-  loader.requestFiles([file.id]);
-  await waitForState(loader.state, ({ resultsByFileId }) => resultsByFileId.has(file.id));
-  const result = loader.state.getState().resultsByFileId.get(file.id);
-  await loader.releaseFiles();
-  if (result?.status === 'failed') throw result.error;
-}
-
 function createSendFlow(format: SendFormat, destination: SendDestination): LeakFlow {
   return {
     name: `send with format=${format} to ${destination}`,
@@ -135,6 +126,13 @@ export const LEAK_FLOWS: LeakFlow[] = [
     name: 'view with the image cache',
     retainedArea: 'imageCache',
     prepareFlow: ({ services }) => services.settingsStore.updateSettings({ imageCache: true }),
+    runFlow: viewFile,
+  },
+  {
+    name: 'view a PDF',
+    async prepareFlow(fixture) {
+      fixture.file = await addTestFile(fixture.services, 'Tax.pdf', { content: createTestPdf(3) });
+    },
     runFlow: viewFile,
   },
   { name: 'rename', runFlow: ({ file, services }) => renameFile(services, file.id, 'Rent') },

@@ -9,7 +9,7 @@ import { Icon } from '@/components/primitives/Icon';
 import { PrivateImage } from '@/components/primitives/PrivateImage';
 import { Text } from '@/components/primitives/Text';
 import { TONES, type Tone } from '@/constants/colors';
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useThumbnailUri } from '@/hooks/files/useThumbnailUri';
 import type { FileEntry, FileKind } from '@/types/files';
@@ -43,13 +43,18 @@ export function FileThumbnail({ file, size = SIZES.rowThumbnail }: FileThumbnail
           uri={uri}
           recyclingKey={file.thumbnailId}
           contentFit="cover"
+          contentPosition={file.kind === 'document' ? 'top' : 'center'}
           style={StyleSheet.absoluteFill}
         />
       ) : (
         <Icon icon={icon} tone={tone} size={size === '100%' ? 'xxl' : 'lg'} />
       )}
-      {!uri && typeLabel !== '' && (
-        <Text variant="badge" maxFontSizeMultiplier={1}>
+      {typeLabel !== '' && (
+        <Text
+          variant="badge"
+          maxFontSizeMultiplier={1}
+          style={uri !== null && [styles.imageLabel, { backgroundColor }]}
+        >
           {typeLabel.toUpperCase()}
         </Text>
       )}
@@ -64,5 +69,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.tile,
     overflow: 'hidden',
+  },
+  imageLabel: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xxs,
+    borderTopLeftRadius: RADII.badge,
   },
 });

@@ -1,4 +1,3 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -15,13 +14,13 @@ import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { findSignedFile } from '@/services/files/attachments';
 import { importPublicKey } from '@/services/keys/importPublicKey';
 import { withFileContent } from '@/services/verification/fileContent';
-import { openInOtherApp } from '@/services/viewer/openInOtherApp';
 import { REOPEN_OPTIONS, type ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
 import { isSignatureName } from '@/utils/attachmentNames';
+import { getUserMessage, hasErrorCode } from '@/utils/errors';
 
-import { confirmOpenInOtherApp } from './confirmOpenInOtherApp';
 import { FileDetails } from './FileDetails';
+import { OpenInOtherAppButton } from './OpenInOtherAppButton';
 import { StatusCard } from './StatusCard';
 
 interface DocumentProps {
@@ -69,24 +68,29 @@ function SignatureSummary({ file }: DocumentProps) {
   );
 }
 
-function DocumentSummary({ file, content }: DocumentProps) {
-  const services = useServices();
-  const typeName = content.contentType.extension.slice(1).toUpperCase();
-  const documentTitle = typeName ? `${typeName} document` : 'Document';
-  const isNested = content.openPgpType === 'encrypted' || content.openPgpType === 'unencrypted';
-  const title = isNested ? 'OpenPGP message inside this file' : documentTitle;
-
-  async function confirmOpening() {
-    if (await confirmOpenInOtherApp()) await openInOtherApp(services, file.id, REOPEN_OPTIONS);
+function describeDocument({ contentType, openPgpType, pdfError }: ViewerContent) {
+  if (pdfError) {
+    const message = hasErrorCode(pdfError, 'pdfPasswordRequired')
+      ? 'You need another app to enter it.'
+      : 'It is damaged or in a format that this phone cannot show.';
+    return { tone: 'warning', title: getUserMessage(pdfError), message } as const;
   }
+  const typeName = contentType.extension.slice(1).toUpperCase();
+  const documentTitle = typeName ? `${typeName} document` : 'Document';
+  const isNested = openPgpType === 'encrypted' || openPgpType === 'unencrypted';
+  const title = isNested ? 'OpenPGP message inside this file' : documentTitle;
+  return { title, message: 'You need another app to read it.' };
+}
 
+function DocumentSummary({ file, content }: DocumentProps) {
+  const description = describeDocument(content);
   if (file.sigStatus === 'invalid') {
     const message = 'It failed its check, so Sealfolio does not hand it to another app.';
-    return <EmptyState icon={FileText} tone="error" title={title} message={message} />;
+    return <EmptyState icon={FileText} tone="error" title={description.title} message={message} />;
   }
   return (
-    <EmptyState icon={FileText} title={title} message="You need another app to read it.">
-      <Button label="Open in another app" icon={ExternalLink} onPress={confirmOpening} />
+    <EmptyState icon={FileText} {...description}>
+      <OpenInOtherAppButton file={file} />
     </EmptyState>
   );
 }

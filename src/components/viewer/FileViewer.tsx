@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/primitives/Screen';
@@ -8,7 +9,8 @@ import { useContentLoader } from '@/hooks/viewer/useContentLoader';
 import { DecryptionSpinner } from './DecryptionSpinner';
 import { DocumentView } from './DocumentView';
 import { OpenFailure } from './OpenFailure';
-import type { PagingProps } from './pagingActions';
+import { getPhotoPaging, type PagingProps } from './pagingActions';
+import { PdfView } from './PdfView';
 import { PhotoPager } from './PhotoPager';
 import { StatusCard } from './StatusCard';
 import { SwipeArea } from './SwipeArea';
@@ -21,11 +23,13 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
   const { loader, resultsByFileId } = useContentLoader(position);
   const result = resultsByFileId.get(file.id);
   const content = result?.status === 'loaded' ? result : null;
+  // Held here, because `PdfView` unmounts in the background and on lock.
+  const [pageIndex, setPageIndex] = useState(0);
 
   function renderBody() {
     if (result?.status === 'failed') {
       return (
-        <SwipeArea position={position} onMoveToIndex={onMoveToIndex}>
+        <SwipeArea paging={getPhotoPaging({ position, onMoveToIndex })}>
           <OpenFailure
             file={file}
             error={result.error}
@@ -53,8 +57,11 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
       const pathname = file.kind === 'note' ? '/note' : '/archive';
       return <Redirect href={{ pathname, params: { fileId: file.id } }} />;
     }
-    if (content?.file.kind === file.kind) return <DocumentView file={file} content={content} />;
-    return <DecryptionSpinner />;
+    if (content?.file.kind !== file.kind) return <DecryptionSpinner />;
+    if (content.pageCount === 0) return <DocumentView file={file} content={content} />;
+    return (
+      <PdfView file={file} content={content} pageIndex={pageIndex} onMoveToIndex={setPageIndex} />
+    );
   }
 
   return (

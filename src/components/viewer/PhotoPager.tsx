@@ -1,15 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { useGalleryRange } from '@/hooks/viewer/useGalleryRange';
 import type { LoadResult } from '@/services/viewer/ContentLoader';
 import type { ViewerContent } from '@/services/viewer/viewerContent';
 import { getFileAtIndex } from '@/services/viewer/ViewerCursor';
-import { getDisplayName } from '@/utils/attachmentNames';
 
-import { getPagingActionProps, type PagingProps } from './pagingActions';
+import { getPhotoPaging, type PagingProps } from './pagingActions';
 import { PhotoPage } from './PhotoPage';
-import { StableGallery } from './StableGallery';
+import { ZoomPager, type PageLayout } from './ZoomPager';
 
 interface PhotoPagerProps extends PagingProps {
   resultsByFileId: ReadonlyMap<string, LoadResult>;
@@ -22,45 +17,25 @@ export function PhotoPager({
   onMoveToIndex,
   onDecodeFailure,
 }: PhotoPagerProps) {
-  const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
-  const [isZoomed, setIsZoomed] = useState(false);
-  const { rangeKey, firstIndex, galleryProps } = useGalleryRange(position, onMoveToIndex);
-
-  function renderPage(galleryIndex: number) {
-    const file = getFileAtIndex(position, firstIndex + galleryIndex);
+  function renderPage(index: number, layout: PageLayout) {
+    const file = getFileAtIndex(position, index);
     if (!file) return null;
     return (
       <PhotoPage
         key={file.id}
+        {...layout}
         file={file}
         result={resultsByFileId.get(file.id)}
-        containerSize={containerSize}
-        isZoomed={isZoomed && file === position.file}
         onDecodeFailure={onDecodeFailure}
       />
     );
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={getDisplayName(position.file.name)}
-      aria-busy={!resultsByFileId.has(position.file.id)}
-      {...getPagingActionProps({ position, onMoveToIndex })}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setContainerSize({ width: layout.width, height: layout.height })
-      }
-      style={styles.pager}
-    >
-      <StableGallery
-        key={rangeKey}
-        {...galleryProps}
-        renderPage={renderPage}
-        onZoomChange={setIsZoomed}
-      />
-    </View>
+    <ZoomPager
+      paging={getPhotoPaging({ position, onMoveToIndex })}
+      isLoading={!resultsByFileId.has(position.file.id)}
+      renderPage={renderPage}
+    />
   );
 }
-
-const styles = StyleSheet.create({ pager: { flex: 1 } });

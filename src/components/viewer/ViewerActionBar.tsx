@@ -42,12 +42,11 @@ export function ViewerActionBar({ file, result }: ViewerActionBarProps) {
   if (file.trashedAt !== null) return <ActionBar actions={bindActions(TRASH_ACTIONS.barActions)} />;
 
   const hasFailed = result?.status === 'failed' || file.sigStatus === 'invalid';
-  const hasDecryptedPhoto =
-    file.encrypted && result?.status === 'loaded' && result.plaintextPath !== null;
+  const content = result?.status === 'loaded' ? result : null;
   const moreAction = {
     label: 'More',
     icon: Ellipsis,
-    onPress: () => showViewerActions(services, file, { hasDecryptedPhoto, closeViewer }),
+    onPress: () => showViewerActions(services, file, { content, closeViewer }),
   };
   const actions = bindActions(hasFailed ? FAILED_FILE_ACTIONS : OPENED_FILE_ACTIONS);
   return <ActionBar actions={[...actions, moreAction]} />;

@@ -5,12 +5,16 @@ import { FILE_ACTIONS } from '@/components/files/actions/fileActions';
 import { showActionSheet } from '@/components/files/actions/showActionSheet';
 import type { Services } from '@/services/Services';
 import { deleteRetainedCopies, hasOtherAppCopy } from '@/services/viewer/retainedCopies';
+import type { ViewerContent } from '@/services/viewer/viewerContent';
 import { showToast } from '@/store/toastStore';
 import type { FileEntry } from '@/types/files';
 import { selectFile } from '@/utils/selection';
 
+import { openInOtherAppAction } from './openInOtherAppAction';
+
 interface ViewerActionOptions {
-  hasDecryptedPhoto: boolean;
+  /** Null unless the file has opened. */
+  content: ViewerContent | null;
   closeViewer: () => void;
 }
 
@@ -33,10 +37,12 @@ function createDeletePlainCopyAction(closeViewer: () => void): FileAction {
 export async function showViewerActions(
   services: Services,
   file: FileEntry,
-  { hasDecryptedPhoto, closeViewer }: ViewerActionOptions,
+  { content, closeViewer }: ViewerActionOptions,
 ): Promise<boolean> {
-  const hasPlainCopy = hasDecryptedPhoto || (await hasOtherAppCopy(services, file.id));
+  const isDecrypted = file.encrypted && Boolean(content?.plaintextPath);
+  const hasPlainCopy = isDecrypted || (await hasOtherAppCopy(services, file.id));
   const rowActions = [
+    ...(content?.pageCount ? [openInOtherAppAction] : []),
     ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => !isDestructive),
     ...(hasPlainCopy ? [createDeletePlainCopyAction(closeViewer)] : []),
     ...FILE_ACTIONS.rowActions.filter(({ isDestructive }) => isDestructive),

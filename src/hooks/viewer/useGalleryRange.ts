@@ -1,25 +1,24 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
-import type { ViewerPosition } from '@/services/viewer/ViewerCursor';
-
 const RANGE_RADIUS = 100;
 
 /**
- * Connects `Gallery` to `position`. `Gallery` iterates over all its data on each render, so it gets
- * a bounded range of indexes and must be remounted, by `rangeKey`, when the position reaches an end.
+ * Connects `Gallery` to `index`. `Gallery` iterates over all its data on each render, so it gets
+ * a bounded range of indexes and must be remounted, by `rangeKey`, when `index` reaches an end.
  */
 export function useGalleryRange(
-  { index, fileCount }: ViewerPosition,
+  index: number,
+  itemCount: number,
   onMoveToIndex: (index: number) => void,
 ) {
   const [centerIndex, setCenterIndex] = useState(index);
   if (Math.abs(index - centerIndex) >= RANGE_RADIUS) setCenterIndex(index);
   const firstIndex = Math.max(0, centerIndex - RANGE_RADIUS);
-  const pageCount = Math.min(fileCount, centerIndex + RANGE_RADIUS + 1) - firstIndex;
+  const pageCount = Math.min(itemCount, centerIndex + RANGE_RADIUS + 1) - firstIndex;
   const galleryRef = useRef<GalleryRefType>(null);
   const visibleIndexRef = useRef(index);
-  /** Indexes that the user has swiped to and that `position` has yet to reach. */
+  /** Indexes that the user has swiped to and that `index` has yet to reach. */
   const pendingIndexesRef = useRef<number[]>([]);
 
   useEffect(() => {

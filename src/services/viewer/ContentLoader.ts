@@ -44,7 +44,7 @@ export class ContentLoader {
     const { database, plaintextStore } = this.dependencies;
     const removeDatabaseListener = database.addChangeListener(() => this.scheduleLoad());
     const removeStateListener = plaintextStore.state.subscribe((state, previousState) => {
-      if (!this.isAppActive() || state.purgeCount !== previousState.purgeCount) {
+      if (!plaintextStore.isAppActive() || state.purgeCount !== previousState.purgeCount) {
         void this.discardResults(({ status }) => status === 'loaded');
       }
       this.scheduleLoad();
@@ -95,18 +95,13 @@ export class ContentLoader {
     this.state.setState({ resultsByFileId: new Map(this.getResults()).set(fileId, result) });
   }
 
-  private isAppActive(): boolean {
-    const { isLocked, backgroundSinceMs } = this.dependencies.plaintextStore.state.getState();
-    return !isLocked && backgroundSinceMs === null;
-  }
-
   private scheduleLoad(): void {
     if (this.loadQueue.pendingCount === 0) void this.loadQueue(() => this.loadNextFile());
   }
 
   private async loadNextFile(): Promise<void> {
     await this.discardChangedResults();
-    if (!this.isAppActive()) return;
+    if (!this.dependencies.plaintextStore.isAppActive()) return;
     const { isPromptAllowed } = this;
     this.isPromptAllowed = false;
     if (isPromptAllowed) void this.discardResults(isAwaitingPrompt);
@@ -141,7 +136,7 @@ export class ContentLoader {
   }
 
   private canShow({ plaintextPath }: ViewerContent): boolean {
-    return plaintextPath === null || this.isAppActive();
+    return plaintextPath === null || this.dependencies.plaintextStore.isAppActive();
   }
 
   private scheduleThumbnail({ file, plaintextPath }: ViewerContent): void {

@@ -1,5 +1,7 @@
 import { readMessageHeader } from '@/security/packets/messageHeader';
 import type { FileEntry } from '@/types/files';
+import { PDF_MIME_TYPE } from '@/utils/contentTypes';
+import { hasErrorCode } from '@/utils/errors';
 import { waitForState } from '@/utils/waitForState';
 
 import type { CryptoDependencies, Services } from '../Services';
@@ -7,11 +9,24 @@ import type { OpenOptions } from '../verification/checkFile';
 import { withFileContent, type FileContent } from '../verification/fileContent';
 import type { ViewerContent } from './viewerContent';
 
-export type ViewerDependencies = CryptoDependencies & Pick<Services, 'imageCache'>;
+export type ViewerDependencies = CryptoDependencies & Pick<Services, 'imageCache' | 'pdfRenderer'>;
 
 /** A cache hit skips verification, so a photo whose status needs another check is not cached. */
-function isCacheable({ settingsStore }: ViewerDependencies, { sigStatus }: FileEntry): boolean {
-  return settingsStore.getSettings().imageCache && (sigStatus === 'valid' || sigStatus === 'none');
+function isCacheable(
+  { settingsStore }: ViewerDependencies,
+  { kind, sigStatus }: FileEntry,
+): boolean {
+  const isStatusFinal = sigStatus === 'valid' || sigStatus === 'none';
+  return settingsStore.getSettings().imageCache && kind === 'photo' && isStatusFinal;
+}
+
+async function inspectPdf({ pdfRenderer }: ViewerDependencies, path: string) {
+  try {
+    return { pageCount: await pdfRenderer.getPageCount(path) };
+  } catch (error) {
+    if (!hasErrorCode(error, 'pdfPasswordRequired', 'pdfUnreadable')) throw error;
+    return { pageCount: 0, pdfError: error };
+  }
 }
 
 async function retainContent(
@@ -21,8 +36,11 @@ async function retainContent(
   const { cryptoProvider, fileStore, imageCache, plaintextStore } = dependencies;
   const header = file.kind === 'document' ? await readMessageHeader(fileStore, contentPath) : null;
   const encryption = decryption?.encryption ?? 'none';
-  const content = { file, contentType, encryption, openPgpType: header?.type ?? null };
-  if (file.kind !== 'photo' || !decryption) return { ...content, plaintextPath: null };
+  const isPdf = contentType.mimeType === PDF_MIME_TYPE;
+  const pdfState = isPdf ? await inspectPdf(dependencies, contentPath) : { pageCount: 0 };
+  const content = { file, contentType, encryption, openPgpType: header?.type ?? null, ...pdfState };
+  const isDisplayable = file.kind === 'photo' || content.pageCount > 0;
+  if (!isDisplayable || !decryption) return { ...content, plaintextPath: null };
 
   // A prompt's result can arrive before the app is active again. Discarding it would repeat the
   // prompt, and the `viewer` area must stay empty in the background.
@@ -35,8 +53,8 @@ async function retainContent(
 }
 
 /**
- * Decrypts and verifies a file. Only a photo's plaintext is kept. Returns null, and keeps nothing,
- * if `isRequested` is false by the time the decryption ends.
+ * Decrypts and verifies a file, and keeps the plaintext of a photo or a readable PDF. Returns null,
+ * and keeps nothing, if `isRequested` is false by the time the decryption ends.
  */
 export async function loadContent(
   dependencies: ViewerDependencies,

@@ -15,8 +15,12 @@ export interface ViewerContent {
   /** Set for a document, whose content may itself be a key or a signature. */
   openPgpType: MessageHeader['type'] | null;
   encryption: DecryptResult['encryption'];
-  /** The decrypted photo. Null for other kinds and for a photo that is stored as plaintext. */
+  /** The decrypted photo or readable PDF. Null for other content, and if it is stored as plaintext. */
   plaintextPath: string | null;
+  /** Zero unless the content is a readable PDF. */
+  pageCount: number;
+  /** Why a PDF is not readable. */
+  pdfError?: unknown;
 }
 
 /** True if both entries describe the same stored bytes. Null stands for a deleted file. */

@@ -46,7 +46,7 @@ describe('plaintext lifetime', () => {
     expect(await findPlaintextPaths(services)).toHaveLength(1);
   });
 
-  test('keeps no plaintext of a document', async () => {
+  test('keeps no plaintext of a document that it cannot show', async () => {
     const { services, loader, waitForResult } = await createTestLoader();
     const file = await addTestFile(services, 'Return.pdf', { content: '%PDF-1.7 income' });
 

@@ -1,0 +1,78 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/primitives/Button';
+import { EmptyState } from '@/components/primitives/EmptyState';
+import { SPACING } from '@/constants/layout';
+import { usePdfPageLoader } from '@/hooks/viewer/usePdfPageLoader';
+import type { ViewerContent } from '@/services/viewer/viewerContent';
+import type { FileEntry } from '@/types/files';
+import { getUserMessage, hasErrorCode } from '@/utils/errors';
+
+import { OpenInOtherAppButton } from './OpenInOtherAppButton';
+import { formatPageLabel, PageBar } from './PageBar';
+import type { Paging } from './pagingActions';
+import { PdfPage } from './PdfPage';
+import { StatusCard } from './StatusCard';
+import { SwipeArea } from './SwipeArea';
+import { ZoomPager } from './ZoomPager';
+
+interface PdfViewProps {
+  file: FileEntry;
+  content: ViewerContent;
+  pageIndex: number;
+  onMoveToIndex: (pageIndex: number) => void;
+}
+
+/** A swipe turns the page, because `ViewerCursor` gives a document no neighboring files. */
+export function PdfView({ file, content, pageIndex, onMoveToIndex }: PdfViewProps) {
+  const { pageCount } = content;
+  // The file can be replaced by a shorter one while it is open.
+  const index = Math.min(pageIndex, pageCount - 1);
+  const { loader, resultsByIndex } = usePdfPageLoader(content, index);
+  const result = resultsByIndex.get(index);
+  const label = formatPageLabel(index, pageCount);
+  const paging: Paging = { label, itemName: 'page', index, itemCount: pageCount, onMoveToIndex };
+
+  function renderFailure(error: unknown) {
+    const message = hasErrorCode(error, 'pdfUnreadable')
+      ? 'It is probably damaged.'
+      : getUserMessage(error);
+    return (
+      <SwipeArea paging={paging}>
+        <ScrollView aria-live="polite" contentContainerStyle={styles.failure}>
+          <EmptyState icon={FileX} tone="warning" title="This page did not open." message={message}>
+            <OpenInOtherAppButton file={file} />
+            <Button label="Try again" variant="text" onPress={() => loader.retryPage(index)} />
+          </EmptyState>
+        </ScrollView>
+      </SwipeArea>
+    );
+  }
+
+  return (
+    <>
+      {result?.status === 'failed' ? (
+        renderFailure(result.error)
+      ) : (
+        <ZoomPager
+          paging={paging}
+          isLoading={!result}
+          renderPage={(itemIndex, layout) => (
+            <PdfPage {...layout} result={resultsByIndex.get(itemIndex)} />
+          )}
+        />
+      )}
+      <View style={styles.pageBar}>{pageCount > 1 && <PageBar {...paging} />}</View>
+      <View style={styles.statusCard}>
+        <StatusCard file={file} content={content} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { flexGrow: 1 },
+  pageBar: { minHeight: SPACING.md },
+  statusCard: { paddingHorizontal: SPACING.screen },
+});
