@@ -6,6 +6,8 @@ import { createTestServices } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
 import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
+import { encryptBytes } from '@test/support/testKeys';
+import { concatBytes } from '@test/support/testPackets';
 import {
   pressButton,
   pressControl,
@@ -89,6 +91,26 @@ test.each(['Copy out', 'Share'])('%s sends no plaintext without consent', async 
 
   expect([...shareSheet.sharedFiles, ...systemPicker.saveTargets]).toEqual([]);
 });
+
+test.each(['Copy out', 'Share'])(
+  '%s delivers a partly encrypted file after consent',
+  async (actionLabel) => {
+    const { services, documentStore, keys, shareSheet, systemPicker } = await createTestServices();
+    const message = await encryptBytes(createTestImage(), { recipients: [keys.owner] });
+    await addExternalFile(services, 'Lease.jpg.gpg', concatBytes(message, 'Footer'));
+    const copyFromPath = jest.spyOn(documentStore, 'copyFromPath');
+    systemPicker.queueSaveTarget();
+    await renderApp(services);
+
+    await runEntryAction(/^Lease,/, actionLabel);
+    await screen.findByText(/Part of “Lease.jpg.gpg” is damaged or not encrypted/);
+    await pressButton(`${actionLabel} unencrypted`);
+
+    await waitFor(() =>
+      expect([...shareSheet.sharedFiles, ...copyFromPath.mock.calls]).toHaveLength(1),
+    );
+  },
+);
 
 test('offers a public key that is copied in to the key manager', async () => {
   const { services, documentStore, keys, systemPicker } = await createTestServices();

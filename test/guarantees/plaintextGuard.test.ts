@@ -4,6 +4,7 @@ import { exportToDirectory, exportToSaveTarget } from '@/services/transfer/expor
 import { importFile } from '@/services/transfer/importFile';
 import { shareFile } from '@/services/transfer/shareFile';
 import type { FileEntry } from '@/types/files';
+import { OperationCanceled } from '@/utils/errors';
 import type { TestContext } from '@test/support/createTestServices';
 import { LeakScanner } from '@test/support/LeakScanner';
 import { buildZip } from '@test/support/testArchives';
@@ -89,11 +90,29 @@ describe.each([
     expect(await scanner.findLeaks()).toEqual([]);
   });
 
+  test.each([
+    ['Share', shareFile],
+    ['Copy out', exportToSaveTarget],
+  ])('stays in the app if the user declines its %s', async (_, exportFile) => {
+    const result = exportFile(context.services, file, async () => false);
+
+    await expect(result).rejects.toBeInstanceOf(OperationCanceled);
+    expect(await scanner.findLeaks()).toEqual([]);
+  });
+
   test('never reaches the backup drive', async () => {
     await backUpToDrive(context);
 
     expect(await scanner.findLeaks()).toEqual([]);
   });
+});
+
+test('a confirmed Share of plaintext after a message stages no copy', async () => {
+  const file = await scanMixedFile(false);
+
+  await shareFile(context.services, file, async () => true);
+
+  expect(context.shareSheet.sharedFiles).toMatchObject([{ path: file.path }]);
 });
 
 test('plaintext that the index lists as encrypted cannot move to a shared location', async () => {

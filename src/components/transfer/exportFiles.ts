@@ -14,7 +14,7 @@ import type { FileSelection } from '@/types/files';
 import { formatCount } from '@/utils/format';
 import { getSingleFile } from '@/utils/selection';
 
-import { confirmPlaintextExport } from './confirmPlaintextExport';
+import { confirmPlaintextExport, confirmUnexpectedPlaintext } from './confirmPlaintextExport';
 
 const BATCH_TEXT = {
   progressTitle: 'Copying out',
@@ -22,12 +22,16 @@ const BATCH_TEXT = {
   describeResults: (results: unknown[]) => `${formatCount(results.length, 'file')} copied out`,
 };
 
+function confirmPlaintext(name: string): Promise<boolean> {
+  return confirmUnexpectedPlaintext(name, 'Copy out');
+}
+
 async function copyToSaveTarget(services: Services, file: ExportSource): Promise<boolean> {
   if (!(await confirmPlaintextExport([file], 'Copy out'))) return false;
   const { results } = await runBatchAction({
     ...BATCH_TEXT,
     items: [file],
-    operation: (item) => exportToSaveTarget(services, item),
+    operation: (item) => exportToSaveTarget(services, item, confirmPlaintext),
   });
   return results.length > 0;
 }
@@ -48,7 +52,7 @@ async function copyToDirectory(services: Services, content: ExportContent): Prom
   await runBatchAction({
     ...BATCH_TEXT,
     items,
-    operation: (item) => exportToDirectory(services, item),
+    operation: (item) => exportToDirectory(services, item, confirmPlaintext),
   });
   return true;
 }

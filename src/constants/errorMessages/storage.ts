@@ -7,7 +7,8 @@ export const STORAGE_MESSAGES = {
   fileInvalid: 'This file failed its check. It may have been changed.',
   diskFull: 'There is not enough free space. Free some and try again.',
   storageFailed: 'The storage could not be read or written.',
-  plaintextNotAllowed: 'This file is not encrypted, so it cannot go where other apps can read it.',
+  plaintextNotAllowed:
+    'This file is not encrypted or is damaged, so it cannot go where other apps can read it.',
   plaintextUnconfirmed:
     'A file that is not encrypted appeared here in the meantime. Refresh the list and delete again.',
   plaintextPurged: 'Plain copies were removed before this finished. Try again.',

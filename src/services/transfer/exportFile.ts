@@ -1,7 +1,8 @@
-import { guardPlaintext } from '@/services/files/guardPlaintext';
 import type { Services } from '@/services/Services';
 import type { FileEntry } from '@/types/files';
 import { ignoreFailure, OperationCanceled } from '@/utils/errors';
+
+import { guardExport, type ConfirmPlaintext } from './guardExport';
 
 type Dependencies = Pick<Services, 'documentStore' | 'fileStore'>;
 
@@ -18,15 +19,20 @@ export interface ExportItem extends ExportSource {
   directoryUri: string;
 }
 
-/** A provider's write is not atomic, so a failure deletes the partial document. */
+/**
+ * A provider's write is not atomic, so a failure deletes the partial document. Returns `source` as
+ * the user confirmed it.
+ */
 async function writeDocument(
   { documentStore, fileStore }: Dependencies,
   source: ExportSource,
   uri: string,
-): Promise<void> {
+  confirmPlaintext?: ConfirmPlaintext,
+): Promise<ExportSource> {
   try {
-    await guardPlaintext(fileStore, source, { isPlaintextAllowed: source.containsPlaintext });
+    const containsPlaintext = await guardExport(fileStore, source, confirmPlaintext);
     await documentStore.copyFromPath(source.path, uri);
+    return { ...source, containsPlaintext };
   } catch (error) {
     // A removed drive fails the deletion too, and the first error names the cause.
     await ignoreFailure(documentStore.deleteDocument(uri));
@@ -41,25 +47,27 @@ async function writeDocument(
 export async function exportToSaveTarget(
   dependencies: Dependencies & Pick<Services, 'systemPicker'>,
   source: ExportSource,
+  confirmPlaintext?: ConfirmPlaintext,
 ): Promise<void> {
   const uri = await dependencies.systemPicker.pickSaveTarget(source.name);
   if (uri === null) throw new OperationCanceled();
-  await writeDocument(dependencies, source, uri);
+  await writeDocument(dependencies, source, uri, confirmPlaintext);
 }
 
 /** The copy gets its name only when it is complete, unless the provider cannot rename. */
 export async function exportToDirectory(
   dependencies: Dependencies,
   item: ExportItem,
+  confirmPlaintext?: ConfirmPlaintext,
 ): Promise<void> {
   const { documentStore } = dependencies;
   const { directoryUri, name } = item;
   const temporaryUri = await documentStore.createFile(directoryUri, PARTIAL_EXPORT_NAME);
-  await writeDocument(dependencies, item, temporaryUri);
+  const source = await writeDocument(dependencies, item, temporaryUri, confirmPlaintext);
   try {
     await documentStore.renameDocument(temporaryUri, name, directoryUri);
   } catch {
     await ignoreFailure(documentStore.deleteDocument(temporaryUri));
-    await writeDocument(dependencies, item, await documentStore.createFile(directoryUri, name));
+    await writeDocument(dependencies, source, await documentStore.createFile(directoryUri, name));
   }
 }

@@ -1,4 +1,3 @@
-import { guardPlaintext } from '@/services/files/guardPlaintext';
 import { readContentType } from '@/services/files/inspectFile';
 import { getStagingDirectory } from '@/services/files/staging';
 import type { Services, StorageDependencies } from '@/services/Services';
@@ -6,6 +5,8 @@ import { assertIntact } from '@/services/verification/assertIntact';
 import type { FileEntry } from '@/types/files';
 import { GENERIC_MIME_TYPE } from '@/utils/contentTypes';
 import { joinPath } from '@/utils/paths';
+
+import { guardExport, type ConfirmPlaintext } from './guardExport';
 
 type Dependencies = StorageDependencies & Pick<Services, 'shareSheet'>;
 
@@ -27,11 +28,15 @@ async function createStagedCopy(dependencies: Dependencies, file: FileEntry): Pr
  * Offers the stored bytes to other apps. The receiver may read them after the user has moved or
  * deleted `file`, so it gets a copy. Plaintext is not copied: no copy of it may stay that long.
  */
-export async function shareFile(dependencies: Dependencies, file: FileEntry): Promise<void> {
+export async function shareFile(
+  dependencies: Dependencies,
+  file: FileEntry,
+  confirmPlaintext?: ConfirmPlaintext,
+): Promise<void> {
   const { fileStore, shareSheet } = dependencies;
-  await guardPlaintext(fileStore, file, { isPlaintextAllowed: file.containsPlaintext });
+  const containsPlaintext = await guardExport(fileStore, file, confirmPlaintext);
   await assertIntact(dependencies, file.id);
-  const path = file.containsPlaintext ? file.path : await createStagedCopy(dependencies, file);
+  const path = containsPlaintext ? file.path : await createStagedCopy(dependencies, file);
   const mimeType = file.encrypted
     ? GENERIC_MIME_TYPE
     : (await readContentType(fileStore, path, file.name)).mimeType;

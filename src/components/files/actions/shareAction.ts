@@ -1,6 +1,9 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { confirmPlaintextExport } from '@/components/transfer/confirmPlaintextExport';
+import {
+  confirmPlaintextExport,
+  confirmUnexpectedPlaintext,
+} from '@/components/transfer/confirmPlaintextExport';
 import { refreshFile } from '@/services/scan/reconcileFiles';
 import { shareFile } from '@/services/transfer/shareFile';
 import { getSingleFile } from '@/utils/selection';
@@ -17,7 +20,7 @@ export const shareAction: FileAction = {
     if (!selectedFile) return false;
     const file = await refreshFile(services, selectedFile.id);
     if (!(await confirmPlaintextExport([file], 'Share'))) return false;
-    await shareFile(services, file);
+    await shareFile(services, file, (name) => confirmUnexpectedPlaintext(name, 'Share'));
     return true;
   },
 };
