@@ -72,6 +72,11 @@ function readLegacyFormatLength(bytes: Uint8Array, offset: number, lengthType: n
   return { fieldBytes, bodyBytes: readUint(bytes, offset, fieldBytes), isDefinite: true };
 }
 
+/** Bit 7 is set in the tag byte of every packet. */
+export function isPacketStart(bytes: Uint8Array, offset: number): boolean {
+  return (readUint(bytes, offset) & 0x80) !== 0;
+}
+
 /** Reads the tag byte at `offset` and the length field after it. */
 export function readPacketHeader(bytes: Uint8Array, offset: number): BodyLength & { tag: number } {
   const tagByte = readUint(bytes, offset);
@@ -87,7 +92,7 @@ export function readPacketHeader(bytes: Uint8Array, offset: number): BodyLength 
 export function* readPackets(bytes: Uint8Array): Generator<Packet> {
   let offset = 0;
   while (offset < bytes.length) {
-    if ((readUint(bytes, offset) & 0x80) === 0) {
+    if (!isPacketStart(bytes, offset)) {
       yield { tag: 0, body: bytes.subarray(offset), isComplete: false };
       return;
     }

@@ -1,6 +1,11 @@
 import { KIB, MAX_HEADER_BYTES } from '@/constants/limits';
 import { parseMessageHeader } from '@/security/packets/messageHeader';
-import { PacketTag, readCurrentFormatLength, readPacketHeader } from '@/security/packets/packet';
+import {
+  isPacketStart,
+  PacketTag,
+  readCurrentFormatLength,
+  readPacketHeader,
+} from '@/security/packets/packet';
 
 import type { ByteSource } from './byteSource';
 
@@ -43,7 +48,9 @@ export async function findBinaryEnd(source: ByteSource): Promise<number> {
   let remainingPartCount = source.sizeBytes / MIN_PART_BYTES;
   let offset = 0;
   while (offset < source.sizeBytes) {
-    const { tag, ...firstPart } = readPacketHeader(await readField(offset), 0);
+    const field = await readField(offset);
+    if (!isPacketStart(field, 0)) break;
+    const { tag, ...firstPart } = readPacketHeader(field, 0);
     let part = firstPart;
     offset += 1 + part.fieldBytes + part.bodyBytes;
     while (!part.isDefinite && offset < source.sizeBytes && remainingPartCount > 0) {
@@ -65,22 +72,30 @@ async function findArmorEnd(source: ByteSource): Promise<number> {
   return endLineOffset === null ? sizeBytes : endLineOffset + END_LINE.length;
 }
 
+function findMessageEnd(source: ByteSource, armor: boolean): Promise<number> {
+  return armor ? findArmorEnd(source) : findBinaryEnd(source);
+}
+
+function isContentByte(byte: number): boolean {
+  return !BLANK_BYTES.includes(byte);
+}
+
 /** True if more than white space and zeros follows the encrypted message that `source` starts with. */
 export async function hasContentAfterMessage(source: ByteSource, armor: boolean): Promise<boolean> {
-  const endOffset = await (armor ? findArmorEnd(source) : findBinaryEnd(source));
+  const endOffset = await findMessageEnd(source, armor);
   for (let offset = endOffset; offset < source.sizeBytes; offset += MAX_READ_BYTES) {
     const bytes = await source.readRange(offset, MAX_READ_BYTES);
-    if (bytes.some((byte) => !BLANK_BYTES.includes(byte))) return true;
+    if (bytes.some(isContentByte)) return true;
   }
   return false;
 }
 
 /** True if another message follows the first encrypted message of `source`. */
 export async function hasSecondMessage(source: ByteSource, armor: boolean): Promise<boolean> {
-  const endOffset = await (armor ? findArmorEnd(source) : findBinaryEnd(source));
+  const endOffset = await findMessageEnd(source, armor);
   if (endOffset >= source.sizeBytes) return false;
   const bytes = await source.readRange(endOffset, MAX_READ_BYTES);
-  const blankByteCount = bytes.findIndex((byte) => !BLANK_BYTES.includes(byte));
+  const blankByteCount = bytes.findIndex(isContentByte);
   return (
     parseMessageHeader(bytes.subarray(Math.max(0, blankByteCount))).type === 'encrypted' ||
     (await source.findText(BEGIN_LINE, endOffset, source.sizeBytes)) !== null

@@ -12,10 +12,13 @@ import { fetchBackupObject } from '../backup/fetchBackupObject';
 import { ensureDirectoryPath } from '../directories/createDirectory';
 import { setFavorite } from '../favorites/setFavorite';
 import { addFile } from '../files/addFile';
-import { inspectFile } from '../files/inspectFile';
+import { openFileSource } from '../files/byteSource';
+import { guardPlaintext } from '../files/guardPlaintext';
+import { hasSecondMessage } from '../files/messageEnd';
 import { replaceFile } from '../files/replaceFile';
 import { refreshFile } from '../scan/reconcileFiles';
 import type { Services } from '../Services';
+import { storeContent } from '../transfer/storeContent';
 import { recordVerification } from '../verification/recordVerification';
 import { checkFileHealth, type HealthDependencies } from './checkFileHealth';
 
@@ -92,22 +95,27 @@ async function restoreMissingFile(
   return file;
 }
 
-/** True if `file` is encrypted to other keys than its backup copy, or only to a passphrase. */
-async function hasOtherRecipients(
+/** True if `file` may fail to open without being damaged: it has other recipients or more content. */
+async function mayBeIntact(
   { fileStore }: RepairDependencies,
   file: FileEntry,
-  backupCopyPath: string,
+  backupRecipientKeyIds: string[],
 ): Promise<boolean> {
-  const { recipientKeyIds } = await inspectFile(fileStore, backupCopyPath, file.name, 'ends');
-  return file.encrypted && file.recipientKeyIds.join() !== recipientKeyIds.join();
+  if (!file.encrypted) return false;
+  return (
+    file.recipientKeyIds.join() !== backupRecipientKeyIds.join() ||
+    file.containsPlaintext ||
+    hasSecondMessage(await openFileSource(fileStore, file.path), file.armor)
+  );
 }
 
 async function replaceDamagedFile(
   dependencies: RepairDependencies,
   fileId: string,
 ): Promise<Repair> {
+  const { fileStore } = dependencies;
   const file = await refreshFile(dependencies, fileId);
-  const { directoryId, name, path } = file;
+  const { directoryId, location, name, path } = file;
   const { errorCode, actualSha256 } = await checkFileHealth(dependencies, file);
   if (errorCode === null) return { file, hasKeptCopy: false };
   if (actualSha256 === file.sha256) {
@@ -118,13 +126,17 @@ async function replaceDamagedFile(
   }
 
   return withBackupCopy(dependencies, file, async (sourcePath, modifiedAt) => {
+    // A backup copy that cannot be put back is refused before anything is added.
+    const { recipientKeyIds } = await guardPlaintext(
+      fileStore,
+      { path: sourcePath, name },
+      { isPlaintextAllowed: location === 'private', depth: 'ends' },
+    );
     // A version that someone can open may be a deliberate edit, of which this is the only copy.
     const hasKeptCopy =
       (errorCode === 'hashMismatch' && !isSignatureName(name)) ||
-      (await hasOtherRecipients(dependencies, file, sourcePath));
-    if (hasKeptCopy) {
-      await addFile(dependencies, { sourcePath: path, directoryId, name, inspectionDepth: 'ends' });
-    }
+      (await mayBeIntact(dependencies, file, recipientKeyIds));
+    if (hasKeptCopy) await storeContent(dependencies, { sourcePath: path, directoryId, name });
     const replacement = await replaceFile(dependencies, file, {
       sourcePath,
       hasSameContent: true,

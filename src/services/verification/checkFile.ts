@@ -72,9 +72,10 @@ async function checkStoredBytes(
   const sha256 = file.sha256 ?? actualSha256;
   const isChanged = sha256 !== actualSha256;
 
-  const input = await findMessageInput(fileStore, file);
   let decryption: DecryptResult | null = null;
   try {
+    // What the row records about other bytes does not hold for these.
+    const input = await findMessageInput(fileStore, isChanged ? { ...file, sha256: null } : file);
     if (input) {
       decryption = await keyService.decryptData({
         ...output,

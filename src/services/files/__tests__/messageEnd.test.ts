@@ -5,8 +5,10 @@ import { createTestImage } from '@test/support/testImages';
 import { encryptBytes, getTestKeys } from '@test/support/testKeys';
 import { concatBytes, createSessionKeyPacket } from '@test/support/testPackets';
 
+import { createBufferSource } from '../byteSource';
 import { inspectFile } from '../inspectFile';
 import type { InspectionDepth } from '../inspectOpenPgpContent';
+import { hasSecondMessage } from '../messageEnd';
 
 const PHOTO = createTestImage();
 const PROTECTED_DATA_TAG_BYTE = 0xd2;
@@ -90,4 +92,13 @@ test('a scan reads a binary message once', async () => {
   await containsPlaintext(createStreamedMessage(16), 'ends');
 
   expect(readBytes).toHaveBeenCalledTimes(1);
+});
+
+test('does not follow the zeros of an erased message as packets', async () => {
+  const source = createBufferSource(Buffer.alloc(64 * KIB));
+  const readRange = jest.spyOn(source, 'readRange');
+
+  await hasSecondMessage(source, false);
+
+  expect(readRange.mock.calls.length).toBeLessThan(5);
 });

@@ -3,6 +3,7 @@ import { setFavorite } from '@/services/favorites/setFavorite';
 import { dismissMissingFiles, repairGroup } from '@/services/health/repairGroup';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
 import type { Services } from '@/services/Services';
+import { readFileBytes } from '@/services/verification/fileContent';
 import type { RepairableGroup } from '@/types/health';
 import { PROVIDER_STORAGE_PATH } from '@dev/fakes/storagePaths';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
@@ -47,6 +48,26 @@ describe('a damaged file', () => {
 
     expect(await fileStore.computeSha256(file.path)).toBe(file.sha256);
     expect(await fileStore.computeSha256(file.path.replace('A.', 'A (2).'))).toBe(editedSha256);
+  });
+
+  test.each<[string, (context: TestContext) => Promise<Uint8Array>]>([
+    ['text', async () => Buffer.from('Sent from my phone')],
+    ['a message', ({ keys }) => encryptBytes('Page 2', { recipients: [keys.owner], armor: true })],
+  ])('that has %s appended is kept whole, inside a new message', async (_, createSuffix) => {
+    const context = await createBackedUpPhoto();
+    const { services, fileStore, file } = context;
+    await fileStore.appendBytes(file.path, await createSuffix(context));
+    const changedBytes = await fileStore.readBytes(file.path);
+    await runIntegrityCheck(services);
+
+    await repairGroup(services, 'damaged');
+
+    const copies = (await listFiles(services)).filter(({ id }) => id !== file.id);
+    const contents = await Promise.all(
+      copies.map(({ id }) => readFileBytes(services, id, changedBytes.length)),
+    );
+    expect(contents.map(({ bytes }) => Buffer.compare(bytes, changedBytes))).toEqual([0]);
+    expect(await fileStore.computeSha256(file.path)).toBe(file.sha256);
   });
 
   test('stays as it is if the copy in the backup is damaged too', async () => {
