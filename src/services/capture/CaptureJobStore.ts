@@ -57,9 +57,11 @@ export class CaptureJobStore {
     await Promise.all(currentJobs.map((job) => this.saveJob({ ...job, ...changes })));
   }
 
+  /** The row of a kept frame stays, because the next launch needs its directory and recipients. */
   async removeJobs(jobs: CaptureJob[]): Promise<void> {
     const ids = jobs.map(({ id }) => id);
     this.state.setState({ jobs: this.getJobs().filter(({ id }) => !ids.includes(id)) });
-    await ignoreFailure(deleteCaptureJobs(this.database, ids));
+    const finishedIds = jobs.filter(({ isFrameKept }) => !isFrameKept).map(({ id }) => id);
+    await ignoreFailure(deleteCaptureJobs(this.database, finishedIds));
   }
 }

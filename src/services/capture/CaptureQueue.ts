@@ -54,7 +54,10 @@ export class CaptureQueue {
     const { plaintextStore } = this.dependencies;
     await Promise.all(
       jobs.map((job) =>
-        this.addJob({ ...job, state: 'captured' }, plaintextStore.restoreFrame(job.tempPath)),
+        this.addJob(
+          { ...job, state: 'captured', isFrameKept: false },
+          plaintextStore.restoreFrame(job.tempPath),
+        ),
       ),
     );
     await this.signPendingPhotos(maxPromptCount);

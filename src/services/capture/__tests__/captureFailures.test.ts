@@ -98,18 +98,23 @@ test.each(FAILURES)(
   },
 );
 
-test('the next start stores the photo of a failed job whose notice was dismissed', async () => {
+test('the next start completes a failed job as requested after its notice was dismissed', async () => {
   const context = await createTestServices();
   const { captureJobStore } = context.services;
   context.openKeychain.setAvailability('noResponse');
-  await runTestBurst(context);
+  await runTestBurst(context, {
+    directory: { id: 'private', location: 'private' },
+    recipientKeyIds: [context.keys.accountant.keyId],
+  });
   await captureJobStore.removeJobs(captureJobStore.getJobs());
   context.openKeychain.setAvailability('available');
 
   const { services } = await startTestServices(context.adapters);
   await waitForCaptureJobs(services);
 
-  expect(await listFiles(services)).toMatchObject([{ kind: 'photo' }]);
+  expect(await listFiles(services, 'private')).toMatchObject([
+    { kind: 'photo', signed: true, recipientKeyIds: { length: 2 } },
+  ]);
 });
 
 test('stores the photo without a recipient whose key has become unusable', async () => {
