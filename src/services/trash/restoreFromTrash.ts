@@ -9,6 +9,7 @@ import {
   type TrashItem,
 } from '@/database/trashItems';
 import type { DirectoryEntry, FileEntry } from '@/types/files';
+import { getNewAttachmentName } from '@/utils/attachmentNames';
 import { AppError } from '@/utils/errors';
 import { sanitizeDirectoryName, sanitizeFileName } from '@/utils/nameRules';
 import { getParentPath, joinPath } from '@/utils/paths';
@@ -82,7 +83,10 @@ async function restoreFile(dependencies: StorageDependencies, fileId: string): P
     const attachments = await listAttachments(dependencies, file);
     const requestedName = sanitizeFileName(file.name);
     // Only the names that move are checked, so the file gets back a note that the user had kept.
-    const movedNames = [requestedName, ...attachments.map(({ name }) => sanitizeFileName(name))];
+    const movedNames = [
+      requestedName,
+      ...attachments.map(({ name }) => getNewAttachmentName(name, file.name, requestedName)),
+    ];
     const name = (await isAnyNameUsed(dependencies, parent, movedNames))
       ? await findUnusedFileName(dependencies, parent, requestedName)
       : requestedName;

@@ -6,9 +6,10 @@ import { renameFile } from '@/services/files/moveFile';
 import { planSend } from '@/services/send/planSend';
 import type { FileEntry } from '@/types/files';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { addExternalFile, listFileNames } from '@test/support/testFiles';
+import { addExternalFile, addTestFile, listFileNames } from '@test/support/testFiles';
 import { createTestImage } from '@test/support/testImages';
 import { concatBytes } from '@test/support/testPackets';
+import { restoreAllEntries, trashEntry } from '@test/support/testTrash';
 
 import { verifyFile } from '../verifyFile';
 
@@ -18,10 +19,10 @@ let services: TestContext['services'];
 let keys: TestContext['keys'];
 let photo: FileEntry;
 
-async function addSignature(bytes = PHOTO): Promise<FileEntry> {
+async function addSignature(bytes = PHOTO, name = 'a.jpg.asc'): Promise<FileEntry> {
   const request = { input: { bytes }, ownerKeyId: keys.owner.keyId, armor: true };
   const signature = await services.keyService.createDetachedSignature(request);
-  return addExternalFile(services, 'a.jpg.asc', signature);
+  return addExternalFile(services, name, signature);
 }
 
 async function getSignatureStatus({ id }: FileEntry) {
@@ -62,6 +63,19 @@ test('the signature is deleted with its file', async () => {
   await deleteFile(services, photo.id, { includeNotes: false });
 
   expect(await listFileNames(services)).toEqual([]);
+});
+
+test('a file and its signature return from Trash numbered if the .sig name is taken', async () => {
+  const file = await addTestFile(services, 'b.jpg', { armor: false });
+  await addSignature(PHOTO, 'b.jpg.gpg.asc');
+  await trashEntry(services, file);
+  await addSignature(PHOTO, 'b.jpg.gpg.sig');
+
+  await restoreAllEntries(services);
+
+  expect(await listFileNames(services)).toEqual(
+    expect.arrayContaining(['b (2).jpg.gpg', 'b (2).jpg.gpg.sig']),
+  );
 });
 
 test('the signature survives the encryption of its file', async () => {
