@@ -2,6 +2,7 @@ import type { ErrorCode } from '@/constants/errorMessages';
 import type { DecryptRequest, EncryptOptions } from '@/security/KeyService';
 import type { MessageHeader } from '@/security/packets/messageHeader';
 import { AppError } from '@/utils/errors';
+import { isRecipient } from '@/utils/isRecipient';
 
 import { canKeySign, getKeyUsability, hasSecretKey } from './keyProbes';
 import type { OperationContext } from './operationContext';
@@ -19,9 +20,7 @@ const ERROR_CODE_BY_TYPE: Record<Exclude<MessageHeader['type'], 'encrypted'>, Er
 };
 
 function filterRecipientKeys(ownerKeys: NonNullable<OwnerKeys>, header: MessageHeader) {
-  return ownerKeys.filter(({ keyId, subkeyIds }) =>
-    [keyId, ...subkeyIds].some((id) => header.recipientKeyIds.includes(id)),
-  );
+  return ownerKeys.filter((key) => isRecipient(key, header));
 }
 
 /** Returns why a message cannot be decrypted, as far as `header` shows it, or null. */

@@ -1,6 +1,7 @@
 import { findKeyRef } from '@/database/keyRefs';
 import type { FileEntry } from '@/types/files';
 import type { KeyRef } from '@/types/keys';
+import { isRecipient } from '@/utils/isRecipient';
 
 import { getOwnerKeyIds, resolveKeyRef, type KeyDependencies } from '../keys/keyLookup';
 
@@ -49,8 +50,8 @@ export async function compareRecipients(
 ): Promise<{ recipients: KeyRef[]; commonKeyIds: string[] }> {
   const headerKeyIds = new Set(files.flatMap(({ recipientKeyIds }) => recipientKeyIds));
   const { recipients } = await resolveRecipients(dependencies, [...headerKeyIds]);
-  const commonRecipients = recipients.filter(({ subkeyIds }) =>
-    files.every(({ recipientKeyIds }) => recipientKeyIds.some((id) => subkeyIds.includes(id))),
+  const commonRecipients = recipients.filter((key) =>
+    files.every((file) => isRecipient(key, file)),
   );
   return { recipients, commonKeyIds: commonRecipients.map(({ keyId }) => keyId) };
 }

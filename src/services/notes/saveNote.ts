@@ -69,13 +69,12 @@ async function updateNoteFile(
   if (isRenamed) assertValidTitle(title);
   const bytes = encodeNoteText(fields.body, textFormat);
   const isRewritten = hasContentChanges(note.savedFields, fields);
-  if (isRewritten)
-    await assertSingleMessage(
-      dependencies.fileStore,
-      await getFile(dependencies.database, file.id),
-    );
-  if (isRewritten && plan.losses.length > 0 && !(await confirmLosses(file, plan.losses))) {
-    throw new OperationCanceled();
+  if (isRewritten) {
+    const { database, fileStore } = dependencies;
+    // A failed save may have renamed the file, so its path is read again.
+    await assertSingleMessage(fileStore, await getFile(database, file.id));
+    const isConfirmed = plan.losses.length === 0 || (await confirmLosses(file, plan.losses));
+    if (!isConfirmed) throw new OperationCanceled();
   }
 
   // The rename goes first because it can be repeated, so a failed save can be retried.

@@ -76,17 +76,16 @@ export async function planSend(
   const defaultContent = isPdfDefault ? pdfContent : baseContent;
   assertSendable({ ...defaultContent, keepMetadata: true });
 
-  const readableNotes: SelectedFile[] = [];
-  const findError = (file: SelectedFile) => {
-    throwIfCanceled(signal);
-    return findOpenError(dependencies.fileStore, ownerKeys, file);
-  };
+  const { fileStore } = dependencies;
   for (const file of files) {
-    const error = await findError(file);
+    throwIfCanceled(signal);
+    const error = await findOpenError(fileStore, ownerKeys, file);
     if (error) throw error;
   }
-  for (const note of optionalNotes) {
-    if (isReadableBy(ownerKeys, note) && !(await findError(note))) readableNotes.push(note);
+  const readableNotes: SelectedFile[] = [];
+  for (const note of optionalNotes.filter((file) => isReadableBy(ownerKeys, file))) {
+    throwIfCanceled(signal);
+    if (!(await findOpenError(fileStore, ownerKeys, note))) readableNotes.push(note);
   }
 
   return {

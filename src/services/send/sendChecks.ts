@@ -5,6 +5,7 @@ import type { FileStore } from '@/types/fileStore';
 import type { FileEntry } from '@/types/files';
 import type { KeyRef } from '@/types/keys';
 import { AppError } from '@/utils/errors';
+import { isRecipient } from '@/utils/isRecipient';
 
 import { assertEntryCount, assertZipSize } from '../archive/zip/zipLimits';
 import { findMessageInput, isKnownReadable } from '../verification/messageInput';
@@ -35,10 +36,8 @@ export function assertNoFileMatches(
   throw new SourceFileError(refusedFiles, new AppError(code, `files are refused (code=${code})`));
 }
 
-export function isReadableBy(ownerKeys: KeyRef[], { encrypted, recipientKeyIds }: FileEntry) {
-  const isRecipient = ({ subkeyIds }: KeyRef) =>
-    subkeyIds.some((id) => recipientKeyIds.includes(id));
-  return !encrypted || ownerKeys.some(isRecipient);
+export function isReadableBy(ownerKeys: KeyRef[], file: FileEntry): boolean {
+  return !file.encrypted || ownerKeys.some((key) => isRecipient(key, file));
 }
 
 /** Returns why `file` does not open, as far as its packets show it without decryption, or null. */

@@ -10,7 +10,7 @@ import { signFile } from '../signFile';
 
 const confirmLosses = async () => true;
 
-test.each<[string, (context: TestContext, file: FileEntry) => Promise<unknown>]>([
+describe.each<[string, (context: TestContext, file: FileEntry) => Promise<unknown>]>([
   ['Sign', ({ services }, { id }) => signFile(services, id, confirmLosses)],
   [
     'Re-encrypt',
@@ -22,22 +22,21 @@ test.each<[string, (context: TestContext, file: FileEntry) => Promise<unknown>]>
     async ({ services }, file) =>
       saveNoteChanges(services, await loadNoteFile(services, file), { body: 'New' }),
   ],
-])('%s drops neither a second message nor a footer', async (_name, replaceContent) => {
-  const context = await createTestServices();
-  const options = { recipients: [context.keys.owner], armor: true };
-  const message = await encryptBytes('Policy #A12\n'.repeat(500), options);
-  const samples = [
-    { code: 'fileHasSeveralBlocks', content: concatBytes(message, message) },
-    { code: 'fileHasOtherContent', content: concatBytes(message, 'Sent from my phone') },
-  ];
-
-  for (const { code, content } of samples) {
-    const file = await addExternalFile(context.services, `${code}.txt.asc`, content);
+])('%s', (_name, replaceContent) => {
+  test.each([
+    ['a second message', 'fileHasSeveralBlocks', undefined],
+    ['a footer', 'fileHasOtherContent', 'Sent from my phone'],
+  ])('does not drop %s', async (_content, code, footer) => {
+    const context = await createTestServices();
+    const options = { recipients: [context.keys.owner], armor: true };
+    const message = await encryptBytes('Policy #A12\n'.repeat(500), options);
+    const content = concatBytes(message, footer ?? message);
+    const file = await addExternalFile(context.services, 'a.txt.asc', content);
 
     await expect(replaceContent(context, file)).rejects.toMatchObject({ code });
 
     expect(await context.fileStore.getFileStat(file.path)).toMatchObject({
       sizeBytes: content.length,
     });
-  }
+  });
 });
