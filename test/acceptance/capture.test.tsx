@@ -43,6 +43,17 @@ test('Try again saves a photo whose encryption failed', async () => {
   expect(screen.queryByText(/not saved/)).toBeNull();
 });
 
+test('a photo that Try again saved is named with the other pages', async () => {
+  const context = await openCamera();
+  await takePhoto(context);
+  context.openKeychain.failNextRequest('SIGN_AND_ENCRYPT', new Error('Injected failure'));
+  await pressButton('Take photo');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Name 2 photos')).toBeOnTheScreen();
+});
+
 test('the shutter dismisses the toast of the previous photo', async () => {
   const context = await openCamera();
   await pressButton('Take photo');

@@ -37,7 +37,7 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
         idleControl={target && <SeriesChips capture={capture} directory={target.directory} />}
         notices={
           <>
-            <CaptureNotice />
+            <CaptureNotice onRetried={capture.addRetriedFiles} />
             <RecipientKeyNotice {...recipientProps} />
             {capture.retakeFileId !== null && (
               <Notice

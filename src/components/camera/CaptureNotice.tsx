@@ -11,6 +11,15 @@ import { isSignatureMissing } from '@/services/capture/CaptureJobStore';
 import type { CaptureJob } from '@/types/capture';
 import { formatCount, formatList } from '@/utils/format';
 
+interface FailedJobsNoticeProps {
+  jobs: CaptureJob[];
+  onRetried?: (jobs: CaptureJob[]) => Promise<void>;
+}
+
+interface CaptureNoticeProps extends Pick<FailedJobsNoticeProps, 'onRetried'> {
+  style?: StyleProp<ViewStyle>;
+}
+
 function formatCauses(jobs: CaptureJob[]): string {
   return [...new Set(jobs.map(({ error }) => ERROR_MESSAGES[error ?? 'unexpected']))].join('\n');
 }
@@ -19,13 +28,16 @@ function formatLocations(jobs: CaptureJob[]): string {
   return formatList([...new Set(jobs.map(({ location }) => LOCATION_NAMES[location]))]);
 }
 
-export function FailedJobsNotice({ jobs }: { jobs: CaptureJob[] }) {
+export function FailedJobsNotice({ jobs, onRetried }: FailedJobsNoticeProps) {
   const { captureJobStore, captureQueue } = useServices();
   const { isReady } = useSetupStatus();
   if (jobs.length === 0) return null;
 
   const keptJobs = jobs.filter(({ isFrameKept }) => isFrameKept);
-  const retryAction = { label: 'Try again', onPress: () => captureQueue.resumeJobs(keptJobs, 1) };
+  const retryAction = {
+    label: 'Try again',
+    onPress: () => captureQueue.resumeJobs(keptJobs, 1).then(() => onRetried?.(keptJobs)),
+  };
   return (
     <Notice
       tone="error"
@@ -42,7 +54,7 @@ export function FailedJobsNotice({ jobs }: { jobs: CaptureJob[] }) {
 }
 
 /** Reports each photo that was not saved, or not saved as requested, until the user dismisses it. */
-export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
+export function CaptureNotice({ style, onRetried }: CaptureNoticeProps) {
   const { captureJobStore, captureQueue } = useServices();
   const jobs = useCaptureJobs();
   const failedJobs = jobs.filter(({ state }) => state === 'failed');
@@ -55,7 +67,7 @@ export function CaptureNotice({ style }: { style?: StyleProp<ViewStyle> }) {
 
   return (
     <View style={[styles.notices, style]}>
-      <FailedJobsNotice jobs={failedJobs} />
+      <FailedJobsNotice jobs={failedJobs} onRetried={onRetried} />
       {unsignedJobs.length > 0 && (
         <Notice
           tone="warning"

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FailedJobsNotice } from '@/components/camera/CaptureNotice';
@@ -23,9 +23,9 @@ export function LockedCamera({ onClose }: { onClose: () => void }) {
   const { connectionStatus, isReady } = useSetupStatus();
   const location = useCurrentLocation();
   const target = { directory: { id: location, location }, recipientKeyIds: [], sign: false };
-  const jobs = useCaptureJobs();
-  const [earlierJobIds] = useState(() => new Set(jobs.map(({ id }) => id)));
-  const failedJobs = jobs.filter(({ id, state }) => state === 'failed' && !earlierJobIds.has(id));
+  const failedJobs = useCaptureJobs().filter(
+    (job) => job.state === 'failed' && capture.isOwnJob(job),
+  );
   useEffect(() => registerMediaScreen(), []);
 
   return (
@@ -62,7 +62,7 @@ export function LockedCamera({ onClose }: { onClose: () => void }) {
             {capture.error !== null && (
               <Notice tone="error" message={getUserMessage(capture.error)} />
             )}
-            <FailedJobsNotice jobs={failedJobs} />
+            <FailedJobsNotice jobs={failedJobs} onRetried={capture.addRetriedFiles} />
           </>
         }
       />

@@ -8,7 +8,10 @@ import { captureBurst } from '@/services/capture/captureBurst';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
 import { createCameraStore } from '@/store/cameraStore';
 import { dismissStatusToast, showErrorToast, showToast } from '@/store/toastStore';
+import type { CaptureJob } from '@/types/capture';
+import type { FileEntry } from '@/types/files';
 import type { CameraSession } from '@/types/imaging';
+import { sortInPageOrder } from '@/utils/sortInPageOrder';
 import { waitForState } from '@/utils/waitForState';
 
 export type CaptureController = ReturnType<typeof useCapture>;
@@ -17,6 +20,7 @@ export type CaptureController = ReturnType<typeof useCapture>;
 export function useCapture({ hasToasts = true } = {}) {
   const services = useServices();
   const [store] = useState(createCameraStore);
+  const [earlierJobs] = useState(() => services.captureJobStore.getJobs());
   const abortControllerRef = useRef<AbortController>(null);
 
   useEffect(() => {
@@ -83,15 +87,37 @@ export function useCapture({ hasToasts = true } = {}) {
     store.setState({ retakeFileId });
   }
 
+  /** Whether `job` began while the calling screen was mounted. */
+  function isOwnJob(job: CaptureJob): boolean {
+    return !earlierJobs.some(({ id }) => id === job.id);
+  }
+
+  async function findFiles(ids: string[]): Promise<FileEntry[]> {
+    const entries = await Promise.all(ids.map((id) => findFile(services.database, id)));
+    return entries.filter((entry) => entry !== null);
+  }
+
   /** Reads the entries of `files` again, after a rename or a move. */
   async function reloadFiles(): Promise<void> {
-    const entries = await Promise.all(
-      store.getState().files.map(({ id }) => findFile(services.database, id)),
-    );
+    const entries = await findFiles(store.getState().files.map(({ id }) => id));
     store.setState(({ files }) => ({
-      files: files.map((file) => entries.find((entry) => entry?.id === file.id) ?? file),
+      files: files.map((file) => entries.find(({ id }) => id === file.id) ?? file),
     }));
   }
 
-  return { ...useStore(store), startBurst, stopBurst, setRetakeFileId, reloadFiles };
+  /** Adds to `files` the photos that a retry of `jobs` stored. */
+  async function addRetriedFiles(jobs: CaptureJob[]): Promise<void> {
+    const entries = await findFiles(jobs.filter(isOwnJob).map(({ fileId }) => fileId));
+    store.setState(({ files }) => ({ files: sortInPageOrder([...files, ...entries]) }));
+  }
+
+  return {
+    ...useStore(store),
+    startBurst,
+    stopBurst,
+    setRetakeFileId,
+    isOwnJob,
+    reloadFiles,
+    addRetriedFiles,
+  };
 }
