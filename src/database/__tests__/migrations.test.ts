@@ -72,6 +72,22 @@ beforeAll(async () => {
   database = await openDatabase(sqlConnection);
 });
 
+test('a full disk leaves version 4 in place, and a later start migrates it', async () => {
+  const { sqlConnection } = await createTestAdapters();
+  const oldDatabase = await openDatabase(sqlConnection, MIGRATIONS.slice(0, 4));
+  await oldDatabase.runScript(VERSION_4_ROWS);
+  const pageCount = await oldDatabase.queryNumber(buildSql`PRAGMA page_count`);
+  const getVersion = () => oldDatabase.queryNumber(buildSql`PRAGMA user_version`);
+
+  await sqlConnection.executeScript(`PRAGMA max_page_count = ${pageCount + 8}`);
+  await expect(openDatabase(sqlConnection)).rejects.toThrow('disk is full');
+  expect(await getVersion()).toBe(4);
+
+  await sqlConnection.executeScript(`PRAGMA max_page_count = ${pageCount * 10}`);
+  await openDatabase(sqlConnection);
+  expect(await getVersion()).toBe(MIGRATIONS.length);
+});
+
 describe('a version 4 database', () => {
   test('keeps the rows of every table', async () => {
     for (const [table, expectedRows] of version4RowsByTable) {

@@ -31,6 +31,12 @@ test('a failed migration changes nothing', async () => {
   expect(await database.queryRows(SELECT_ITEMS)).toEqual([]);
 });
 
+test('limits the size that the write-ahead log keeps after a large transaction', async () => {
+  const { database } = await createDatabase();
+
+  expect(await database.queryNumber(buildSql`PRAGMA journal_size_limit`)).toBeGreaterThan(0);
+});
+
 test('a query does not see a transaction that is rolled back', async () => {
   const { database } = await createDatabase();
   const insert = buildSql`INSERT INTO items VALUES ('a')`;
