@@ -36,7 +36,7 @@ interface FileListProps extends Pick<FlashListProps<ListItem>, ListSlot> {
 
 /** Returns null to leave the section out. A directory keeps it for the hint in its footer. */
 function getFilesTitle({ scope, files, totals, areTotalsExact }: FileListing): string | null {
-  if (scope.type !== 'directory' && files.length === 0) return null;
+  if (files.length === 0 && (scope.type !== 'directory' || scope.query)) return null;
   if (scope.type !== 'search') return 'Files';
   return areTotalsExact ? formatCount(totals.fileCount, 'result') : 'Results';
 }
