@@ -15,7 +15,6 @@ import { addEncryptedFile } from '../files/addEncryptedFile';
 import { addFile } from '../files/addFile';
 import { listNotes, listSignatures } from '../files/attachments';
 import { deleteFile } from '../files/deleteFile';
-import { hasSurroundingText } from '../files/inspectFile';
 import { relocateFiles } from '../files/moveFile';
 import { getOwnerKeyIds } from '../keys/keyLookup';
 import type { CryptoDependencies, StorageDependencies } from '../Services';
@@ -23,6 +22,7 @@ import { getOwnerEncryptOptions } from '../settings/encryptOptions';
 import { assertNotInvalid, withFileContent } from '../verification/fileContent';
 import { assertUnchanged } from '../verification/fileHashes';
 import type { Loss } from './losses';
+import { hasOtherContent } from './otherContent';
 import { planReencryption } from './planReencryption';
 
 export interface Encryption {
@@ -100,7 +100,9 @@ export function encryptFile(
       );
     }
     const losses = decryption ? (await planReencryption(dependencies, content)).losses : [];
-    if (await hasSurroundingText(fileStore, original)) losses.push({ type: 'surroundingText' });
+    if (decryption && (await hasOtherContent(fileStore, original))) {
+      losses.push({ type: 'surroundingText' });
+    }
     const innerFileName = decryption ? getInnerFileName(original.name) : original.name;
     const contentSignature = (await listSignatures(dependencies, original)).find(
       ({ name }) =>

@@ -5,7 +5,7 @@ import type { DirectoryItem } from '@/types/fileStore';
 import type { ContentType } from '@/utils/contentTypes';
 import { joinPath } from '@/utils/paths';
 
-import { readContentType } from '../files/inspectFile';
+import { readContentType } from '../files/readContentType';
 import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { Services } from '../Services';
 

@@ -13,8 +13,8 @@ import type { CryptoDependencies } from '../Services';
 import type { FileCheck } from '../verification/checkFile';
 import { deleteStaleSignatures } from '../verification/detachedSignatures';
 import { assertNotInvalid, readFileBytes, withFileContent } from '../verification/fileContent';
-import { assertSingleMessage } from './assertSingleMessage';
 import type { ConfirmLosses } from './losses';
+import { assertSingleMessage } from './otherContent';
 import { planReencryption, type ReencryptionPlan } from './planReencryption';
 
 /** `unchanged`: the file was already as requested. `declined`: the user refused a loss. */

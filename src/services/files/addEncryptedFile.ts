@@ -6,7 +6,7 @@ import { sanitizeFileName } from '@/utils/nameRules';
 
 import type { CryptoDependencies } from '../Services';
 import { addFile, type NewFile } from './addFile';
-import { readContentType } from './inspectFile';
+import { readContentType } from './readContentType';
 import { getWrittenSignatureState } from './signatureStates';
 import { withStagingFile } from './staging';
 

@@ -1,33 +1,13 @@
 import type { FileStore } from '@/types/fileStore';
 import type { FileEntry, FileProperties } from '@/types/files';
-import {
-  CONTENT_SIGNATURE_BYTES,
-  detectContentType,
-  GENERIC_MIME_TYPE,
-  getKindFromName,
-  type ContentType,
-} from '@/utils/contentTypes';
+import { getKindFromName } from '@/utils/contentTypes';
 import { parseFileName } from '@/utils/fileNames';
 
 import { isPlaintextFreeZip } from '../archive/isPlaintextFreeZip';
 import { readArmoredBlockHeader } from './armoredBlock';
 import { openFileSource } from './byteSource';
 import { inspectOpenPgpContent, type InspectionDepth } from './inspectOpenPgpContent';
-
-export async function readContentType(
-  fileStore: FileStore,
-  plaintextPath: string,
-  fileName: string,
-): Promise<ContentType> {
-  const range = { offset: 0, length: CONTENT_SIGNATURE_BYTES };
-  return detectContentType(await fileStore.readBytes(plaintextPath, range), fileName);
-}
-
-/** True if the leading bytes alone identify an image, a PDF or a ZIP. */
-export async function hasKnownFormat(fileStore: FileStore, path: string): Promise<boolean> {
-  const { kind, mimeType } = await readContentType(fileStore, path, '');
-  return kind !== 'note' && mimeType !== GENERIC_MIME_TYPE;
-}
+import { hasKnownFormat, readContentType } from './readContentType';
 
 export function inspectOpenPgpFile(
   fileStore: FileStore,

@@ -11,6 +11,7 @@ import type { ByteSource } from './byteSource';
 
 const BEGIN_LINE = '-----BEGIN PGP MESSAGE-----';
 const END_LINE = '-----END PGP MESSAGE-----';
+const SIGNATURE_END_LINE = '-----END PGP SIGNATURE-----';
 const LINE_DASHES = '-----';
 
 const DATA_TAGS: number[] = [PacketTag.protectedData, PacketTag.ocbData, PacketTag.legacyData];
@@ -63,10 +64,16 @@ export async function findBinaryEnd(source: ByteSource): Promise<number> {
   return offset;
 }
 
+async function findClearSignedEnd(source: ByteSource): Promise<number> {
+  const endLineOffset = await source.findText(SIGNATURE_END_LINE, 0, source.sizeBytes);
+  return endLineOffset === null ? 0 : endLineOffset + SIGNATURE_END_LINE.length;
+}
+
 /** Base64 has no dash, so the first dashes after the begin line start the end line. */
 async function findArmorEnd(source: ByteSource): Promise<number> {
   const { sizeBytes } = source;
-  const beginOffset = (await source.findText(BEGIN_LINE, 0, MAX_HEADER_BYTES)) ?? 0;
+  const beginOffset = await source.findText(BEGIN_LINE, 0, MAX_HEADER_BYTES);
+  if (beginOffset === null) return findClearSignedEnd(source);
   const bodyOffset = beginOffset + BEGIN_LINE.length;
   const endLineOffset = await source.findText(LINE_DASHES, bodyOffset, sizeBytes);
   return endLineOffset === null ? sizeBytes : endLineOffset + END_LINE.length;
@@ -80,7 +87,7 @@ function isContentByte(byte: number): boolean {
   return !BLANK_BYTES.includes(byte);
 }
 
-/** True if more than white space and zeros follows the encrypted message that `source` starts with. */
+/** True if more than white space and zeros follows the message that `source` starts with. */
 export async function hasContentAfterMessage(source: ByteSource, armor: boolean): Promise<boolean> {
   const endOffset = await findMessageEnd(source, armor);
   for (let offset = endOffset; offset < source.sizeBytes; offset += MAX_READ_BYTES) {

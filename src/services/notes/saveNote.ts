@@ -4,8 +4,8 @@ import type { FileEntry } from '@/types/files';
 import { NOTE_SUFFIX } from '@/utils/attachmentNames';
 import { AppError, OperationCanceled } from '@/utils/errors';
 
-import { assertSingleMessage } from '../fileCryptography/assertSingleMessage';
 import type { ConfirmLosses } from '../fileCryptography/losses';
+import { assertSingleMessage } from '../fileCryptography/otherContent';
 import { addEncryptedFile } from '../files/addEncryptedFile';
 import { renameFile, repairFileName } from '../files/moveFile';
 import { replaceEncryptedFile } from '../files/replaceFile';

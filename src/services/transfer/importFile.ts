@@ -1,7 +1,8 @@
 import type { MessageHeader } from '@/security/packets/messageHeader';
 import { readArmoredBlock } from '@/services/files/armoredBlock';
 import { AttachmentNameMap } from '@/services/files/attachments';
-import { hasKnownFormat, inspectOpenPgpFile } from '@/services/files/inspectFile';
+import { inspectOpenPgpFile } from '@/services/files/inspectFile';
+import { hasKnownFormat } from '@/services/files/readContentType';
 import { readPublicKeyBytes } from '@/services/keys/importPublicKey';
 import type { CryptoDependencies, Services } from '@/services/Services';
 import type { ExternalFile } from '@/types/documents';

@@ -1,4 +1,4 @@
-import { readContentType } from '@/services/files/inspectFile';
+import { readContentType } from '@/services/files/readContentType';
 import { getStagingDirectory } from '@/services/files/staging';
 import type { Services, StorageDependencies } from '@/services/Services';
 import { assertIntact } from '@/services/verification/assertIntact';

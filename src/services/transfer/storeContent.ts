@@ -1,6 +1,7 @@
 import { addEncryptedFile } from '@/services/files/addEncryptedFile';
 import { addFile, type NewFile } from '@/services/files/addFile';
-import { inspectFile, readContentType } from '@/services/files/inspectFile';
+import { inspectFile } from '@/services/files/inspectFile';
+import { readContentType } from '@/services/files/readContentType';
 import type { CryptoDependencies } from '@/services/Services';
 import { getOwnerEncryptOptions } from '@/services/settings/encryptOptions';
 import type { FileEntry } from '@/types/files';

@@ -1,7 +1,7 @@
 import { detectContentType, type ContentType } from '@/utils/contentTypes';
 import { AppError } from '@/utils/errors';
 
-import { readContentType } from '../files/inspectFile';
+import { readContentType } from '../files/readContentType';
 import type { CryptoDependencies } from '../Services';
 import { checkFile, type FileCheck, type OpenOptions } from './checkFile';
 import { recordVerification } from './recordVerification';

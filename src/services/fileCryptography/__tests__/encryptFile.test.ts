@@ -1,5 +1,8 @@
+import * as openpgp from 'openpgp';
+
 import { setFavorite } from '@/services/favorites/setFavorite';
 import { verifyFile } from '@/services/verification/verifyFile';
+import type { KeyPair } from '@dev/fakes/openKeychain/generateKeys';
 import { createTestServices } from '@test/support/createTestServices';
 import {
   addDetachedSignature,
@@ -16,6 +19,7 @@ import {
   modifyByte,
 } from '@test/support/testFiles';
 import { signBytes } from '@test/support/testKeys';
+import { concatBytes } from '@test/support/testPackets';
 import { listScopeNames } from '@test/support/testTrash';
 
 import { deleteOriginal } from '../deleteOriginal';
@@ -159,4 +163,28 @@ test('the ciphertext replaces a deleted original in Favorites', async () => {
   await deleteOriginal(services, await encryptOriginal(), declineLosses);
 
   expect(await listScopeNames(services, { type: 'favorites' })).toEqual(['Lease.jpg.asc']);
+});
+
+describe.each<[string, (signer: KeyPair, text: string) => Promise<Uint8Array | string>]>([
+  ['binary', (signer, text) => signBytes(text, { signer })],
+  ['armored', (signer, text) => signBytes(text.repeat(10_000), { signer, armor: true })],
+  [
+    'clear-signed',
+    async ({ privateKey }, text) =>
+      openpgp.sign({
+        message: await openpgp.createCleartextMessage({ text }),
+        signingKeys: privateKey,
+      }),
+  ],
+])('a signed message that is %s', (_, signText) => {
+  test.each([
+    ['\n', []],
+    ['\nSent from my phone', [{ type: 'surroundingText' }]],
+  ])('and followed by %j has losses=%j', async (suffix, losses) => {
+    const { services, keys } = await createTestServices();
+    const content = concatBytes(await signText(keys.owner, 'Policy #A12'), suffix);
+    const { id } = await addExternalFile(services, 'a.txt.asc', content);
+
+    expect(await encryptFile(services, id, [])).toMatchObject({ losses });
+  });
 });
