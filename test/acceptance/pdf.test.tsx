@@ -78,6 +78,16 @@ test.each([
   expect(await findPlaintextPaths(context.services)).toEqual([]);
 });
 
+test.each([true, false])(
+  'warns about form entries only for a form (hasForm=%s)',
+  async (hasForm) => {
+    await openPdf(createTestPdf(1) + (hasForm ? '/AcroForm' : ''));
+    await findPage('Page 1 of 1');
+
+    expect(screen.queryByText('Form entries may be missing') !== null).toBe(hasForm);
+  },
+);
+
 test('renders a failed page on Try again', async () => {
   const error = new AppError('diskFull', 'Injected failure');
   jest.spyOn(context.pdfRenderer, 'renderPage').mockRejectedValueOnce(error);

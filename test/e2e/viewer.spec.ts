@@ -66,3 +66,20 @@ test('a double tap zooms in', async ({ page }) => {
 
   await expect.poll(() => getScale(getFirstPhoto(page))).toBeGreaterThan(1.5);
 });
+
+test('a PDF is read page by page', async ({ page }) => {
+  for (const name of [/^Back$/, /^Tax 2026,/, /^Tax return,/]) {
+    await page.getByRole('button', { name }).click();
+  }
+  const getPageImage = (name: string) => page.getByRole('img', { name }).locator('img').last();
+  await expect(getPageImage('Page 1 of 4')).toHaveJSProperty('naturalHeight', 3000);
+
+  await sendTouches(page, [160, -160]);
+  await expect(page.getByText('Page 2 of 4')).toBeVisible();
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await expect(getPageImage('Page 4 of 4')).toBeInViewport();
+  await sendTouches(page, [-30, -130], [30, 130]);
+
+  await expect.poll(() => getScale(getPageImage('Page 4 of 4'))).toBeGreaterThan(1.5);
+});

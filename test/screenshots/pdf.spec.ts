@@ -15,7 +15,7 @@ async function copyInFile(app: Walkthrough, page: Page, name: string, bytes: Uin
   });
 }
 
-test('reading a PDF', async ({ app, device, openScenario }) => {
+test('reading a PDF', async ({ app, device, page, openScenario }) => {
   await openScenario('sample');
   await device.failCalls('pdfRenderer.renderPage', '"pageIndex":2');
   await device.holdCalls('pdfRenderer.renderPage', '"pageIndex":3');
@@ -24,10 +24,12 @@ test('reading a PDF', async ({ app, device, openScenario }) => {
   await app.pressButtons('Next page');
   await app.captureState('page-loading', 'Page 4 of 4');
   await device.clearFaults();
-  await app.pressButtons('Back', /^Tax return,/, 'More');
+  await app.pressButtons('Back', /^Tax return,/);
+  await page.getByTestId('viewer-page').first().waitFor();
+  await app.captureState('first-page', 'Page 1 of 4');
+  await app.pressButtons('More');
   await app.captureState('actions', 'Open in another app');
   await app.closeOverlay();
-  await app.captureState('first-page', 'Page 1 of 4');
   await app.pressButtons('Back');
   await app.captureState('thumbnail', /^Tax return,/);
 
@@ -43,11 +45,17 @@ test('a PDF that replaced another file', async ({ app, device, openScenario }) =
   expect(app.defects).toEqual([]);
 });
 
-test('documents that need another app', async ({ app, openScenario }) => {
+test('documents that need another app', async ({ app, page, openScenario }) => {
   const pdf = await PDFDocument.create();
   pdf.addPage();
-  pdf.encrypt({ userPassword: 'test' });
+  pdf.getForm().createTextField('Amount');
   await openScenario('empty');
+  await copyInFile(app, page, 'Claim.pdf', await pdf.save({ useObjectStreams: false }));
+  await app.pressButtons(/^Claim,/);
+  await page.getByTestId('viewer-page').waitFor();
+  await app.captureState('form', 'Form entries may be missing');
+  await app.pressButtons('Back');
+  pdf.encrypt({ userPassword: 'test' });
   await copyInFile(app, page, 'Payslip.pdf', await pdf.save());
   await app.pressButtons(/^Payslip,/);
   await app.captureState('password', 'This PDF has a password');

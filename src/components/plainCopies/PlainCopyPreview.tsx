@@ -9,6 +9,7 @@ import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PlainCopyContent } from '@/services/fileCryptography/plainCopies';
+import { PDF_MIME_TYPE } from '@/utils/contentTypes';
 
 import { openCopyInOtherApp } from './plainCopyActions';
 import { ZoomableImage } from './ZoomableImage';
@@ -30,8 +31,10 @@ export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
       </ScrollView>
     );
   }
+  const isPdf = copy.contentType.mimeType === PDF_MIME_TYPE;
+  const message = isPdf ? 'To read it in Sealfolio, open the encrypted PDF.' : undefined;
   return (
-    <EmptyState icon={File} title="Sealfolio cannot show this file">
+    <EmptyState icon={File} title="This screen cannot show this file" message={message}>
       <Button
         icon={ExternalLink}
         label="Open in another app"

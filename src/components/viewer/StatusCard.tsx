@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
@@ -62,6 +63,14 @@ export function StatusCard({ file, content }: StatusCardProps) {
           iconTone="warning"
           title="Weak encryption"
           subtitle="Made with an outdated cipher or key. Others may be able to read or change it."
+        />
+      )}
+      {content?.hasForm && (
+        <ListRow
+          icon={EyeOff}
+          iconTone="warning"
+          title="Form entries may be missing"
+          subtitle="You need another app to see them."
         />
       )}
       <SignatureRow file={file} />

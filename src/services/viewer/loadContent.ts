@@ -20,9 +20,11 @@ function isCacheable(
   return settingsStore.getSettings().imageCache && kind === 'photo' && isStatusFinal;
 }
 
-async function inspectPdf({ pdfRenderer }: ViewerDependencies, path: string) {
+async function inspectPdf({ fileStore, pdfRenderer }: ViewerDependencies, path: string) {
   try {
-    return { pageCount: await pdfRenderer.getPageCount(path) };
+    const pageCount = await pdfRenderer.getPageCount(path);
+    const range = { offset: 0, length: (await fileStore.getFileStat(path))?.sizeBytes ?? 0 };
+    return { pageCount, hasForm: (await fileStore.findText(path, '/AcroForm', range)) !== null };
   } catch (error) {
     if (!hasErrorCode(error, 'pdfPasswordRequired', 'pdfUnreadable')) throw error;
     return { pageCount: 0, pdfError: error };

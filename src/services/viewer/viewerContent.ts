@@ -19,6 +19,8 @@ export interface ViewerContent {
   plaintextPath: string | null;
   /** Zero unless the content is a readable PDF. */
   pageCount: number;
+  /** True if an uncompressed PDF object names a form, whose entries Android does not render. */
+  hasForm?: boolean;
   /** Why a PDF is not readable. */
   pdfError?: unknown;
 }
