@@ -81,7 +81,7 @@ test('tiles have one height, whether their names take one line or two', async ({
   const getHeight = (name: RegExp) =>
     page.getByRole('button', { name }).evaluate((tile) => tile.clientHeight);
 
-  await expect
-    .poll(async () => (await getHeight(/^Insurance premium,/)) - (await getHeight(/^Questions,/)))
-    .toBe(0);
+  await expect(async () => {
+    expect(await getHeight(/^Insurance premium,/)).toBe(await getHeight(/^Questions,/));
+  }).toPass();
 });

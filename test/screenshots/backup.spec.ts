@@ -1,4 +1,8 @@
+import { SAMPLE_FILES } from '@dev/scenarios/sampleFiles';
+
 import { expect, test } from './support/fixtures';
+
+const FULL_BACKUP_TEXT = `${SAMPLE_FILES.length} files`;
 
 test('backup, check and repair', async ({ app, device, page, openScenario }) => {
   await openScenario('sample', '/backup');
@@ -85,7 +89,7 @@ test('restore', async ({ app, page, openScenario }) => {
   await app.captureToast('two-toasts', 'Backup finished');
   await app.pressButtons(/^Restore a backup/);
   await app.captureState('restore-list', 'Choose another folder');
-  await page.getByRole('dialog').getByText('14 files').click();
+  await page.getByRole('dialog').getByText(FULL_BACKUP_TEXT).click();
   await app.captureState('restore-confirmation', 'Nothing is overwritten');
   await app.pressButtons('Restore');
   await app.captureState('restored', 'files restored');
@@ -98,13 +102,13 @@ test('restore', async ({ app, page, openScenario }) => {
 test('a restore that does not finish', async ({ app, device, page, openScenario }) => {
   await openScenario('sample', '/backup');
   await app.pressButtons('Choose backup folder', /^Restore a backup/);
-  await page.getByRole('dialog').getByText('14 files').click();
+  await page.getByRole('dialog').getByText(FULL_BACKUP_TEXT).click();
   await app.pressButtons('Restore');
   await app.captureState('restore-nothing-new', 'No files to add');
   await device.deletePath('House');
   await device.failCalls('documentStore.copyToPath', 'objects');
   await app.pressButtons('Close', /^Restore a backup/);
-  await page.getByRole('dialog').getByText('14 files').click();
+  await page.getByRole('dialog').getByText(FULL_BACKUP_TEXT).click();
   await app.pressButtons('Restore');
   await app.captureState('restore-failures', 'could not be restored');
   await device.holdCalls('documentStore.copyToPath', 'objects');
@@ -126,7 +130,7 @@ test('an unsigned or unreadable backup', async ({ app, device, page, openScenari
       executeRequest({ ...request, action: action === 'SIGN_AND_ENCRYPT' ? 'ENCRYPT' : action });
   });
   await app.pressButtons('Choose backup folder', /^Restore a backup/);
-  await page.getByRole('dialog').getByText('14 files').click();
+  await page.getByRole('dialog').getByText(FULL_BACKUP_TEXT).click();
   await app.captureState('restore-unsigned', 'Not signed with your key');
   await device.failCalls('documentStore.copyToPath', 'manifests');
   await app.pressButtons('Cancel', /^Remove old copies/);

@@ -53,7 +53,7 @@ test('storage problems', async ({ app, openScenario }) => {
   expect(app.defects).toEqual([]);
 });
 
-test('key rotation', async ({ app, openScenario, keychainPrompt }) => {
+test('key rotation', async ({ app, page, openScenario, keychainPrompt }) => {
   await openScenario('sample');
   await app.openTab('Settings');
   await app.pressButtons(/^Your key/, 'Demo key instructions', 'Use a demo key', 'Confirm');
@@ -64,6 +64,7 @@ test('key rotation', async ({ app, openScenario, keychainPrompt }) => {
   await app.captureState('rotation-recipients', 'for other people too');
   await app.pressButtons('Continue');
   await app.captureState('rotation-losses', 'for good');
+  await page.getByRole('switch', { name: 'Same for similar files' }).click();
   await app.pressButtons(/^Skip/);
   await app.captureState('rotation-report', 'Keep your old key');
   await app.pressButtons('Close', 'Back', 'Back', /^Your key/, 'Change my key');

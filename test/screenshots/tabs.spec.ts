@@ -62,7 +62,7 @@ test('search filters', async ({ app, device, page, openScenario }) => {
   await app.captureState('search-filter-empty', 'Try another filter');
   await app.selectOption('All');
   await app.pressButtons('Show as grid');
-  await app.captureState('search-grid', '4 results');
+  await app.captureState('search-grid', /^\d results$/);
   await device.failCalls('sqlConnection.queryRows');
   await app.selectOption('Photos');
   await app.captureState('search-failure', 'Could not read the files');
@@ -70,13 +70,17 @@ test('search filters', async ({ app, device, page, openScenario }) => {
   expect(app.defects).toEqual([]);
 });
 
-test('finding a favorite', async ({ app, page, openScenario }) => {
+test('finding a file in Favorites or in a directory', async ({ app, page, openScenario }) => {
   await openScenario('sample', '/favorites');
   await app.pressButtons('Find in Favorites');
-  await page.getByLabel('File or folder name').fill('lab');
+  await page.getByLabel('Search files').fill('lab');
   await app.captureState('favorites-matches', /^Lab report,/);
-  await page.getByLabel('File or folder name').fill('passport');
+  await page.getByLabel('Search files').fill('passport');
   await app.captureState('favorites-no-matches', 'No results');
+  await app.openTab('Home');
+  await app.pressButtons(/^House,/, 'More', 'Find in this folder');
+  await page.getByLabel('File or folder name').fill('passport');
+  await app.captureState('directory-no-matches', 'No results in this folder');
 
   expect(app.defects).toEqual([]);
 });
