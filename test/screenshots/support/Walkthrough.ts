@@ -45,6 +45,14 @@ async function waitForLayout(): Promise<void> {
   await Promise.allSettled(images.map((image) => image.decode()));
 }
 
+/** Runs in the page. `element` is absent if a virtualized list has unmounted it. */
+function scrollToElement([element]: Element[]): void {
+  // An element beside the viewport is on a neighboring page of Viewer, which must not scroll.
+  if (element && element.getBoundingClientRect().left < window.innerWidth) {
+    element.scrollIntoView({ block: 'nearest' });
+  }
+}
+
 /** Drives the preview through a flow and captures its states. */
 export class Walkthrough {
   /** What the checks found in all captured states. */
@@ -86,8 +94,7 @@ export class Walkthrough {
     const subject = await this.waitForText(expectedText);
     await this.captureVariants(stateName, async () => {
       await expireToasts(this.page);
-      // A virtualized list may have unmounted the subject on the small screen.
-      await subject.evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
+      await subject.evaluateAll(scrollToElement);
     });
     await expect(subject, `stateName=${stateName} must last for all variants`).toBeVisible();
   }
