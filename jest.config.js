@@ -56,7 +56,11 @@ module.exports = {
       ...sharedOptions,
       displayName: 'services',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '/src/platform/', '/test/(interop|release)/'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '/src/platform/',
+        '/test/(faults|interop|release)/',
+      ],
     },
     {
       ...sharedOptions,
@@ -71,6 +75,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     },
+    { ...sharedOptions, displayName: 'faults', testMatch: ['<rootDir>/test/faults/*.test.ts'] },
     { ...sharedOptions, displayName: 'interop', testMatch: ['<rootDir>/test/interop/*.test.ts'] },
     { ...sharedOptions, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
   ],

@@ -25,7 +25,7 @@ describe('files that arrive after "Select all"', () => {
     for (const name of ['Card.jpg', 'Lease.jpg']) await act(() => addTestFile(services, name));
     await screen.findByText('Lease');
     await pressButton('Move');
-    await waitFor(() => expect(screen.queryByText(/^[1-9]\d* selected$/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^[1-9]\d* selected$/)).not.toBeOnTheScreen());
     return runAction.mock.lastCall?.[1].files.map(({ name }) => name);
   }
 
@@ -80,7 +80,7 @@ describe('a search within a list', () => {
     await renderFavorites();
 
     await pressControl('radio', 'Documents');
-    await waitFor(() => expect(screen.queryByText('Card')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Card')).not.toBeOnTheScreen());
     expect(screen.getByText('Lease')).toBeOnTheScreen();
 
     await pressButton('Close search');
@@ -98,7 +98,7 @@ describe('a search within a list', () => {
 
     await typeText('File or folder name', 'lea');
 
-    await waitFor(() => expect(screen.queryByText('Card')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Card')).not.toBeOnTheScreen());
     expect(screen.getByRole('button', { name: /lease/i })).toHaveAccessibleName(/^Lease/);
   });
 });

@@ -75,7 +75,7 @@ beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));
 afterEach(cleanupAsync);
 
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
 
 // The preset's mock would record each call, and React makes several for each component.
 performance.now = Date.now;

@@ -2,12 +2,10 @@ import { createDirectory } from '@/services/directories/createDirectory';
 import { setFavorite } from '@/services/favorites/setFavorite';
 import { dismissMissingFiles, repairGroup } from '@/services/health/repairGroup';
 import { runIntegrityCheck } from '@/services/health/runIntegrityCheck';
-import type { Services } from '@/services/Services';
 import { readFileBytes } from '@/services/verification/fileContent';
 import type { RepairableGroup } from '@/types/health';
 import { PROVIDER_STORAGE_PATH } from '@dev/fakes/storagePaths';
 import { createTestServices, type TestContext } from '@test/support/createTestServices';
-import { FAULT_TYPES, injectFaults } from '@test/support/faultInjection';
 import { addDetachedSignature } from '@test/support/fileCryptography';
 import { backUpToDrive, countPendingFiles } from '@test/support/testBackup';
 import { addTestFile, listFiles, listPathsBelow, modifyByte } from '@test/support/testFiles';
@@ -188,39 +186,4 @@ describe.each<[RepairableGroup, (context: TestContext, path: string) => Promise<
 
     expect(await countPendingFiles(context)).toBe(1);
   });
-});
-
-async function repairAllFiles(services: Services): Promise<void> {
-  await repairGroup(services, 'damaged');
-  await repairGroup(services, 'missing');
-}
-
-test.each(FAULT_TYPES)('a repair completes after %s at any write', async (faultType) => {
-  const faultCount = await injectFaults(faultType, {
-    settings: { thumbCache: false },
-    async prepareState(context) {
-      const { services, fileStore } = context;
-      const directory = await createDirectory(services, 'appPublic', 'Tax');
-      const damagedFile = await addTestFile(services, 'A.jpg');
-      const missingFile = await addTestFile(services, 'B.jpg', { directoryId: directory.id });
-      await backUpToDrive(context);
-      await modifyByte(fileStore, damagedFile.path);
-      await fileStore.deletePath(directory.path);
-      await runIntegrityCheck(services);
-      return [damagedFile, missingFile];
-    },
-    runOperation: ({ services }) => repairAllFiles(services),
-    async verifyState({ services, fileStore, storagePaths }, files) {
-      await repairAllFiles(services);
-      await runIntegrityCheck(services);
-
-      const paths = await listPathsBelow(fileStore, storagePaths.appPublicDirectory);
-      const hashes = await Promise.all(paths.map((path) => fileStore.computeSha256(path)));
-      expect(paths).toEqual(files.map(({ path }) => path));
-      expect(hashes).toEqual(files.map(({ sha256 }) => sha256));
-      expect(await getGroupNames(services)).toEqual({ intact: files.map(({ name }) => name) });
-    },
-  });
-
-  expect(faultCount).toBeGreaterThan(10);
 });
