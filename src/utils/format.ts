@@ -37,8 +37,9 @@ export function formatDate(timestamp: Timestamp): string {
   return dateFormat.format(new Date(timestamp));
 }
 
+/** The space in "10:50 AM" does not break. */
 export function formatDateTime(timestamp: Timestamp): string {
-  return dateTimeFormat.format(new Date(timestamp));
+  return dateTimeFormat.format(new Date(timestamp)).replace(/(:\d\d) /, '$1\u00a0');
 }
 
 /** Returns "A, B and C". Hermes has no `Intl.ListFormat`. */

@@ -48,6 +48,8 @@ test('a photo that Try again saved is named with the other pages', async () => {
   await takePhoto(context);
   context.openKeychain.failNextRequest('SIGN_AND_ENCRYPT', new Error('Injected failure'));
   await pressButton('Take photo');
+  await screen.findByText(/not saved yet/);
+  expect(screen.queryByText('Name 1 photo')).toBeNull();
 
   await pressButton('Try again');
 
@@ -90,6 +92,7 @@ test('disables the shutter when the owner key has expired', async () => {
   await openCamera({ ownKeyId: clinic.keyId });
 
   await screen.findByText('Photos cannot be encrypted');
+  expect(screen.getByRole('button', { name: 'Open OpenKeychain' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
@@ -193,7 +196,9 @@ test('names and numbers the photos that were just taken', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(screen.queryByText('Name 2 photos', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByText('Name 2 photos', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
   expect(await listFileNames(context.services)).toEqual([
     'Contract 1.jpg.asc',

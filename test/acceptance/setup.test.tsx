@@ -16,7 +16,7 @@ import {
 import { addTestFile } from '@test/support/testFiles';
 import { pressButton } from '@test/support/userActions';
 
-const RECOVERY_HEADLINE = 'Your files are safe.';
+const RECOVERY_HEADLINE = 'Reconnect to OpenKeychain.';
 
 /** The URL of every route file, so that a route added later is checked too. */
 const ROUTE_URLS = getMockContext('./src/app')

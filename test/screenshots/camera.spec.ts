@@ -99,7 +99,7 @@ test('keys and a directory that disappear', async ({ app, device, page, openScen
   await app.pressButtons('Back', 'Open camera');
   await app.captureState('recipient-key-missing', 'will not open for');
   await app.pressButtons('Add recipient');
-  await app.captureState('recipient-refusal', 'Remove them to continue');
+  await app.captureState('recipient-refusal', 'Remove this recipient to continue');
   await device.removeKey('Owner');
   await app.pressButtons('Back', 'Close camera', 'Open camera');
   await app.captureState('owner-key-missing', 'Photos cannot be encrypted');

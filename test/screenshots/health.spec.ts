@@ -36,7 +36,7 @@ test('missing files', async ({ app, device, openScenario }) => {
   await app.pressButtons('Choose backup folder');
   await app.waitForText('All files are backed up');
   await device.deletePath('House');
-  await app.pressButtons('Check now', /are missing/, 'Dismiss all');
+  await app.pressButtons('Check now', /are missing/, 'Stop listing all');
   await app.captureState('dismiss-missing', 'no longer list or repair');
   await device.failCalls('documentStore.copyToPath', 'objects');
   await app.pressButtons('Cancel', 'Repair 2 files');

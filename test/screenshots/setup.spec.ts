@@ -92,7 +92,7 @@ test('app lock', async ({ app, device, page, openScenario }) => {
   await app.pressButtons('Dismiss', 'Take photo');
   await app.captureState('locked-camera-disconnected', 'to reconnect');
   await app.pressButtons('Close camera', 'Unlock');
-  await app.captureState('lost-photo', 'Your files are safe');
+  await app.captureState('lost-photo', 'Reconnect to OpenKeychain');
 
   expect(app.defects).toEqual([]);
 });

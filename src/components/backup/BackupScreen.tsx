@@ -50,7 +50,8 @@ export function BackupScreen() {
       }
     >
       {renderCard()}
-      <HealthSection coveredFileCount={status?.fileCount} />
+      {/* It reads the same database, so it would repeat the card's error. */}
+      {(status || !error) && <HealthSection coveredFileCount={status?.fileCount} />}
       <SettingsSection title="If you lose this phone">
         <ListRow
           hasChevron

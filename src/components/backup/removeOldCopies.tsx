@@ -6,6 +6,7 @@ import { showConfirmation } from '@/components/primitives/dialogs/showConfirmati
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
+import { parseManifestName } from '@/services/backup/manifestFiles';
 import {
   planPrune,
   pruneBackups,
@@ -14,7 +15,7 @@ import {
 } from '@/services/backup/pruneBackups';
 import type { Services } from '@/services/Services';
 import { showToast } from '@/store/toastStore';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatDateTime } from '@/utils/format';
 
 import { formatManifestPath } from './manifestPaths';
 
@@ -54,18 +55,25 @@ function confirmPlan({ removedManifestNames, lostFiles }: PrunePlan): Promise<bo
   });
 }
 
+function formatManifestName(name: string): string {
+  const summary = parseManifestName(name);
+  return summary ? `Backup of ${formatDateTime(summary.createdAt)}` : name;
+}
+
 export async function removeOldCopies(services: Services): Promise<void> {
   const result = await planPrune(services);
   if ('unreadableManifests' in result) {
-    await showFailures({
+    const shouldRetry = await showFailures({
       title: 'Nothing was removed',
-      message: 'A backup that cannot be read may need any of the copies in this folder.',
+      message:
+        'A backup that cannot be read may still need the old copies. Reconnect the drive and retry, or change to a new backup folder.',
       failures: result.unreadableManifests.map(({ item, error }) => ({
-        item: { name: item },
+        item: { name: formatManifestName(item) },
         error,
       })),
-      canRetry: false,
+      canRetry: true,
     });
+    if (shouldRetry) await removeOldCopies(services);
     return;
   }
 

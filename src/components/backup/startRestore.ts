@@ -32,8 +32,8 @@ function confirmRestore({ manifest }: OpenBackup): Promise<boolean> {
   }
   return showConfirmation({
     icon: History,
-    title: `Restore ${countText}?`,
-    message: `Your backup of ${formatDateTime(createdAt)} holds ${sizeText}. Files that this phone lacks are added. Nothing is overwritten.`,
+    title: 'Restore this backup?',
+    message: `Your backup of ${formatDateTime(createdAt)} holds ${countText} (${sizeText}). Only files that this phone lacks are added. Nothing is overwritten.`,
     confirmLabel: 'Restore',
   });
 }

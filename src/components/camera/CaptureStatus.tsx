@@ -13,7 +13,7 @@ import { formatCount } from '@/utils/format';
 
 interface CaptureStatusProps {
   burst: BurstProgress | null;
-  /** Replaces the progress chip once every photo is stored. */
+  /** Replaces the progress chip once no job is running or has an outcome to report. */
   idleControl?: ReactNode;
   /** Notices. */
   children: ReactNode;
@@ -29,7 +29,8 @@ function getProgressLabel(jobs: CaptureJob[]): string | null {
 /** Drawn over the preview, so that a notice never changes the framing. */
 export function CaptureStatus({ burst, idleControl, children }: CaptureStatusProps) {
   const styles = useStyles();
-  const progressLabel = getProgressLabel(useCaptureJobs());
+  const jobs = useCaptureJobs();
+  const progressLabel = getProgressLabel(jobs);
 
   return (
     <View aria-live="polite" style={styles.overlay}>
@@ -45,7 +46,7 @@ export function CaptureStatus({ burst, idleControl, children }: CaptureStatusPro
           <Text variant="label">{progressLabel}</Text>
         </View>
       ) : (
-        !burst && idleControl
+        !burst && jobs.length === 0 && idleControl
       )}
     </View>
   );

@@ -10,10 +10,9 @@ import { SPACING } from '@/constants/layout';
 import { useCameraPermission } from '@/hooks/camera/useCameraPermission';
 import { useCameraSession } from '@/hooks/camera/useCameraSession';
 import type { CaptureController } from '@/hooks/camera/useCapture';
-import { useUnusableKeys } from '@/hooks/camera/useUnusableKeys';
+import { useIsOwnerKeyUnusable } from '@/hooks/camera/useUnusableKeys';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useExclusiveHandler } from '@/hooks/useExclusiveHandler';
-import { useSetting } from '@/hooks/useSetting';
 import type { CaptureTarget } from '@/services/capture/createCaptureJob';
 
 import { BurstCountButton } from './BurstCountButton';
@@ -30,7 +29,7 @@ interface CaptureViewProps {
   /** Null disables the shutter. */
   target: CaptureTarget | null;
   onClose: () => void;
-  /** False omits the aspect ratio and burst controls. */
+  /** False omits the aspect ratio and burst controls, and the action that opens OpenKeychain. */
   canChangeSettings?: boolean;
   directoryControl?: ReactNode;
   recipientControl?: ReactNode;
@@ -56,8 +55,7 @@ export function CaptureView({
   const { permission, requestPermission } = useCameraPermission();
   const { session, hasFailed, isSuspended, previewProps, toggleTorch, restartCamera } =
     useCameraSession();
-  const [ownKeyId] = useSetting('ownKeyId');
-  const isOwnerKeyUnusable = useUnusableKeys([ownKeyId]).length > 0;
+  const isOwnerKeyUnusable = useIsOwnerKeyUnusable();
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const isCapturing = capture.burst !== null;
 
@@ -107,7 +105,7 @@ export function CaptureView({
           <Viewfinder {...previewProps} startedFrameCount={capture.startedFrameCount} />
         )}
         <CaptureStatus burst={capture.burst} idleControl={slots.idleControl}>
-          {isOwnerKeyUnusable && <OwnerKeyNotice />}
+          {isOwnerKeyUnusable && <OwnerKeyNotice hasAction={canChangeSettings} />}
           {slots.notices}
         </CaptureStatus>
       </View>

@@ -1,7 +1,8 @@
 import { Notice } from '@/components/primitives/Notice';
 import { getRecipientName } from '@/components/recipients/getRecipientName';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
-import { useUnusableKeys } from '@/hooks/camera/useUnusableKeys';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsOwnerKeyUnusable, useUnusableKeys } from '@/hooks/camera/useUnusableKeys';
 import { formatList } from '@/utils/format';
 
 interface RecipientKeyNoticeProps {
@@ -9,12 +10,15 @@ interface RecipientKeyNoticeProps {
   onChange: (keyIds: string[]) => void;
 }
 
-export function OwnerKeyNotice() {
+export function OwnerKeyNotice({ hasAction }: { hasAction: boolean }) {
+  const { openKeychainLauncher } = useServices();
+  const action = { label: 'Open OpenKeychain', onPress: () => openKeychainLauncher.openApp() };
   return (
     <Notice
       tone="error"
       title="Photos cannot be encrypted"
       message={`${ERROR_MESSAGES.ownerKeyUnusable} Extend or restore it there, or change your key in Settings.`}
+      action={hasAction ? action : undefined}
     />
   );
 }
@@ -22,7 +26,8 @@ export function OwnerKeyNotice() {
 /** Names the unusable keys among `keyIds` before the shutter, and offers to remove them. */
 export function RecipientKeyNotice({ keyIds, onChange }: RecipientKeyNoticeProps) {
   const unusableKeys = useUnusableKeys(keyIds);
-  if (unusableKeys.length === 0) return null;
+  const isOwnerKeyUnusable = useIsOwnerKeyUnusable();
+  if (isOwnerKeyUnusable || unusableKeys.length === 0) return null;
   const usableKeyIds = keyIds.filter((id) => !unusableKeys.some(({ keyId }) => keyId === id));
   return (
     <Notice

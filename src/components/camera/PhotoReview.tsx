@@ -32,7 +32,7 @@ export function PhotoReview({ file, onKeep, onRetake }: PhotoReviewProps) {
         header={
           <ScreenHeader
             title={TITLE}
-            subtitle="Zoom in to check that it is sharp"
+            subtitle={result?.status === 'failed' ? undefined : 'Zoom in to check that it is sharp'}
             onBack={onKeep}
           />
         }

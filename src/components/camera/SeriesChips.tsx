@@ -31,6 +31,7 @@ export function SeriesChips({ capture, directory }: SeriesChipsProps) {
     <View style={styles.row}>
       {getSeriesName(firstFile) === '' && (
         <Chip
+          isOutlined
           icon={Pencil}
           label={promptOptions.title}
           onPress={() => promptFileNames(services, files, promptOptions).then(capture.reloadFiles)}
@@ -38,6 +39,7 @@ export function SeriesChips({ capture, directory }: SeriesChipsProps) {
       )}
       {firstFile.directoryId !== directory.id && (
         <Chip
+          isOutlined
           icon={FolderInput}
           label={`Move ${countText} to ${directory.name}`}
           onPress={() => runMove(services, files, directory).then(capture.reloadFiles)}

@@ -8,14 +8,14 @@ import { SkeletonRows } from '@/components/primitives/SkeletonRows';
 import { ROW_PADDING, SPACING } from '@/constants/layout';
 import { useIsHidden } from '@/contexts/HiddenContext';
 import { useGroupFiles } from '@/hooks/health/useHealthQueries';
-import type { HealthGroup } from '@/types/health';
+import type { GroupTotals, HealthGroup } from '@/types/health';
 
-import { GROUP_DESCRIPTIONS } from './groupDescriptions';
+import { describeGroup, GROUP_DESCRIPTIONS } from './groupDescriptions';
 import { HealthFileRow } from './HealthFileRow';
 
-export function GroupFileList({ group }: { group: HealthGroup }) {
+export function GroupFileList({ group, totals }: { group: HealthGroup; totals?: GroupTotals }) {
   const { data: files, error, fetchNextPage, hasNextPage, refetch } = useGroupFiles(group);
-  const { emptyTitle, emptyMessage, explanation } = GROUP_DESCRIPTIONS[group];
+  const { emptyTitle, emptyMessage } = GROUP_DESCRIPTIONS[group];
   // A hidden list can measure its rows as empty, and would then load every page.
   const isHidden = useIsHidden();
 
@@ -33,7 +33,9 @@ export function GroupFileList({ group }: { group: HealthGroup }) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HealthFileRow file={item} group={group} />}
       onEndReached={() => hasNextPage && !isHidden && fetchNextPage({ cancelRefetch: false })}
-      ListHeaderComponent={<Notice message={explanation} style={styles.notice} />}
+      ListHeaderComponent={
+        totals && <Notice message={describeGroup(totals)} style={styles.notice} />
+      }
       style={styles.list}
     />
   );

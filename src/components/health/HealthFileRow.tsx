@@ -43,7 +43,7 @@ export function HealthFileRow(props: HealthFileRowProps) {
   const isMissing = group === 'missing';
   const dismissAction = {
     icon: X,
-    label: `Dismiss ${name}`,
+    label: `Stop listing ${name}`,
     onPress: () => confirmDismissal(services, file),
   };
 

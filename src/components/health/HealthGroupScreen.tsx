@@ -7,7 +7,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsMaintenanceRunning } from '@/hooks/backup/useMaintenanceTask';
-import { useHealthSummary } from '@/hooks/health/useHealthQueries';
+import { useGroupFiles, useHealthSummary } from '@/hooks/health/useHealthQueries';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { HealthSummary } from '@/services/health/healthSummary';
 import type { Services } from '@/services/Services';
@@ -33,14 +33,16 @@ function listActions(
     actions.push({ label, onPress: () => startRepair(services, group) });
   }
   if (group === 'missing' && fileCount > 1) {
-    const label = 'Dismiss all';
+    const label = 'Stop listing all';
     actions.push({ label, variant: 'neutral', onPress: () => confirmDismissal(services) });
   }
   if (group === 'oldKey') {
     const label = summary.canResumeRotation ? 'Resume the move' : 'Move to my current key';
     actions.push({ label, onPress: () => startRotation(services) });
   }
-  if (group === 'unchecked') actions.push(getCheckAction(services, summary));
+  if (group === 'unchecked' || group === 'unknownSigner') {
+    actions.push(getCheckAction(services, summary));
+  }
   return actions;
 }
 
@@ -51,8 +53,9 @@ export function HealthGroupScreen() {
   const { group } = PARAMS_SCHEMA.parse(useLocalSearchParams());
   const isMaintenanceRunning = useIsMaintenanceRunning();
   const { data: summary } = useHealthSummary();
+  const { isError } = useGroupFiles(group);
   const totals = summary?.groups.find((row) => row.group === group);
-  const actions = summary && totals ? listActions(services, summary, totals) : [];
+  const actions = summary && totals && !isError ? listActions(services, summary, totals) : [];
   const buttons = actions.map((action) => <Button key={action.label} {...action} />);
 
   return (
@@ -66,7 +69,7 @@ export function HealthGroupScreen() {
       }
       footer={isMaintenanceRunning ? <MaintenanceCard /> : buttons.length > 0 && buttons}
     >
-      <GroupFileList group={group} />
+      <GroupFileList group={group} totals={totals} />
     </Screen>
   );
 }

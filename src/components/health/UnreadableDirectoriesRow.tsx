@@ -9,7 +9,7 @@ export function UnreadableDirectoriesRow({ directoryCount }: { directoryCount: n
       icon={DirectoryErrorIcon}
       iconTone="warning"
       title={`${formatCount(directoryCount, 'folder')} could not be read`}
-      subtitle="Some files may have been left out"
+      subtitle="Files may have been left out. Run the check again."
     />
   );
 }

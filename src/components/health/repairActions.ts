@@ -34,9 +34,11 @@ export async function confirmDismissal(services: Services, file?: FileEntry): Pr
   const isConfirmed = await showConfirmation({
     icon: FileX,
     tone: 'warning',
-    title: file ? `Dismiss “${getDisplayName(file.name)}”?` : 'Dismiss all missing files?',
+    title: file
+      ? `Stop listing “${getDisplayName(file.name)}”?`
+      : 'Stop listing all missing files?',
     message: `Sealfolio will no longer list or repair ${file ? 'it' : 'them'}. Your backup stays as it is.`,
-    confirmLabel: 'Dismiss',
+    confirmLabel: 'Stop listing',
   });
   if (isConfirmed) await dismissMissingFiles(services, file?.id);
 }

@@ -12,7 +12,7 @@ import type { Services } from '@/services/Services';
 import { showErrorToast } from '@/store/toastStore';
 import { formatCount } from '@/utils/format';
 
-import { GROUP_DESCRIPTIONS } from './groupDescriptions';
+import { describeGroup } from './groupDescriptions';
 import { openHealthGroup } from './openHealthGroup';
 import { RotationReportRows } from './RotationReportRows';
 
@@ -59,10 +59,11 @@ export async function startRotation(services: Services): Promise<void> {
 export async function offerRotation(services: Services): Promise<void> {
   const fileCount = await countOldKeyFiles(services);
   if (fileCount === 0) return;
+  const explanation = describeGroup({ group: 'oldKey', fileCount, repairableCount: 0 });
   const isConfirmed = await showConfirmation({
     icon: KeyRound,
-    title: `Move ${formatCount(fileCount, 'file')} to your new key?`,
-    message: `${GROUP_DESCRIPTIONS.oldKey.explanation} You can also do this later in Backup and health.`,
+    title: `Move ${formatCount(fileCount, 'file')} to your current key?`,
+    message: `${explanation} You can also do this later in Backup and health.`,
     confirmLabel: 'Move now',
     cancelLabel: 'Later',
   });

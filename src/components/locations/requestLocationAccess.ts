@@ -12,7 +12,7 @@ export async function requestLocationAccess(
   if (!isLegacyLocation(location) || (await requestLegacyAccess(services))) return true;
   showToast({
     tone: 'warning',
-    message: `${LOCATION_NAMES[location]} is hidden because it needs the storage permission.`,
+    message: `The ${LOCATION_NAMES[location]} folder is hidden because it needs the storage permission.`,
     action: { label: 'System settings', onPress: () => services.device.openAppSettings() },
   });
   return false;

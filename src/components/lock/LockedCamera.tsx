@@ -26,6 +26,7 @@ export function LockedCamera({ onClose }: { onClose: () => void }) {
   const failedJobs = useCaptureJobs().filter(
     (job) => job.state === 'failed' && capture.isOwnJob(job),
   );
+  const savedPhotoNoun = failedJobs.length > 0 ? 'other photo' : 'photo';
   useEffect(() => registerMediaScreen(), []);
 
   return (
@@ -41,7 +42,7 @@ export function LockedCamera({ onClose }: { onClose: () => void }) {
               <Chip
                 tone="success"
                 icon={Lock}
-                label={`${formatCount(capture.files.length, 'photo')} encrypted`}
+                label={`${formatCount(capture.files.length, savedPhotoNoun)} encrypted`}
               />
             ) : (
               <Text variant="caption" tone="muted" align="center">

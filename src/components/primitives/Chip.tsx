@@ -18,6 +18,8 @@ interface ChipProps {
   trailingIcon?: LucideIcon;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Keeps the chip distinct over an image. */
+  isOutlined?: boolean;
   tone?: Tone;
   /** `checkbox` and `radio` announce `isSelected`. */
   role?: 'button' | 'checkbox' | 'radio';
@@ -31,6 +33,7 @@ export function Chip({
   trailingIcon,
   isSelected = false,
   isDisabled,
+  isOutlined = isSelected,
   tone = isSelected ? 'primary' : 'default',
   role = 'button',
   accessibilityLabel = label,
@@ -41,7 +44,7 @@ export function Chip({
     styles.surface,
     {
       backgroundColor: colors[container],
-      borderColor: colors[isSelected ? foreground : container],
+      borderColor: colors[isOutlined ? foreground : container],
     },
   ];
   const content = (

@@ -13,6 +13,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { LabeledAction, PressHandler } from './types';
 
+/** The action wraps below the text if it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 200;
+
 interface NoticeProps {
   message: string;
   title?: string;
@@ -37,17 +40,19 @@ export function Notice({
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor }, style]}>
       <Icon icon={icon ?? appearance.icon} tone={appearance.tone} />
-      <View style={styles.text}>
-        {title ? <Text variant="rowTitle">{title}</Text> : null}
-        <Text variant="caption">{message}</Text>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {title ? <Text variant="rowTitle">{title}</Text> : null}
+          <Text variant="caption">{message}</Text>
+        </View>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="action" tone={appearance.tone} align="center">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="action" tone={appearance.tone} align="center">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       {onDismiss && <IconButton icon={X} size="sm" label="Dismiss" onPress={onDismiss} />}
     </View>
   );
@@ -60,11 +65,11 @@ const styles = StyleSheet.create({
     paddingLeft: ROW_PADDING.horizontal,
     borderRadius: RADII.tile,
   },
-  text: { flex: 1, padding: SPACING.md },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1, padding: SPACING.md },
   action: {
-    maxWidth: '40%',
     justifyContent: 'center',
-    paddingHorizontal: ROW_PADDING.horizontal,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
   },
 });

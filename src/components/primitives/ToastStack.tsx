@@ -29,14 +29,18 @@ export function ToastStack() {
     <View collapsable={false} aria-live="polite" style={[styles.stack, { top }]}>
       <ThemeProvider preference="dark">
         {toasts.map((toast) => (
-          <Toast key={toast.id} toast={toast} />
+          <Toast
+            key={toast.id}
+            toast={toast}
+            isFullWidth={toasts.length > 1 || !isStatusToast(toast)}
+          />
         ))}
       </ThemeProvider>
     </View>
   );
 }
 
-function Toast({ toast }: { toast: ToastEntry }) {
+function Toast({ toast, isFullWidth }: { toast: ToastEntry; isFullWidth: boolean }) {
   const { id, message, tone = 'info', action } = toast;
   const styles = useStyles();
   const progress = useEnterProgress();
@@ -63,7 +67,7 @@ function Toast({ toast }: { toast: ToastEntry }) {
   return (
     <Animated.View
       pointerEvents="box-none"
-      style={[styles.toast, !isStatusToast(toast) && styles.fullWidth, enterStyle]}
+      style={[styles.toast, isFullWidth && styles.fullWidth, enterStyle]}
     >
       <View style={styles.content}>
         <Icon {...STATUS_APPEARANCES[tone]} />

@@ -50,7 +50,8 @@ function getRefusalMessage({ owner, unusableRecipients }: RecipientPickerState):
     return 'Your own key cannot be used. Change it in Settings.';
   }
   if (unusableRecipients.length === 0) return null;
-  return `Files cannot be encrypted for ${formatRecipients(unusableRecipients)}. Remove them to continue.`;
+  const recipientText = unusableRecipients.length === 1 ? 'this recipient' : 'these recipients';
+  return `Files cannot be encrypted for ${formatRecipients(unusableRecipients)}. Remove ${recipientText} to continue.`;
 }
 
 /** A full-screen layer that is open while it is mounted. */

@@ -7,7 +7,7 @@ import { ErrorNotice } from '@/components/primitives/ErrorNotice';
 import { ListRow } from '@/components/primitives/ListRow';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
-import { RADII, SIZES } from '@/constants/layout';
+import { RADII } from '@/constants/layout';
 import { MIN_FREE_BYTES } from '@/constants/limits';
 import { useCaches } from '@/hooks/settings/useCaches';
 import { useStorageUsage } from '@/hooks/settings/useStorageUsage';
@@ -15,6 +15,8 @@ import { formatByteSize, formatCount } from '@/utils/format';
 
 import { SettingsSection } from './SettingsSection';
 import { StorageChart } from './StorageChart';
+
+const CARD_SKELETON_HEIGHT = 440;
 
 export function StorageSection() {
   const { data: usage, error, refetch } = useStorageUsage();
@@ -27,7 +29,7 @@ export function StorageSection() {
         {error ? (
           <ErrorNotice error={error} onRetry={refetch} />
         ) : (
-          <Skeleton height={SIZES.row} borderRadius={RADII.card} />
+          <Skeleton height={CARD_SKELETON_HEIGHT} borderRadius={RADII.card} />
         )}
       </>
     );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -33,10 +33,12 @@ export async function showHelpSheet({
           </Text>
           <Text tone="muted">{text}</Text>
           {code ? (
-            <Card style={styles.code}>
-              <Text selectable variant="monospace">
-                {code}
-              </Text>
+            <Card isPadded={false} style={styles.codeCard}>
+              <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.code}>
+                <Text selectable variant="monospace">
+                  {code}
+                </Text>
+              </ScrollView>
             </Card>
           ) : null}
         </View>
@@ -48,5 +50,6 @@ export async function showHelpSheet({
 
 const styles = StyleSheet.create({
   paragraph: { gap: SPACING.xs, paddingTop: SPACING.lg },
-  code: { marginTop: SPACING.xs, padding: SPACING.md, borderRadius: RADII.chip },
+  codeCard: { marginTop: SPACING.xs, borderRadius: RADII.chip },
+  code: { padding: SPACING.md },
 });

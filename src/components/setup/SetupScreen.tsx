@@ -32,12 +32,17 @@ function getIntroduction(step: SetupStep, isRecovery: boolean) {
         'Sealfolio encrypts each photo as you take it. Your keys stay in OpenKeychain, and nothing goes online.',
     };
   }
+  if (step === 'chooseKey') {
+    return {
+      headline: 'Your key is missing.',
+      message:
+        'Your saved files are still here. To open them, restore your key from its backup in OpenKeychain. Another key opens only new files.',
+    };
+  }
   return {
-    headline: 'Your files are safe.',
+    headline: 'Reconnect to OpenKeychain.',
     message:
-      step === 'chooseKey'
-        ? 'To open them, restore your key from its backup in OpenKeychain. Another key opens only new files.'
-        : 'They are still on this phone, encrypted. Sealfolio needs OpenKeychain and your key to open them again.',
+      'Your saved files are still here, encrypted. Sealfolio needs OpenKeychain and your key to open them.',
   };
 }
 

@@ -5,6 +5,7 @@ import { Button } from '@/components/primitives/Button';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Notice } from '@/components/primitives/Notice';
 import { RowGroup } from '@/components/primitives/RowGroup';
+import { Text } from '@/components/primitives/Text';
 import { SPACING } from '@/constants/layout';
 import type { SetupActions } from '@/hooks/setup/useSetupActions';
 import { isDemoKey } from '@/security/demoKey';
@@ -27,8 +28,12 @@ export function SetupSummary({ ownerKey, actions }: { ownerKey: KeyRef; actions:
     <View style={styles.summary}>
       <Notice
         tone="warning"
-        message="Uninstalling Sealfolio deletes its files. Copy them out or back them up first."
+        title="Files need their own backup"
+        message="A key backup does not include them. Uninstalling Sealfolio deletes its files."
       />
+      <Text variant="rowTitle" role="heading">
+        How to back up your key
+      </Text>
       <KeyBackupSteps />
       <RowGroup>
         <ListRow

@@ -5,7 +5,7 @@ export const BACKUP_MESSAGES = {
   backupNotSetUp: 'Choose where to keep your backup first.',
   backupInsideApp: 'This folder is deleted together with Sealfolio. Choose another one.',
   backupDriveMissing: 'The backup drive or folder was not found. Connect it and try again.',
-  backupAccessRevoked: 'Sealfolio may no longer use the backup folder. Choose it again.',
+  backupAccessRevoked: 'Sealfolio lost access to the backup folder. Choose it again.',
   backupDriveFull:
     'The backup drive is full. Free some space or remove old copies, then try again.',
   backupIncomplete: 'Some files could not be backed up. Try again to see which ones.',

@@ -55,7 +55,8 @@ export function IndexScreen({ directoryId }: { directoryId: string }) {
       listHeader={
         <>
           <CaptureNotice />
-          <DraftNotice />
+          {/* It would repeat the list's storage error. It reads again when it mounts. */}
+          {!listing.error && !scan.error && <DraftNotice />}
           {isRoot && details.totals.fileCount > 0 && (
             <SummaryCard location={details.directory.location} totals={details.totals} />
           )}

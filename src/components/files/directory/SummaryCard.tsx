@@ -18,7 +18,7 @@ function describeTotals(totals: FileTotals, backupTotals: BackupTotals): string 
   const { fileCount, pendingCount } = backupTotals;
   const parts = [formatByteSize(totals.sizeBytes)];
   if (otherCount > 0) parts.push(formatCount(otherCount, 'other file'));
-  if (pendingCount > 0 && pendingCount === fileCount) parts.push('no backup');
+  if (pendingCount > 0 && pendingCount === fileCount) parts.push('no\u00a0backup');
   else if (pendingCount > 0) parts.push(`${pendingCount.toLocaleString()} not backed up yet`);
   else if (fileCount === totals.fileCount) parts.push('all backed up');
   else if (fileCount > 0) parts.push('encrypted files backed up');

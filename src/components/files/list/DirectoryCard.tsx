@@ -7,6 +7,7 @@ import { IconTile } from '@/components/primitives/IconTile';
 import { RADII, ROW_PADDING, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useDaysLeftLabel } from '@/hooks/files/useDaysLeftLabel';
+import type { ListLayout } from '@/hooks/files/useListLayout';
 import type { DirectorySummary, FileScope } from '@/types/files';
 import { formatCount } from '@/utils/format';
 
@@ -19,11 +20,18 @@ import { SelectionMark } from './SelectionMark';
 interface DirectoryCardProps {
   directory: DirectorySummary;
   scope: FileScope;
+  layout: ListLayout;
   isSelecting: boolean;
   onOpen: () => void;
 }
 
-export function DirectoryCard({ directory, scope, isSelecting, onOpen }: DirectoryCardProps) {
+export function DirectoryCard({
+  directory,
+  scope,
+  layout,
+  isSelecting,
+  onOpen,
+}: DirectoryCardProps) {
   const styles = useStyles();
   const daysLeft = useDaysLeftLabel(directory.trashedAt);
   const context = scope.type === 'directory' ? null : (daysLeft ?? directory.parentName);
@@ -42,7 +50,8 @@ export function DirectoryCard({ directory, scope, isSelecting, onOpen }: Directo
     >
       {(isSelected) => (
         <Card style={[styles.card, isSelected && styles.selected]}>
-          {isSelecting ? (
+          {/* A grid card is too narrow for both the icon and the mark. */}
+          {isSelecting && layout === 'grid' ? (
             <View style={styles.mark}>
               <SelectionMark isSelected={isSelected} />
             </View>
@@ -52,6 +61,7 @@ export function DirectoryCard({ directory, scope, isSelecting, onOpen }: Directo
           <EntryText name={directory.name} scope={scope} caption={caption}>
             <BadgeRow badges={badges} size="xs" />
           </EntryText>
+          {isSelecting && layout === 'list' && <SelectionMark isSelected={isSelected} />}
         </Card>
       )}
     </SelectableEntry>

@@ -55,6 +55,7 @@ function ListCellContent({
       <DirectoryCard
         directory={directory}
         scope={scope}
+        layout={layout}
         isSelecting={isSelecting}
         onOpen={openEntry}
       />

@@ -63,8 +63,9 @@ test('names a missing file and dismisses it', async () => {
 
   await pressButton('Check now');
   await pressButton(/^1 file is missing/);
-  await pressButton('Dismiss Receipt');
-  await pressButton('Dismiss');
+  await screen.findByText(/removed this file, and no copy is backed up/);
+  await pressButton('Stop listing Receipt');
+  await pressButton('Stop listing');
 
   expect(await screen.findByText('No missing files')).toBeOnTheScreen();
 });

@@ -37,6 +37,7 @@ function TextPrompt({
   const [text, setText] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function changeText(nextText: string) {
     setText(nextText);
@@ -59,8 +60,14 @@ function TextPrompt({
   });
 
   async function confirmClose() {
-    if (text === initialValue || (await confirmDiscard('Keep editing'))) onClose(null);
+    if (text === initialValue) return onClose(null);
+    setIsConfirmingDiscard(true);
+    if (await confirmDiscard('Keep editing')) onClose(null);
+    else setIsConfirmingDiscard(false);
   }
+
+  // The prompt is taller than the confirmation and would show around it.
+  if (isConfirmingDiscard) return null;
 
   return (
     <Dialog
