@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 import type { LabeledAction, PressHandler } from './types';
 
 /** The action wraps below the text if it would leave the text less than this width. */
-const MIN_TEXT_WIDTH = 200;
+const MIN_TEXT_WIDTH = 208;
 
 interface NoticeProps {
   message: string;
