@@ -24,6 +24,8 @@ const LIGHT_COLORS = {
   imageOverlay: 'rgba(11, 18, 32, 0.8)',
   /** Tint over a selected thumbnail. */
   selectionOverlay: 'rgba(29, 78, 216, 0.18)',
+  /** Fill of the selection mark on an unselected thumbnail. */
+  markOverlay: 'rgba(0, 0, 0, 0.28)',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;

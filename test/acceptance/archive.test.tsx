@@ -61,6 +61,20 @@ test('names the cause when a ZIP has a password', async () => {
   expect(await screen.findByText(/^Password-protected ZIP/)).toBeOnTheScreen();
 });
 
+test('a ZIP that does not open can be deleted from its screen', async () => {
+  const { services } = await createTestServices();
+  await addExternalFile(services, 'Tax.zip', buildZip({ name: 'a', flags: 1 }));
+  await renderApp(services);
+  await pressButton(/^Tax/);
+
+  await pressButton('Delete');
+  await screen.findByText('Delete “Tax”?');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Open camera' })).toBeOnTheScreen();
+  expect(await listFiles(services, DEFAULT_LOCATION)).toEqual([]);
+});
+
 test('names the cause again after the prompt of "Try my other keys" is canceled', async () => {
   const { services, keys } = await createTestServices();
   const bytes = await encryptBytes(buildZip('a.jpg.gpg'), { recipients: [keys.accountant] });

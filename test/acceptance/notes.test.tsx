@@ -102,6 +102,8 @@ test('the text stays as a draft when the key manager disappears during a save', 
   openKeychain.setAvailability('notInstalled');
 
   await pressButton('Save');
+  await screen.findByText('Note not saved');
+  await pressButton('Close');
 
   expect(await screen.findByText(/not installed/)).toBeOnTheScreen();
   expect(await listDrafts(services)).toMatchObject([{ fields: { body: 'Policy #A12' } }]);
@@ -112,6 +114,8 @@ test('text whose photo was deleted during the edit can be saved as a new note', 
   await act(() => deleteFile(services, photo.id, { includeNotes: true }));
 
   await pressButton('Save');
+  await screen.findByText('Note not saved');
+  await pressButton('Close');
   await screen.findByText('Save this as a new note');
   await pressButton('Save');
 

@@ -83,14 +83,16 @@ test('pages with the accessibility action', async () => {
   expect(screen.getByText(/2 of 2/)).toBeOnTheScreen();
 });
 
-test('accepts a file that was replaced outside the app only on request', async () => {
+test('names the recipients of a file that was replaced outside the app before accepting it', async () => {
   const { services, fileStore, keys } = await createTestServices();
+  await services.settingsStore.updateSettings({ defaultRecipientKeyIds: [keys.accountant.keyId] });
   const file = await addTestFile(services, 'Policy.jpg');
-  const options = { recipients: [keys.owner], signer: keys.owner };
+  const options = { recipients: [keys.owner, keys.accountant], signer: keys.owner };
   await fileStore.writeBytes(file.path, await encryptBytes(createTestImage(), options));
   await renderViewer(services, file);
 
   await pressButton(/Changed after it was saved/);
+  expect(await screen.findByText(/also addressed to Accountant/)).toBeOnTheScreen();
   await pressButton('Accept this version');
 
   expect(await screen.findByText('Valid signature')).toBeOnTheScreen();

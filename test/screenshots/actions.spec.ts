@@ -99,7 +99,7 @@ test('decryption in a shared location', async ({ app, openScenario }) => {
     'More',
     'Decrypt',
   );
-  await app.captureState('decrypt-destination', 'Temporary copy');
+  await app.captureState('decrypt-destination', 'Temporary plain copy');
   await app.pressButtons('Save in Pictures');
   await app.captureState('decrypt-warning', 'Save without encryption?');
 

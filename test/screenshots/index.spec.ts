@@ -42,7 +42,7 @@ test('Index', async ({ app, device, openScenario }) => {
   await app.pressButtons('More');
   await app.captureState('directory-actions', 'Rename');
   await app.pressButtons('Delete');
-  await app.captureState('delete-directory', 'This includes');
+  await app.captureState('delete-directory', 'Also deletes');
   await app.pressButtons('Cancel', 'Back', 'Show as list');
   await app.captureState('list', 'Actions for Identity card');
   await device.failCalls('fileStore.getFileStat');
@@ -93,6 +93,19 @@ test('large tiles, and selection in a list', async ({ app, openScenario }) => {
   await app.captureState('selection-list', '2 selected');
   await app.pressButtons('More');
   await app.captureState('selection-actions', '2 items');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('a long list that changes after Select all', async ({ app, device, openScenario }) => {
+  await openScenario('medium');
+  await app.pressButtons('Select', 'Select all');
+  await device.setForeground(false);
+  await device.overwriteFile('New scan.jpg.asc', 'Drill receipt.jpg.asc');
+  await device.setForeground(true);
+  await app.waitForText(/^New scan,/);
+  await app.pressButtons('Delete');
+  await app.captureToast('selection-changed', 'The list changed after Select all');
 
   expect(app.defects).toEqual([]);
 });

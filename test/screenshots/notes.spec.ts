@@ -39,7 +39,7 @@ test('failures while writing a note', async ({ app, device, page, openScenario }
   await app.pressButtons('Save');
   await app.captureState('saving', 'Loading');
   await device.clearFaults();
-  await app.captureToast('save-failure', /^There is not enough free space/);
+  await app.captureState('save-failure', 'Note not saved');
 
   expect(app.defects).toEqual([]);
 });

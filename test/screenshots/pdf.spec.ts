@@ -45,7 +45,7 @@ test('a PDF that replaced another file', async ({ app, device, openScenario }) =
   expect(app.defects).toEqual([]);
 });
 
-test('documents that need another app', async ({ app, page, openScenario }) => {
+test('documents that need another app', async ({ app, device, page, openScenario }) => {
   const pdf = await PDFDocument.create();
   pdf.addPage();
   pdf.getForm().createTextField('Amount');
@@ -63,6 +63,12 @@ test('documents that need another app', async ({ app, page, openScenario }) => {
   await copyInFile(app, page, 'Letter.docx', new Uint8Array(16));
   await app.pressButtons(/^Letter,/);
   await app.captureState('other-document', 'DOCX document');
+  await app.pressButtons('Back');
+  await copyInFile(app, page, 'Offer.docx', new Uint8Array(32));
+  await app.waitForText(/^Offer,/);
+  await device.overwriteFile('Offer.docx.asc', 'Letter.docx.asc');
+  await app.pressButtons(/^Offer,/);
+  await app.captureState('other-document-invalid', 'does not hand it to another app');
 
   expect(app.defects).toEqual([]);
 });

@@ -36,19 +36,22 @@ test('the directory picker', async ({ app, device, openScenario }) => {
   expect(app.defects).toEqual([]);
 });
 
-test('finding a directory or a recent key', async ({ app, page, openScenario }) => {
+test('finding a directory or a recent key', async ({ app, device, page, openScenario }) => {
   await openScenario('sample');
   await app.pressButtons('Select', /^Drill receipt,/, /^Blood panel,/, 'More', 'Rename');
   await app.captureState('rename-files', 'Rename 2 files');
   await app.pressButtons('Cancel', 'More', 'Change who can open it', /^Law office/);
   await app.captureState('recent-key-details', 'Anyone can put any name');
   await app.pressButtons('Close', 'Back', 'More', 'Duplicate');
-  await app.captureState('duplicate', 'Duplicate to');
+  await app.captureState('duplicate', 'Duplicate 2 files');
   await app.pressButtons('Find a folder');
   await page.getByLabel('Folder name').fill('h');
   await app.captureState('directory-matches', 'Health');
   await page.getByLabel('Folder name').fill('car');
   await app.captureState('directory-no-matches', 'No folder has this name');
+  await device.failCalls('sqlConnection.queryRows');
+  await page.getByLabel('Folder name').fill('tax');
+  await app.captureState('directory-search-failure', 'Could not search the folders');
 
   expect(app.defects).toEqual([]);
 });

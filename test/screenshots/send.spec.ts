@@ -57,6 +57,18 @@ test('selections that cannot be sent', async ({ app, openScenario }) => {
   expect(app.defects).toEqual([]);
 });
 
+test('a recipient whose key is gone', async ({ app, device, page, openScenario }) => {
+  await openScenario('sample');
+  await app.pressButtons('Select', /^Drill receipt,/, 'Send');
+  await page.getByRole('checkbox', { name: 'Accountant' }).click();
+  await device.setForeground(false);
+  await device.removeKey('Accountant');
+  await device.setForeground(true);
+  await app.captureState('recipient-unusable', 'A recipient’s key has expired');
+
+  expect(app.defects).toEqual([]);
+});
+
 test('recipients that cannot be checked', async ({ app, device, openScenario }) => {
   await openScenario('sample');
   await app.pressButtons('Select', /^Drill receipt,/);
@@ -65,7 +77,7 @@ test('recipients that cannot be checked', async ({ app, device, openScenario }) 
   await app.pressButtons('Send');
   await app.captureState('recipients-loading', 'Who can open it');
   await device.clearFaults();
-  await app.captureState('recipients-failure', 'Try again');
+  await app.captureState('recipients-failure', 'The keys could not be checked');
 
   expect(app.defects).toEqual([]);
 });

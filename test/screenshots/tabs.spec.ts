@@ -73,12 +73,16 @@ test('search filters', async ({ app, device, page, openScenario }) => {
 test('finding a file in Favorites or in a directory', async ({ app, page, openScenario }) => {
   await openScenario('sample', '/favorites');
   await app.pressButtons('Find in Favorites');
+  await app.selectOption('Photos');
+  await app.captureState('favorites-filter', /^Lab report,/);
+  await app.selectOption('All');
   await page.getByLabel('Search files').fill('lab');
   await app.captureState('favorites-matches', /^Lab report,/);
   await page.getByLabel('Search files').fill('passport');
   await app.captureState('favorites-no-matches', 'No results');
   await app.openTab('Home');
   await app.pressButtons(/^House,/, 'More', 'Find in this folder');
+  await app.captureState('directory-search', 'File or folder name');
   await page.getByLabel('File or folder name').fill('passport');
   await app.captureState('directory-no-matches', 'No results in this folder');
 

@@ -15,7 +15,11 @@ test('ZIP, Copy in and received files', async ({ app, device, openScenario }) =>
   await app.captureState('unzip-target', 'Unzip here');
   await app.closeOverlay();
   await app.pressButtons('Back');
+  await device.holdCalls('sqlConnection.queryRows');
   await device.sendFiles({ 'Invoice.txt': 'Paid', 'Statement.pdf.gpg': '<html>' });
+  await app.captureState('received-loading', 'Copy in 2 files');
+  await device.clearFaults();
+  await app.waitForText('Change folder');
   await app.captureState('received', 'Copy in 2 files');
   await device.holdCalls('openKeychain.executeRequest');
   await app.pressButtons('Copy in');
@@ -52,7 +56,8 @@ test('Zip', async ({ app, device, openScenario }) => {
   await app.pressButtons('Select', /^Contract,/, /^Plain note,/);
   await device.failCalls('fileStore.readBytes', 'Contract');
   await app.pressButtons('Zip');
-  await app.captureToast('zip-failure', 'could not be read');
+  await app.captureState('zip-failure', 'No ZIP was created');
+  await app.pressButtons('Close');
   await device.clearFaults();
   await device.deletePath('Contract.pdf.gpg');
   await app.pressButtons('Zip');
@@ -64,6 +69,9 @@ test('Zip', async ({ app, device, openScenario }) => {
   await app.captureState('zip-loading', 'Opening ZIP');
   await device.clearFaults();
   await app.captureState('zip-decrypted', 'Opens for you');
+  await device.failCalls('openKeychain.executeRequest', 'DECRYPT_VERIFY');
+  await app.pressButtons('Back', /Encrypted.*ZIP/);
+  await app.captureState('zip-decryption-failure', 'Try again');
 
   expect(app.defects).toEqual([]);
 });

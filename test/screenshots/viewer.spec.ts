@@ -71,7 +71,7 @@ test('a file that was replaced', async ({ app, device, openScenario }) => {
   await app.pressButtons(/^Blood panel,/);
   await app.captureState('changed', 'Changed after it was saved');
   await app.pressButtons(/^Changed after/);
-  await app.captureState('accept-change', 'Accept this version');
+  await app.captureState('accept-change', 'also addressed to');
   await app.pressButtons('Cancel', 'More', 'Verify');
   await app.captureState('verification-changed', 'Accept Blood panel');
   await app.pressButtons('Accept Blood panel');
@@ -133,10 +133,23 @@ test('plaintext warnings and unusual files', async ({ app, device, page, openSce
   });
   await app.pressButtons('Back', 'Back', /^Signatures,/, /^Unsigned,/);
   await app.captureState('weak-encryption', 'Weak encryption');
-  await app.pressButtons('Back');
+  await app.pressButtons(/^Weak encryption/);
+  await app.captureState('weak-encryption-explanation', 'Share my public key');
+  await app.pressButtons('Close', 'Back');
   await device.failCalls('sqlConnection.queryRows');
   await app.pressButtons(/^Unsigned,/);
-  await app.captureState('index-failure', 'open the file again');
+  await app.captureState('index-failure', 'This file did not open');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('a signature beside its file', async ({ app, device, openScenario }) => {
+  await openScenario('problem-files');
+  await device.overwriteFile('Unusual/Receipt.jpg', 'Plain photo.jpg');
+  await app.pressButtons(/^Unusual,/);
+  await app.captureState('signed-file', /^Receipt,/);
+  await app.pressButtons(/^Receipt signature/);
+  await app.captureState('signature-attached', 'Open the signed file');
 
   expect(app.defects).toEqual([]);
 });

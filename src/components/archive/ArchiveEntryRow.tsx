@@ -24,10 +24,12 @@ export function ArchiveEntryRow({ entry }: { entry: ArchiveEntry }) {
     );
   }
 
+  const { icon, tone } = KIND_APPEARANCES[getKindFromName(name)];
   const details = [isDirectory ? 'Folder' : formatByteSize(sizeBytes), directoryNames.join(' › ')];
   return (
     <ListRow
-      icon={isDirectory ? Folder : KIND_APPEARANCES[getKindFromName(name)].icon}
+      icon={isDirectory ? Folder : icon}
+      iconTone={isDirectory ? 'primary' : tone}
       title={sanitizeFileName(name)}
       subtitle={details.filter(Boolean).join(' · ')}
       numberOfLines={2}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { SkeletonRows } from '@/components/primitives/SkeletonRows';
 import { OpenFailure } from '@/components/viewer/OpenFailure';
+import { UnusableFileBar } from '@/components/viewer/UnusableFileBar';
 import { useServices } from '@/contexts/ServicesContext';
 import { useArchive } from '@/hooks/archive/useArchive';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -94,8 +95,13 @@ export function ArchiveScreen({ fileId }: { fileId: string }) {
       onPress={() => unzipAndShowFiles(file)}
     />
   );
+  const isUnusable = Boolean(error ?? entries) && !canUnzip;
   return (
-    <Screen header={<ArchiveHeader file={file} entries={entries} />} footer={footer}>
+    <Screen
+      header={<ArchiveHeader file={file} entries={entries} />}
+      footer={footer}
+      bottomBar={file && isUnusable && <UnusableFileBar file={file} />}
+    >
       {renderBody()}
     </Screen>
   );

@@ -1,6 +1,8 @@
+import { isRetryable } from '@/components/batch/isRetryable';
 import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
 import { pickDirectory } from '@/components/directories/pickDirectory';
+import { describeItems } from '@/components/transfer/describeItems';
 import { DEFAULT_LOCATION } from '@/constants/locations';
 import { ArchiveExtraction, type ExtractionResult } from '@/services/archive/ArchiveExtraction';
 import { runBatch, type BatchFailure } from '@/services/batch/runBatch';
@@ -9,8 +11,6 @@ import type { OpenOptions } from '@/services/verification/checkFile';
 import { showToast } from '@/store/toastStore';
 import type { DirectoryEntry, FileEntry } from '@/types/files';
 import { formatCount } from '@/utils/format';
-
-import { isArchiveFault } from './isArchiveFault';
 
 interface NamedExtraction {
   name: string;
@@ -26,7 +26,8 @@ function describeResults(
   const summary = `${formatCount(contents.length, 'file')} unzipped to ${directory.name}`;
   const encryptedCount = contents.filter(({ wasPlaintext }) => wasPlaintext).length;
   if (encryptedCount === 0) return summary;
-  return `${summary}. ${formatCount(encryptedCount, 'was', 'were')} encrypted on the way.`;
+  if (encryptedCount === contents.length) return `${summary} and encrypted`;
+  return `${summary}. ${formatCount(encryptedCount, 'of them was', 'of them were')} encrypted on the way.`;
 }
 
 function listEntryFailures({ failures }: ExtractionResult): BatchFailure<{ name: string }>[] {
@@ -49,7 +50,7 @@ async function runExtractions(
 
   if (failures.length > 0) {
     const title = `${formatCount(failures.length, 'file')} could not be unzipped`;
-    const canRetry = failures.some(({ error }) => !isArchiveFault(error));
+    const canRetry = failures.some(isRetryable);
     if (await showFailures({ title, message, failures, canRetry })) {
       return (await runExtractions(items, directory)) || hasResults;
     }
@@ -68,8 +69,8 @@ export async function unzipFiles(
   options?: OpenOptions,
 ): Promise<DirectoryEntry | null> {
   const directory = await pickDirectory({
-    title: 'Unzip to',
-    subtitle: files.length === 1 ? files[0]?.name : formatCount(files.length, 'ZIP'),
+    title: `Unzip ${describeItems(files)}`,
+    subtitle: 'Choose a folder',
     confirmLabel: 'Unzip here',
     initialDirectoryId: files[0]?.directoryId ?? DEFAULT_LOCATION,
   });

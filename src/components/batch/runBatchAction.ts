@@ -1,6 +1,8 @@
 import { runBatch, type BatchResult } from '@/services/batch/runBatch';
 import { showToast } from '@/store/toastStore';
+import { getDisplayName } from '@/utils/attachmentNames';
 
+import { isRetryable } from './isRetryable';
 import { runWithProgress } from './runWithProgress';
 import { showFailures } from './showFailures';
 
@@ -13,6 +15,13 @@ interface BatchAction<Item, Result> {
   operation: (item: Item, signal: AbortSignal) => Promise<Result>;
   /** Describes what succeeded. Without it the caller reports success itself. */
   describeResults?: (results: Result[]) => string;
+}
+
+/** Names the item of a batch of one. Only the name of a file has an extension to hide. */
+function describeFailedItems(items: { name: string }[], failureCount: number): string {
+  const [item] = items;
+  if (!item || items.length > 1) return `${failureCount} of ${items.length}`;
+  return `“${'kind' in item ? getDisplayName(item.name) : item.name}”`;
 }
 
 /** Runs a batch with progress and Cancel, then names each failure and offers to retry them. */
@@ -30,9 +39,9 @@ export async function runBatchAction<Item extends { name: string }, Result>(
     return batch;
   }
 
-  const subject = items.length === 1 ? 'It' : `${failures.length} of ${items.length}`;
-  const title = `${subject} could not be ${pastParticiple}`;
-  if (!(await showFailures({ title, message, failures, canRetry: true }))) return batch;
+  const title = `${describeFailedItems(items, failures.length)} could not be ${pastParticiple}`;
+  const canRetry = failures.some(isRetryable);
+  if (!(await showFailures({ title, message, failures, canRetry }))) return batch;
   const retry = await runBatchAction({ ...action, items: failures.map(({ item }) => item) });
   return { ...retry, results: [...results, ...retry.results] };
 }

@@ -13,7 +13,7 @@ type NamedFailure = BatchFailure<{ name: string }>;
 
 interface FailureReport {
   title: string;
-  /** What did succeed. */
+  /** What did succeed, or the next step. */
   message?: string;
   failures: NamedFailure[];
   canRetry: boolean;

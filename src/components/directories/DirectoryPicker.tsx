@@ -15,6 +15,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { SectionHeader } from '@/components/primitives/SectionHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
+import { Text } from '@/components/primitives/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDirectoryLevel } from '@/hooks/directories/useDirectoryLevel';
@@ -31,7 +32,7 @@ export interface DirectoryPickerOptions {
   initialDirectoryId: string;
   /** Directories that are not listed, so that nothing within them can be picked. */
   excludedPaths?: string[];
-  /** A directory that can be browsed but not picked. */
+  /** The directory that already holds the items. It can be browsed but not picked. */
   disabledId?: string;
 }
 
@@ -98,11 +99,18 @@ export function DirectoryPicker({
           />
         }
         footer={
-          <Button
-            label={confirmLabel}
-            isDisabled={!level || directoryId === disabledId}
-            onPress={() => onClose(level?.directory ?? null)}
-          />
+          <>
+            {directoryId === disabledId && (
+              <Text variant="caption" tone="muted" align="center">
+                Already in this folder. Choose another one.
+              </Text>
+            )}
+            <Button
+              label={confirmLabel}
+              isDisabled={!level || directoryId === disabledId}
+              onPress={() => onClose(level?.directory ?? null)}
+            />
+          </>
         }
       >
         <View style={styles.navigation}>

@@ -19,8 +19,10 @@ export function DirectorySearch(listProps: DirectorySearchProps) {
   return (
     <>
       <SearchField label="Folder name" text={text} onChangeText={setText} />
-      {error && <ErrorNotice error={error} onRetry={refetch} />}
       {query !== '' && <SectionHeader title="Folders" />}
+      {error && (
+        <ErrorNotice title="Could not search the folders" error={error} onRetry={refetch} />
+      )}
       {query !== '' && directories && (
         <SubdirectoryList {...listProps} directories={directories} isSearchResult />
       )}

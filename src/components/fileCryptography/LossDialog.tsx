@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/primitives/RowGroup';
 import { SwitchRow } from '@/components/primitives/SwitchRow';
 import type { Loss } from '@/services/fileCryptography/losses';
 import { getDisplayName } from '@/utils/attachmentNames';
+import { formatCount } from '@/utils/format';
 
 import { describeLoss } from './describeLoss';
 
@@ -38,9 +39,13 @@ export function LossDialog({ fileName, losses, isBatch, onClose }: LossDialogPro
       icon={TriangleAlert}
       tone="warning"
       title="Change this file anyway?"
-      message={`“${getDisplayName(fileName)}” will lose this for good:`}
+      message={`“${getDisplayName(fileName)}” will lose ${formatCount(losses.length, 'thing')} for good:`}
       actions={[
-        { label: 'Change anyway', onPress: () => onClose({ isAccepted: true, appliesToBatch }) },
+        {
+          label: 'Change anyway',
+          variant: 'danger',
+          onPress: () => onClose({ isAccepted: true, appliesToBatch }),
+        },
         ...(isBatch ? [skipAction] : []),
         { label: 'Cancel', variant: 'neutral', onPress: cancelDialog },
       ]}

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { showTaskFailure } from '@/components/batch/showTaskFailure';
 import { confirmLosses } from '@/components/fileCryptography/confirmLosses';
 import { confirmDiscard } from '@/components/primitives/dialogs/confirmDiscard';
 import { Screen } from '@/components/primitives/Screen';
@@ -39,7 +40,12 @@ export function NoteEditor({ initialNote }: { initialNote: LoadedNote }) {
       titleRef.current?.focus();
       return;
     }
-    await editor.submitNote();
+    try {
+      await editor.submitNote();
+    } catch (error) {
+      await showTaskFailure('Note not saved', error);
+      return;
+    }
     showToast({ message: 'Note saved', tone: 'success' });
     closeScreen();
   }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { Skeleton } from '@/components/primitives/Skeleton';
 import { OpenFailure } from '@/components/viewer/OpenFailure';
+import { UnusableFileBar } from '@/components/viewer/UnusableFileBar';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useNote } from '@/hooks/notes/useNote';
@@ -61,11 +62,13 @@ export function NoteScreen() {
     );
   }
 
+  const isUnusable = error !== null || file?.sigStatus === 'invalid';
   const subtitle = indexedFile ? getDisplayName(indexedFile.name) : undefined;
   return (
     <Screen
       isScrollable={note !== undefined}
       header={<ScreenHeader title="Note" subtitle={subtitle} onBack={closeScreen} />}
+      bottomBar={indexedFile && isUnusable && <UnusableFileBar file={indexedFile} />}
     >
       {renderContent()}
     </Screen>

@@ -76,7 +76,13 @@ export function SendRecipients({ recipients }: { recipients: SendRecipientsState
         {listedRecipients.some(({ usability }) => usability !== 'usable') && (
           <Notice tone="error" message={ERROR_MESSAGES.recipientKeyUnusable} />
         )}
-        {error && <ErrorNotice error={error} onRetry={recipients.reloadKeys} />}
+        {error && (
+          <ErrorNotice
+            title="The keys could not be checked"
+            error={error}
+            onRetry={recipients.reloadKeys}
+          />
+        )}
       </View>
     </>
   );

@@ -1,28 +1,21 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
+import { isRetryable } from '@/components/batch/isRetryable';
 import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
-import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
+import { showTaskFailure } from '@/components/batch/showTaskFailure';
 import { sendFiles } from '@/services/send/sendFiles';
 import type { SendRequest } from '@/services/send/SendRequest';
 import { SourceFileError } from '@/services/send/SourceFileError';
 import type { Services } from '@/services/Services';
 import { showToast } from '@/store/toastStore';
-import { getUserMessage, OperationCanceled } from '@/utils/errors';
 
 /** Names the cause of `error` and each file that it is due to. */
 export async function showSendFailure(title: string, error: unknown): Promise<void> {
   if (error instanceof SourceFileError) {
     const failures = error.files.map((item) => ({ item, error }));
-    await showFailures({ title, failures, canRetry: false });
-  } else if (!(error instanceof OperationCanceled)) {
-    const message = getUserMessage(error);
-    await showMessageDialog({
-      icon: TriangleAlert,
-      tone: 'warning',
-      title,
-      message,
-    });
+    const message = isRetryable({ error }) ? undefined : 'Select the other files and send again.';
+    await showFailures({ title, message, failures, canRetry: false });
+  } else {
+    await showTaskFailure(title, error);
   }
 }
 

@@ -13,9 +13,7 @@ function describeContents(items: SelectionItem[], counts: DeletionCounts): strin
   if (directoryCount === 0) return [];
   const contents = describeCounts(counts.nestedDirectoryCount, counts.nestedFileCount);
   if (contents !== '') {
-    return [
-      `This includes the ${contents} inside the ${directoryCount === 1 ? 'folder' : 'folders'}.`,
-    ];
+    return [`Also deletes ${contents} inside the ${directoryCount === 1 ? 'folder' : 'folders'}.`];
   }
   return [`${directoryCount === 1 ? 'The folder is' : 'The folders are'} empty.`];
 }
@@ -23,16 +21,15 @@ function describeContents(items: SelectionItem[], counts: DeletionCounts): strin
 function describeConsequence(items: SelectionItem[], counts: DeletionCounts): string {
   const { plaintextPaths } = counts;
   const sentences = describeContents(items, counts);
-  if (plaintextPaths.size > 0) {
-    const subject = formatCount(plaintextPaths.size, 'file is', 'files are');
-    sentences.push(`${subject} not encrypted and will be deleted permanently.`);
-  }
   if (items.some(({ path }) => !plaintextPaths.has(path))) {
     const pronoun = items.length === 1 ? 'it' : 'them';
-    const object = plaintextPaths.size > 0 ? 'the rest' : pronoun;
+    const object = plaintextPaths.size > 0 ? 'encrypted files' : pronoun;
     sentences.push(`You can restore ${object} from Trash for ${TRASH_RETENTION_DAYS} days.`);
   }
-  return sentences.join(' ');
+  const details = sentences.join(' ');
+  if (plaintextPaths.size === 0) return details;
+  const subject = formatCount(plaintextPaths.size, 'file is', 'files are');
+  return `${subject} not encrypted and will be deleted permanently.\n\n${details}`.trimEnd();
 }
 
 /** Asks whether to delete `items`, and their notes too. Resolves to null if the user cancels. */

@@ -8,12 +8,14 @@ import { TRASH_RETENTION_DAYS } from '@/constants/trash';
 import { useServices } from '@/contexts/ServicesContext';
 import { useScan } from '@/hooks/files/useScan';
 import { scanTrash } from '@/services/trash/scanTrash';
+import { useSelectionStore } from '@/store/selectionStore';
 
 import { emptyTrash } from './emptyTrash';
 
 export function TrashScreen() {
   const services = useServices();
   const scan = useScan('trash', () => scanTrash(services, { isForced: true }));
+  const isSelecting = useSelectionStore(({ isActive }) => isActive);
   return (
     <CollectionScreen
       type="trash"
@@ -26,6 +28,7 @@ export function TrashScreen() {
           label="Empty trash"
           icon={Trash2}
           variant="neutral"
+          isDisabled={isSelecting}
           onPress={() => emptyTrash(services)}
         />
       }

@@ -1,14 +1,12 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ComponentType } from 'react';
 
-import { EmptyState } from '@/components/primitives/EmptyState';
+import { ErrorState } from '@/components/primitives/ErrorState';
 import { Screen } from '@/components/primitives/Screen';
 import { ScreenHeader } from '@/components/primitives/ScreenHeader';
 import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useViewerCursor } from '@/hooks/viewer/useViewerCursor';
 import { useViewerParams } from '@/hooks/viewer/useViewerParams';
-import { getUserMessage } from '@/utils/errors';
 
 import type { PagingProps } from './pagingActions';
 
@@ -20,7 +18,7 @@ interface CursorScreenProps {
 
 function CursorContent({ title, Content }: CursorScreenProps) {
   const { fileId, scope } = useViewerParams();
-  const { cursorState, moveToIndex } = useViewerCursor(fileId, scope);
+  const { cursorState, moveToIndex, reloadPosition } = useViewerCursor(fileId, scope);
   const closeScreen = useCloseScreen();
   const isEmpty = cursorState.status === 'empty';
 
@@ -34,11 +32,10 @@ function CursorContent({ title, Content }: CursorScreenProps) {
   if (cursorState.status !== 'failed') return <Screen />;
   return (
     <Screen header={<ScreenHeader title={title} onBack={closeScreen} />}>
-      <EmptyState
-        icon={TriangleAlert}
-        tone="error"
-        title={getUserMessage(cursorState.error)}
-        message="Go back and open the file again."
+      <ErrorState
+        title="This file did not open"
+        error={cursorState.error}
+        onRetry={reloadPosition}
       />
     </Screen>
   );

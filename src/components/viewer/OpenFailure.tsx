@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -26,6 +27,7 @@ export function OpenFailure({ file, error, onRetry }: OpenFailureProps) {
     retry: { label: 'Try again', onPress: () => onRetry() },
     unlock: { label: 'Unlock', icon: LockOpen, onPress: () => onRetry() },
     tryOtherKeys: { label: 'Try my other keys', onPress: () => onRetry({ tryOtherKeys: true }) },
+    openBackup: { label: 'Open backup', onPress: () => router.navigate('/backup') },
     sharePublicKey: {
       label: 'Share my public key',
       icon: Share2,

@@ -1,11 +1,15 @@
-import { Button } from '@/components/primitives/Button';
+import { Button, type ButtonProps } from '@/components/primitives/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import type { FileEntry } from '@/types/files';
 import { selectFile } from '@/utils/selection';
 
 import { openInOtherAppAction } from './openInOtherAppAction';
 
-export function OpenInOtherAppButton({ file }: { file: FileEntry }) {
+interface OpenInOtherAppButtonProps extends Pick<ButtonProps, 'variant'> {
+  file: FileEntry;
+}
+
+export function OpenInOtherAppButton({ file, variant }: OpenInOtherAppButtonProps) {
   const services = useServices();
   const selection = selectFile(file);
   if (!openInOtherAppAction.isAvailable(selection)) return null;
@@ -13,6 +17,7 @@ export function OpenInOtherAppButton({ file }: { file: FileEntry }) {
     <Button
       label={openInOtherAppAction.label}
       icon={openInOtherAppAction.icon}
+      variant={variant}
       onPress={() => openInOtherAppAction.runAction(services, selection)}
     />
   );

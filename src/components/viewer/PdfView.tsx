@@ -35,15 +35,19 @@ export function PdfView({ file, content, pageIndex, onMoveToIndex }: PdfViewProp
   const paging: Paging = { label, itemName: 'page', index, itemCount: pageCount, onMoveToIndex };
 
   function renderFailure(error: unknown) {
-    const message = hasErrorCode(error, 'pdfUnreadable')
-      ? 'It is probably damaged.'
-      : getUserMessage(error);
+    const isUnreadable = hasErrorCode(error, 'pdfUnreadable');
+    const message = isUnreadable ? 'It is probably damaged.' : getUserMessage(error);
     return (
       <SwipeArea paging={paging}>
         <ScrollView aria-live="polite" contentContainerStyle={styles.failure}>
           <EmptyState icon={FileX} tone="warning" title="This page did not open." message={message}>
-            <OpenInOtherAppButton file={file} />
-            <Button label="Try again" variant="text" onPress={() => loader.retryPage(index)} />
+            {isUnreadable && <OpenInOtherAppButton file={file} />}
+            <Button
+              label="Try again"
+              variant={isUnreadable ? 'text' : 'primary'}
+              onPress={() => loader.retryPage(index)}
+            />
+            {!isUnreadable && <OpenInOtherAppButton file={file} variant="text" />}
           </EmptyState>
         </ScrollView>
       </SwipeArea>

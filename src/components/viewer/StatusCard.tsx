@@ -5,17 +5,34 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { encryptAction } from '@/components/files/actions/encryptAction';
 import { noteAction } from '@/components/files/actions/noteAction';
 import { getPlaintextLabel, NOTE_BADGE } from '@/components/files/fileBadges';
+import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { ListRow } from '@/components/primitives/ListRow';
 import { RowGroup } from '@/components/primitives/RowGroup';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { listNotes } from '@/services/files/attachments';
+import { sharePublicKey } from '@/services/keys/sharePublicKey';
+import type { Services } from '@/services/Services';
 import type { ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
 import { formatCount, formatDate } from '@/utils/format';
 import { selectFile } from '@/utils/selection';
 
+import { openInOtherAppAction } from './openInOtherAppAction';
 import { SignatureRow } from './SignatureRow';
+
+async function explainWeakEncryption(services: Services): Promise<void> {
+  const isConfirmed = await showConfirmation({
+    icon: ShieldAlert,
+    tone: 'warning',
+    title: 'Weak encryption',
+    message:
+      'Ask the sender to encrypt it again to your current public key, with an up-to-date program. Then delete this copy.',
+    confirmLabel: 'Share my public key',
+    cancelLabel: 'Close',
+  });
+  if (isConfirmed) await sharePublicKey(services);
+}
 
 function NoteRow({ file }: { file: FileEntry }) {
   const services = useServices();
@@ -46,6 +63,8 @@ export function StatusCard({ file, content }: StatusCardProps) {
   const services = useServices();
   const canEncrypt = file.trashedAt === null && encryptAction.isAvailable(selectFile(file));
   const encryptFile = () => encryptAction.runAction(services, selectFile(file));
+  const canOpenInOtherApp = openInOtherAppAction.isAvailable(selectFile(file));
+  const openInOtherApp = () => openInOtherAppAction.runAction(services, selectFile(file));
   return (
     <RowGroup>
       {file.containsPlaintext && (
@@ -63,6 +82,7 @@ export function StatusCard({ file, content }: StatusCardProps) {
           iconTone="warning"
           title="Weak encryption"
           subtitle="Made with an outdated cipher or key. Others may be able to read or change it."
+          onPress={() => explainWeakEncryption(services)}
         />
       )}
       {content?.hasForm && (
@@ -70,7 +90,8 @@ export function StatusCard({ file, content }: StatusCardProps) {
           icon={EyeOff}
           iconTone="warning"
           title="Form entries may be missing"
-          subtitle="You need another app to see them."
+          subtitle={canOpenInOtherApp ? 'Tap to see them in another app' : undefined}
+          onPress={canOpenInOtherApp ? openInOtherApp : undefined}
         />
       )}
       <SignatureRow file={file} />

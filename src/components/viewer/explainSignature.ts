@@ -1,3 +1,4 @@
+import { confirmAcceptance } from '@/components/fileCryptography/acceptChanges';
 import { showConfirmation } from '@/components/primitives/dialogs/showConfirmation';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import type { Services } from '@/services/Services';
@@ -9,10 +10,10 @@ import { formatFingerprint } from '@/utils/format';
 import { SIGNATURE_DESCRIPTIONS } from './signatureDescription';
 
 async function offerAcceptance(services: Services, fileId: string): Promise<void> {
-  const confirmLabel = 'Accept this version';
-  if (!(await showConfirmation({ ...SIGNATURE_DESCRIPTIONS.changed, confirmLabel }))) return;
   // `verifyFile` rejects for a file that no longer decrypts, so damage is never accepted.
-  await acceptChangedFile(services, await verifyFile(services, fileId));
+  const check = await verifyFile(services, fileId);
+  if (!(await confirmAcceptance(services, [check.file]))) return;
+  await acceptChangedFile(services, check);
   showToast({ message: 'Version accepted', tone: 'success' });
 }
 

@@ -9,7 +9,7 @@ import type { Tone } from '@/constants/colors';
 import type { ErrorCode } from '@/constants/errorMessages';
 import { getErrorCode, getUserMessage, OperationCanceled } from '@/utils/errors';
 
-export type FailureAction = 'retry' | 'unlock' | 'sharePublicKey' | 'tryOtherKeys';
+export type FailureAction = 'retry' | 'unlock' | 'sharePublicKey' | 'tryOtherKeys' | 'openBackup';
 
 interface FailureDescription {
   icon: LucideIcon;
@@ -89,7 +89,7 @@ const DESCRIPTIONS: Partial<Record<ErrorCode, Partial<FailureDescription>>> = {
   },
   fileDamaged: {
     message: 'Nothing from it is shown. Restore it from a backup or ask for a new copy.',
-    actions: [],
+    actions: ['openBackup'],
   },
   contentTooLarge: SIZE_FAILURE,
   noteTooLarge: SIZE_FAILURE,

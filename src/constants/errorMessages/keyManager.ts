@@ -10,7 +10,7 @@ export const KEY_MANAGER_MESSAGES = {
   keyMissing: 'This key is no longer in OpenKeychain.',
   keyUnreadable: 'This key is damaged, too large or in a format that Sealfolio cannot read.',
   signingFailed: 'Your key could not sign this file. Choose your key again in Settings.',
-  encryptionFailed: 'OpenKeychain could not encrypt this file.',
+  encryptionFailed: 'OpenKeychain could not finish encrypting. Try again.',
   notEncryptedToOwner: 'This file was not encrypted to your key.',
   secretKeyMissing: 'The key that opens this file is no longer in OpenKeychain.',
   fileDamaged: 'This file is damaged or was changed after it was saved.',

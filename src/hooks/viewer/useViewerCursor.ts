@@ -14,5 +14,6 @@ export function useViewerCursor(fileId: string, scope: FileScope | undefined) {
     return { cursor, moveToIndex: (index: number) => void cursor.updatePosition(index) };
   });
   useEffect(() => cursor.subscribeToChanges(), [cursor]);
-  return { cursorState: useStore(cursor.state), moveToIndex };
+  const reloadPosition = () => cursor.updatePosition();
+  return { cursorState: useStore(cursor.state), moveToIndex, reloadPosition };
 }

@@ -34,7 +34,7 @@ async function pickDestination(
       {
         value: 'plainCopies',
         icon: Timer,
-        label: 'Temporary copy',
+        label: 'Temporary plain copy',
         description: 'Only Sealfolio can read it. It is removed after you leave the app.',
       },
       {

@@ -26,8 +26,8 @@ export const duplicateAction: FileAction = {
   async runAction(services, selection) {
     const files = selection.files.filter(isStandalone);
     const directory = await pickDirectory({
-      title: 'Duplicate to',
-      subtitle: describeItems(files),
+      title: `Duplicate ${describeItems(files)}`,
+      subtitle: 'Choose a folder',
       confirmLabel: 'Duplicate here',
       initialDirectoryId: getSelectionDirectoryId(selection),
     });

@@ -23,7 +23,9 @@ async function offerDeletion(services: Services, encryptions: Encryption[]): Pro
     icon: Trash2,
     tone: 'error',
     title: isSingle ? 'Delete the original?' : 'Delete the originals?',
-    message: `${subject} ${isSingle ? 'is' : 'are'} now encrypted. An original can still be read without a key. Deleting it is permanent, so the encrypted file is checked first.`,
+    message: isSingle
+      ? `${subject} is now encrypted. The original can still be read without a key. Deleting it is permanent, so the encrypted file is checked first.`
+      : `${subject} are now encrypted. The originals can still be read without a key. Deleting them is permanent, so the encrypted files are checked first.`,
     confirmLabel: 'Delete',
     cancelLabel: 'Keep',
   });

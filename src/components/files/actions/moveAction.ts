@@ -46,8 +46,8 @@ export const moveAction: FileAction = {
     const items = listSelectionItems(selection);
     const parentId = findCommonParentId(items);
     const directory = await pickDirectory({
-      title: 'Move to',
-      subtitle: describeItems(items),
+      title: `Move ${describeItems(items)}`,
+      subtitle: 'Choose a folder',
       confirmLabel: 'Move here',
       initialDirectoryId: parentId ?? DEFAULT_LOCATION,
       excludedPaths: selection.directories.map(({ path }) => path),

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 
 import { runWithProgress } from '@/components/batch/runWithProgress';
 import { showFailures } from '@/components/batch/showFailures';
+import { showTaskFailure } from '@/components/batch/showTaskFailure';
 import { showMessageDialog } from '@/components/primitives/dialogs/showMessageDialog';
 import { createArchive } from '@/services/archive/createArchive';
 import { replaceArchive } from '@/services/archive/replaceArchive';
@@ -42,7 +43,13 @@ export const zipAction: FileAction = {
   isAvailable: (selection) => countEntries(selection) > 0,
 
   async runAction(services, selection) {
-    const archive = await runZip(services, selection);
+    let archive: StoredContent | null;
+    try {
+      archive = await runZip(services, selection);
+    } catch (error) {
+      await showTaskFailure('No ZIP was created', error);
+      return false;
+    }
     if (archive?.wasPlaintext) {
       await showMessageDialog({
         icon: Lock,

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
 
-import { getFileBadges } from '@/components/files/fileBadges';
+import { getFileBadges, getPlaintextLabel } from '@/components/files/fileBadges';
 import { FileThumbnail } from '@/components/files/FileThumbnail';
 import { IconButton } from '@/components/primitives/IconButton';
 import type { PressHandler } from '@/components/primitives/types';
@@ -27,6 +27,11 @@ function getCaption(file: FileEntry, scope: FileScope, daysLeft: string | null):
   const directoryName = scope.type === 'directory' ? null : file.directoryName;
   if (file.sigStatus === 'invalid') {
     return joinCaption(daysLeft ?? directoryName, 'Invalid: changed after it was saved');
+  }
+  if (scope.filter === 'needsAttention') {
+    const plaintextLabel = file.containsPlaintext ? getPlaintextLabel(file) : null;
+    const signerLabel = file.sigStatus === 'unknownKey' ? 'Unknown key' : null;
+    return joinCaption(directoryName, plaintextLabel, signerLabel);
   }
   const date = daysLeft ? null : formatDate(file.capturedAt ?? file.modifiedAt);
   return joinCaption(daysLeft, directoryName, date, formatByteSize(file.sizeBytes));

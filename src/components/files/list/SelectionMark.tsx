@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     top: SPACING.sm,
     right: SPACING.sm,
     borderColor: colors.onPrimary,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.markOverlay,
   },
   selected: { backgroundColor: colors.primary },
   borderless: { borderWidth: 0 },
