@@ -9,7 +9,7 @@ export const KEY_MANAGER_MESSAGES = {
   ownerKeyUnusable: 'Your key has expired, was revoked or is no longer in OpenKeychain.',
   keyMissing: 'This key is no longer in OpenKeychain.',
   keyUnreadable: 'This key is damaged, too large or in a format that Sealfolio cannot read.',
-  signingFailed: 'Your key could not sign this file. Choose your key again in Settings.',
+  signingFailed: 'OpenKeychain could not sign with your key. Choose it again in Settings.',
   encryptionFailed: 'OpenKeychain could not finish encrypting. Try again.',
   notEncryptedToOwner: 'This file was not encrypted to your key.',
   secretKeyMissing: 'The key that opens this file is no longer in OpenKeychain.',
