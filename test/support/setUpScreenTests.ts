@@ -75,7 +75,8 @@ beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));
 afterEach(cleanupAsync);
 
 // React captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 5;
+// jest-expo needs about 10, because it finds the mock of a native module through the stack.
+Error.stackTraceLimit = 10;
 
 // The preset's mock would record each call, and React makes several for each component.
 performance.now = Date.now;
