@@ -28,7 +28,7 @@ test('reports the failed photo on Setup check when the key manager disappears', 
   hold?.release();
 
   expect(await screen.findByRole('button', { name: 'Install key manager' })).toBeOnTheScreen();
-  expect(await screen.findByText('1 photo is not saved yet')).toBeOnTheScreen();
+  expect(await screen.findByText('1 photo is kept but not saved yet')).toBeOnTheScreen();
 });
 
 test('Try again saves a photo whose encryption failed', async () => {

@@ -43,7 +43,7 @@ export function FailedJobsNotice({ jobs, onRetried }: FailedJobsNoticeProps) {
       tone="error"
       title={
         keptJobs.length === jobs.length
-          ? `${formatCount(jobs.length, 'photo is', 'photos are')} not saved yet`
+          ? `${formatCount(jobs.length, 'photo is', 'photos are')} kept but not saved yet`
           : `${formatCount(jobs.length, 'photo was', 'photos were')} not saved`
       }
       message={formatCauses(jobs)}
