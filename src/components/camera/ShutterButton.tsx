@@ -8,7 +8,8 @@ import type { BurstProgress } from '@/store/cameraStore';
 
 const DIAMETER = 84;
 const CENTER = { cx: DIAMETER / 2, cy: DIAMETER / 2 };
-const RING = { ...CENTER, r: 39.5, strokeWidth: 5, fill: 'none' };
+const RING_WIDTH = 5;
+const RING = { ...CENTER, r: (DIAMETER - RING_WIDTH) / 2, strokeWidth: RING_WIDTH, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 const DISC_RADIUS = 32;
 
