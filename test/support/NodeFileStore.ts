@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream, type Stats } from 'node:fs';
+import { constants, type Stats } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 
 import type { ErrorCode } from '@/constants/errorMessages';
-import { MIB } from '@/constants/limits';
+import { KIB, MIB } from '@/constants/limits';
 import type {
   ByteRange,
   DirectoryItem,
@@ -143,11 +142,17 @@ export class NodeFileStore implements FileStore {
     return fs.rm(path, { recursive: true, force: true }).catch(throwAppError);
   }
 
-  async computeSha256(path: string): Promise<string> {
-    const hash = createHash('sha256');
-    // Each chunk passes through the event loop, which it does not on Android.
-    await pipeline(createReadStream(path, { highWaterMark: MIB }), hash).catch(throwAppError);
-    return hash.digest('hex');
+  computeSha256(path: string): Promise<string> {
+    return withFileHandle(path, 'r', async (handle) => {
+      const hash = createHash('sha256');
+      // A stream would allocate each chunk, where the Kotlin code reuses one buffer of this size.
+      const buffer = Buffer.allocUnsafe(256 * KIB);
+      for (;;) {
+        const { bytesRead } = await handle.read(buffer);
+        if (bytesRead === 0) return hash.digest('hex');
+        hash.update(buffer.subarray(0, bytesRead));
+      }
+    });
   }
 
   findText(path: string, text: string, { offset, length }: ByteRange): Promise<number | null> {
