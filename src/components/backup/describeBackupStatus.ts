@@ -36,7 +36,7 @@ export function describeBackupStatus({
       tone: 'warning',
       title: 'No backup yet',
       subtitle:
-        'Uninstalling Sealfolio deletes its files. Keep encrypted copies on a USB drive, an SD card or in a synced folder.',
+        'Uninstalling Sealfolio deletes its files. Keep encrypted copies on a USB drive or SD card, or in a synced folder.',
     };
   }
   const { name, lastBackupAt } = destination;

@@ -40,7 +40,7 @@ export function PdfView({ file, content, pageIndex, onMoveToIndex }: PdfViewProp
     return (
       <SwipeArea paging={paging}>
         <ScrollView aria-live="polite" contentContainerStyle={styles.failure}>
-          <EmptyState icon={FileX} tone="warning" title="This page did not open." message={message}>
+          <EmptyState icon={FileX} tone="warning" title="This page did not open" message={message}>
             {isUnreadable && <OpenInOtherAppButton file={file} />}
             <Button
               label="Try again"
