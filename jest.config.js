@@ -59,7 +59,7 @@ module.exports = {
       testPathIgnorePatterns: [
         '/node_modules/',
         '/src/platform/',
-        '/test/(faults|interop|release)/',
+        '/test/(guarantees|interop|release)/',
       ],
     },
     {
@@ -75,7 +75,11 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     },
-    { ...sharedOptions, displayName: 'faults', testMatch: ['<rootDir>/test/faults/*.test.ts'] },
+    {
+      ...sharedOptions,
+      displayName: 'guarantees',
+      testMatch: ['<rootDir>/test/guarantees/*.test.ts'],
+    },
     { ...sharedOptions, displayName: 'interop', testMatch: ['<rootDir>/test/interop/*.test.ts'] },
     { ...sharedOptions, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
   ],
