@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { pathToFileURL } from 'node:url';
 
 import type { ErrorCode } from '@/constants/errorMessages';
-import { KIB, MIB } from '@/constants/limits';
+import { MIB } from '@/constants/limits';
 import type {
   ByteRange,
   DirectoryItem,
@@ -145,8 +145,8 @@ export class NodeFileStore implements FileStore {
   computeSha256(path: string): Promise<string> {
     return withFileHandle(path, 'r', async (handle) => {
       const hash = createHash('sha256');
-      // A stream would allocate each chunk, where the Kotlin code reuses one buffer of this size.
-      const buffer = Buffer.allocUnsafe(256 * KIB);
+      // A stream would allocate each chunk, where the Kotlin code reuses one buffer.
+      const buffer = Buffer.allocUnsafe(MIB);
       for (;;) {
         const { bytesRead } = await handle.read(buffer);
         if (bytesRead === 0) return hash.digest('hex');
