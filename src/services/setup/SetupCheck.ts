@@ -31,10 +31,14 @@ export class SetupCheck {
   /** Never prompts and never rejects. */
   refreshStatus(): Promise<void> {
     return this.runExclusively(async () => {
+      const { database, keyService } = this.dependencies;
       try {
-        const connectionStatus = await this.dependencies.keyService.getConnectionStatus();
+        const connectionStatus = await keyService.getConnectionStatus();
         const ownerKey = connectionStatus === 'granted' ? await this.loadOwnerKey() : null;
+        // Set before the write, during which another request may report a newer status.
         this.state.setState({ connectionStatus, ownerKey });
+        // The row is only a cache, and a full disk must not keep the user from deleting files.
+        if (ownerKey) await ignoreFailure(saveKeyRef(database, ownerKey));
       } catch (error) {
         if (hasErrorCode(error, 'keyMissing', 'keyUnreadable', 'contentTooLarge')) {
           // The connection works, so the user must be able to choose another key.
@@ -68,13 +72,10 @@ export class SetupCheck {
   }
 
   private async loadOwnerKey(): Promise<KeyRef | null> {
-    const { database, keyService, settingsStore } = this.dependencies;
+    const { keyService, settingsStore } = this.dependencies;
     const { ownKeyId } = settingsStore.getSettings();
     const keyRef = ownKeyId ? await keyService.getKeyRef(ownKeyId) : null;
     if (!keyRef || !(await keyService.hasSecretKey(ownKeyId))) return null;
-    const ownerKey = { ...keyRef, isOwn: true };
-    // The row is only a cache, and a full disk must not keep the user from deleting files.
-    await ignoreFailure(saveKeyRef(database, ownerKey));
-    return ownerKey;
+    return { ...keyRef, isOwn: true };
   }
 }
