@@ -23,6 +23,8 @@ const transformedPackages = [
 ];
 
 const sharedOptions = {
+  // The default root would make each run crawl node_modules.
+  roots: ['dev', 'modules', 'src', 'test'],
   moduleNameMapper,
   // Each lookup of a global in Jest's VM context is a native call, which slows tight loops.
   sandboxInjectedGlobals: [
