@@ -47,6 +47,18 @@ const sharedOptions = {
   ],
 };
 
+const screenOptions = {
+  ...sharedOptions,
+  preset: 'jest-expo/android',
+  clearMocks: true,
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // expo-router imports these for components that the app does not use, and they load slowly.
+    '^(@expo/ui/.*|expo-symbols)$': '<rootDir>/test/support/inertModule.js',
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+};
+
 /** @type {import('jest').Config} */
 module.exports = {
   // The default leaves one core idle, which is half of a CI machine.
@@ -65,18 +77,12 @@ module.exports = {
       ],
     },
     {
-      ...sharedOptions,
+      ...screenOptions,
       displayName: 'screens',
-      preset: 'jest-expo/android',
-      clearMocks: true,
-      moduleNameMapper: {
-        ...moduleNameMapper,
-        // expo-router imports these for components that the app does not use, and they load slowly.
-        '^(@expo/ui/.*|expo-symbols)$': '<rootDir>/test/support/inertModule.js',
-      },
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/test/flows/'],
     },
+    { ...screenOptions, displayName: 'flows', testMatch: ['<rootDir>/test/flows/*.test.tsx'] },
     {
       ...sharedOptions,
       displayName: 'guarantees',
