@@ -5,10 +5,18 @@ import { ignoreFailure } from '@/utils/errors';
 
 import type { SqlStatement } from './sql';
 
+/** The result that a query had when the snapshot was created. */
+export interface Snapshot<Row> {
+  readRows(): Promise<Row[]>;
+  /** Spares the next transaction the query. `readRows` must not be called afterwards. */
+  release(): void;
+}
+
 /** Serializes access to one connection, so that no query runs inside another's transaction. */
 export class Database {
   private readonly runExclusively = pLimit(1);
   private readonly changeListeners = new Set<() => void>();
+  private readonly pendingSnapshotReads = new Set<() => Promise<unknown>>();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -25,6 +33,21 @@ export class Database {
   async queryNumber(statement: SqlStatement): Promise<number> {
     const row = await this.queryRow<Record<string, number>>(statement);
     return Object.values(row ?? {})[0] ?? 0;
+  }
+
+  /** Defers `statement` until its rows are read or a transaction is about to change them. */
+  createSnapshot<Row>(statement: SqlStatement): Snapshot<Row> {
+    let rows: Promise<Row[]> | undefined;
+    const snapshot: Snapshot<Row> = {
+      readRows: () => {
+        snapshot.release();
+        rows ??= this.queryRows<Row>(statement);
+        return rows;
+      },
+      release: () => this.pendingSnapshotReads.delete(snapshot.readRows),
+    };
+    this.pendingSnapshotReads.add(snapshot.readRows);
+    return snapshot;
   }
 
   /** Applies all of `statements` or none of them. */
@@ -48,6 +71,8 @@ export class Database {
   }
 
   private async runTransaction(operation: () => Promise<void>): Promise<void> {
+    // These queue before the transaction. A failure reaches the snapshot's own reader.
+    this.pendingSnapshotReads.forEach((readRows) => void ignoreFailure(readRows()));
     await this.runExclusively(async () => {
       await this.connection.executeScript('BEGIN');
       try {

@@ -1,35 +1,38 @@
 import { create } from 'zustand';
 
-interface EntryTotals {
-  entryCount: number;
-  sizeBytes: number;
+import type { Snapshot } from '@/database/Database';
+
+interface ListSnapshot {
+  fileIds: Snapshot<string>;
+  directoryIds: string[];
 }
 
 export interface SelectionState {
   isActive: boolean;
   /**
-   * The totals that a partly loaded list had at "Select all". While they are set, `toggledIds` are
+   * The entries that a partly loaded list had at "Select all". While it is set, `toggledIds` are
    * exclusions, so the selection needs no list of every row.
    */
-  selectAllTotals: EntryTotals | null;
+  listSnapshot: ListSnapshot | null;
   /** IDs of files and directories. */
   toggledIds: ReadonlySet<string>;
 }
 
 const NO_SELECTION: SelectionState = {
   isActive: false,
-  selectAllTotals: null,
+  listSnapshot: null,
   toggledIds: new Set(),
 };
 
 /** The selection in the file list that has the focus. */
 export const useSelectionStore = create<SelectionState>(() => NO_SELECTION);
 
-export function isEntrySelected(
-  { selectAllTotals, toggledIds }: SelectionState,
-  id: string,
-): boolean {
-  return selectAllTotals ? !toggledIds.has(id) : toggledIds.has(id);
+useSelectionStore.subscribe(({ listSnapshot }, previousState) => {
+  if (listSnapshot !== previousState.listSnapshot) previousState.listSnapshot?.fileIds.release();
+});
+
+export function isEntrySelected({ listSnapshot, toggledIds }: SelectionState, id: string): boolean {
+  return listSnapshot ? !toggledIds.has(id) : toggledIds.has(id);
 }
 
 /** Enters selection mode with nothing selected. */
@@ -41,8 +44,8 @@ export function selectEntries(ids: string[]): void {
   useSelectionStore.setState({ ...NO_SELECTION, isActive: true, toggledIds: new Set(ids) });
 }
 
-export function selectAllEntries(selectAllTotals: EntryTotals): void {
-  useSelectionStore.setState({ ...NO_SELECTION, isActive: true, selectAllTotals });
+export function selectAllEntries(listSnapshot: ListSnapshot): void {
+  useSelectionStore.setState({ ...NO_SELECTION, isActive: true, listSnapshot });
 }
 
 export function toggleEntry(id: string): void {

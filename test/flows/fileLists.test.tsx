@@ -4,11 +4,13 @@ import { moveAction } from '@/components/files/actions/moveAction';
 import { LIST_PAGE_SIZE } from '@/database/files/listPages';
 import { createDirectory } from '@/services/directories/createDirectory';
 import { setFavorite } from '@/services/favorites/setFavorite';
+import { deleteFile } from '@/services/files/deleteFile';
+import { duplicateFile } from '@/services/files/duplicateFile';
 import type { Services } from '@/services/Services';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
 import { renderScans } from '@test/support/renderScans';
-import { addTestFile } from '@test/support/testFiles';
+import { addTestFile, listFiles } from '@test/support/testFiles';
 import {
   pressButton,
   pressControl,
@@ -49,6 +51,21 @@ describe('files that arrive after "Select all"', () => {
 
     expect(await addFilesAndMove(services)).toBeUndefined();
     expect(await screen.findByText(/^The list changed/)).toBeOnTheScreen();
+  });
+
+  test('stop the action if they replace files of the same size', async () => {
+    const { services } = await renderScans(LIST_PAGE_SIZE + 1, 'list');
+    const runAction = jest.spyOn(moveAction, 'runAction').mockResolvedValue(true);
+    await selectAllEntries(LIST_PAGE_SIZE + 2);
+
+    for (const { id, directoryId } of (await listFiles(services)).slice(-1)) {
+      await act(() => duplicateFile(services, id, directoryId));
+      await act(() => deleteFile(services, id, { includeNotes: false }));
+    }
+    await pressButton('Move');
+
+    expect(await screen.findByText(/^The list changed/)).toBeOnTheScreen();
+    expect(runAction).not.toHaveBeenCalled();
   });
 });
 

@@ -2,7 +2,7 @@ import type { DirectorySummary, FileEntry, FileScope, FileSort, FileTotals } fro
 import { getSortKey } from '@/utils/fileNames';
 import { getSearchTerm } from '@/utils/searchText';
 
-import type { Database } from '../Database';
+import type { Database, Snapshot } from '../Database';
 import { queryDirectorySummaries } from '../directories';
 import { findSearchTotals, prepareDirectoryNameMatch, prepareDirectorySearch } from '../search';
 import { buildSql, joinSql, type SqlStatement } from '../sql';
@@ -95,6 +95,22 @@ export async function listAllFiles(
 
 export function listDirectoryFiles(database: Database, directoryId: string): Promise<FileEntry[]> {
   return listAllFiles(database, { scope: { type: 'directory', directoryId } });
+}
+
+/** Captures the IDs of the files that `scope` lists now, without reading them. */
+export async function createScopeSnapshot(
+  database: Database,
+  scope: FileScope,
+): Promise<Snapshot<string>> {
+  const { source } = await prepareScopeQuery(database, { scope });
+  // One row, because each row costs time on the JS thread.
+  const { readRows, release } = database.createSnapshot<{ ids: string | null }>(
+    buildSql`SELECT group_concat(f.id) AS ids FROM ${source}`,
+  );
+  return {
+    readRows: async () => (await readRows())[0]?.ids?.split(',') ?? [],
+    release,
+  };
 }
 
 async function getFilterTotals(database: Database, filter: FileFilter): Promise<ScopeTotals> {

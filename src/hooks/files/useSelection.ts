@@ -2,7 +2,11 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { listAllFiles, listRepresentativeFiles } from '@/database/files/filePages';
+import {
+  createScopeSnapshot,
+  listAllFiles,
+  listRepresentativeFiles,
+} from '@/database/files/filePages';
 import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import type { TaskControl } from '@/services/batch/runBatch';
 import {
@@ -32,7 +36,7 @@ export function useSelectionMode(): boolean {
 export function useSelection(listing: FileListing) {
   const { database } = useServices();
   const state = useSelectionStore();
-  const { selectAllTotals, toggledIds } = state;
+  const { listSnapshot, toggledIds } = state;
   const { scope, sort, totals } = listing;
   const listedCount = totals.fileCount + listing.directories.length;
 
@@ -40,37 +44,42 @@ export function useSelection(listing: FileListing) {
   const files = listing.files.filter(isSelected);
   const directories = listing.directories.filter(isSelected);
   const loadedCount = files.length + directories.length;
-  const expectedCount = selectAllTotals ? listedCount - toggledIds.size : toggledIds.size;
+  const expectedCount = listSnapshot ? listedCount - toggledIds.size : toggledIds.size;
   // Also without "Select all": new files can shift a selected file to an unloaded page.
   const hasUnloadedFiles =
-    listing.hasUnloadedFiles && (selectAllTotals !== null || expectedCount > loadedCount);
+    listing.hasUnloadedFiles && (listSnapshot !== null || expectedCount > loadedCount);
   const entryCount = hasUnloadedFiles ? expectedCount : loadedCount;
-  const unloadedBytes = selectAllTotals ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
+  const unloadedBytes = listSnapshot ? totals.sizeBytes - sumSizeBytes(listing.files) : 0;
 
-  function selectAll(): void {
-    if (listing.hasUnloadedFiles) {
-      selectAllEntries({ entryCount: listedCount, sizeBytes: totals.sizeBytes });
-    } else {
-      selectEntries([...listing.directories, ...listing.files].map(({ id }) => id));
+  async function selectAll(): Promise<void> {
+    const directoryIds = listing.directories.map(({ id }) => id);
+    if (!listing.hasUnloadedFiles) {
+      selectEntries([...directoryIds, ...listing.files.map(({ id }) => id)]);
+      return;
     }
+    const fileIds = await createScopeSnapshot(database, scope);
+    if (useSelectionStore.getState().isActive) selectAllEntries({ fileIds, directoryIds });
+    else fileIds.release();
   }
 
   /** Exclusions cannot tell an entry that arrived after "Select all" from a selected one. */
-  function assertListUnchanged(allFiles: FileEntry[]): void {
-    if (!selectAllTotals) return;
-    const count = allFiles.length + listing.directories.length;
-    const sizeBytes = sumSizeBytes(allFiles);
-    if (count === selectAllTotals.entryCount && sizeBytes === selectAllTotals.sizeBytes) return;
+  async function assertListUnchanged(allFiles: FileEntry[]): Promise<void> {
+    if (!listSnapshot) return;
+    const { fileIds, directoryIds } = listSnapshot;
+    const expectedIds = new Set(directoryIds.concat(await fileIds.readRows()));
+    const entries = [...listing.directories, ...allFiles];
+    const newEntry = entries.find(({ id }) => !expectedIds.has(id));
+    if (!newEntry && entries.length === expectedIds.size) return;
     startSelection();
     throw new AppError(
       'selectionChanged',
-      `entryCount=${count} or sizeBytes=${sizeBytes} differs from selectAllTotals=${JSON.stringify(selectAllTotals)}`,
+      `list differs from listSnapshot (entryCount=${entries.length}, expectedCount=${expectedIds.size}, newId=${newEntry?.id})`,
     );
   }
 
   /** Returns enough of the selection to tell which actions apply. A file may occur twice. */
   async function loadSample(): Promise<FileSelection> {
-    if (!hasUnloadedFiles || !selectAllTotals) return { files, directories };
+    if (!hasUnloadedFiles || !listSnapshot) return { files, directories };
     const otherFiles = await listRepresentativeFiles(database, scope, [...toggledIds]);
     return { files: [...files, ...otherFiles], directories };
   }
@@ -80,7 +89,7 @@ export function useSelection(listing: FileListing) {
       throwIfCanceled(signal);
       onProgress?.({ completedCount, totalCount: totals.fileCount });
     });
-    assertListUnchanged(allFiles);
+    await assertListUnchanged(allFiles);
     return { files: allFiles.filter(isSelected), directories };
   }
 
@@ -90,7 +99,7 @@ export function useSelection(listing: FileListing) {
     areAllSelected: entryCount === listedCount,
     loadedEntries: { files, directories },
     /** Whether an action needs `loadAllEntries` in place of `loadedEntries`. */
-    needsLoading: hasUnloadedFiles || selectAllTotals !== null,
+    needsLoading: hasUnloadedFiles || listSnapshot !== null,
     selectAll,
     loadSample,
     loadAllEntries,
