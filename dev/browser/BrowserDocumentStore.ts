@@ -34,8 +34,8 @@ export class BrowserDocumentStore extends FakeDocumentStore implements SystemPic
     return this.addBrowserFiles(await chooseFiles());
   }
 
-  async pickSaveTarget(fileName: string): Promise<string> {
-    return (await this.addFile(createTransferPath(fileName), new Uint8Array())).uri;
+  pickSaveTarget(fileName: string): Promise<ExternalFile> {
+    return this.addFile(createTransferPath(fileName), new Uint8Array());
   }
 
   pickDirectory({ persistAccess }: { persistAccess: boolean }): Promise<ExternalDirectory> {

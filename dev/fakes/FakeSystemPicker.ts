@@ -1,4 +1,5 @@
 import type { ExternalDirectory, ExternalFile, SystemPicker } from '@/types/documents';
+import { getBaseName } from '@/utils/paths';
 
 import type { FakeDocumentStore } from './FakeDocumentStore';
 
@@ -33,13 +34,13 @@ export class FakeSystemPicker implements SystemPicker {
     return this.fileQueue.shift() ?? [];
   }
 
-  async pickSaveTarget(fileName: string): Promise<string | null> {
+  async pickSaveTarget(fileName: string): Promise<ExternalFile | null> {
     const relativePath = this.saveDirectoryQueue.shift();
     if (relativePath === undefined) return null;
     const directory = await this.documentStore.addDirectory(relativePath);
     const uri = await this.documentStore.createFile(directory.uri, fileName);
     this.saveTargets.push({ uri, fileName });
-    return uri;
+    return { uri, name: getBaseName(this.documentStore.getPath(uri)), sizeBytes: 0 };
   }
 
   async pickDirectory(options: { persistAccess: boolean }): Promise<ExternalDirectory | null> {

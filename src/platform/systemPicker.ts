@@ -19,7 +19,10 @@ export const systemPicker: SystemPicker = {
     }));
   },
 
-  pickSaveTarget: (fileName) => mapStorageErrors(() => pickerModule.pickSaveTarget(fileName)),
+  async pickSaveTarget(fileName) {
+    const uri = await mapStorageErrors(() => pickerModule.pickSaveTarget(fileName));
+    return uri === null ? null : queryExternalFile(uri);
+  },
 
   async pickDirectory({ persistAccess }) {
     const uri = await mapStorageErrors(() => pickerModule.pickDirectory(persistAccess));

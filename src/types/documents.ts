@@ -20,8 +20,8 @@ export type DirectoryAccess = 'available' | 'revoked' | 'missing';
 /** The system pickers. Canceling gives null or an empty list. */
 export interface SystemPicker {
   pickFiles(): Promise<ExternalFile[]>;
-  /** Has the user create an empty document, proposing `fileName`, and returns its URI. */
-  pickSaveTarget(fileName: string): Promise<string | null>;
+  /** Has the user create an empty document, proposing `fileName`, or choose one to overwrite. */
+  pickSaveTarget(fileName: string): Promise<ExternalFile | null>;
   /** With `persistAccess` the grant survives a restart; otherwise it ends with the task. */
   pickDirectory(options: { persistAccess: boolean }): Promise<ExternalDirectory | null>;
 }

@@ -1,4 +1,6 @@
 export const TRANSFER_MESSAGES = {
+  exportIncomplete:
+    'The copy did not finish and could not be removed. Check the drive, delete the copy there and try again.',
   importNotOpenPgp:
     'This is not an OpenPGP file. Its download may have failed, or an editor changed it.',
   fileHasSeveralBlocks:

@@ -17,10 +17,11 @@ test('picks files without copying them to the cache', async () => {
   expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, copyToCacheDirectory: false });
 });
 
-test('proposes the file name for a save target', async () => {
+test('proposes the file name for a save target and reports its size', async () => {
   jest.mocked(pickerModule.pickSaveTarget).mockResolvedValue(URI);
+  jest.mocked(documentModule.getMetadata).mockResolvedValue({ encodedName: 'b', sizeBytes: 3 });
 
-  expect(await systemPicker.pickSaveTarget('a.jpg.asc')).toBe(URI);
+  expect(await systemPicker.pickSaveTarget('a.jpg.asc')).toMatchObject({ uri: URI, sizeBytes: 3 });
   expect(pickerModule.pickSaveTarget).toHaveBeenCalledWith('a.jpg.asc');
 });
 

@@ -65,6 +65,66 @@ describe('exportToSaveTarget', () => {
     await expect(exportToSaveTarget(services, file)).rejects.toMatchObject({ code: 'diskFull' });
     expect(await listDrivePaths()).toEqual([]);
   });
+
+  test('empties and reports a partial document that the provider cannot delete', async () => {
+    const { services, systemPicker, documentStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    systemPicker.queueSaveTarget('Drive');
+    documentStore.freeBytes = 10;
+    const error = new AppError('storageFailed', 'Delete not supported');
+    jest.spyOn(documentStore, 'deleteDocument').mockRejectedValue(error);
+
+    const result = exportToSaveTarget(services, file);
+
+    await expect(result).rejects.toMatchObject({ code: 'exportIncomplete' });
+    expect(await documentStore.listDirectory(driveUri)).toMatchObject([{ sizeBytes: 0 }]);
+  });
+
+  async function declinePlaintext(): Promise<void> {
+    const file = await addExternalFile(context.services, 'a.jpg', createTestImage());
+    const source = { ...file, containsPlaintext: false };
+    await exportToSaveTarget(context.services, source, async () => false);
+  }
+
+  async function exportDeletedFile(): Promise<void> {
+    const file = await addExternalFile(context.services, 'a.jpg', createTestImage());
+    await context.fileStore.deletePath(file.path);
+    await exportToSaveTarget(context.services, file);
+  }
+
+  test('leaves no empty document after a cancel', async () => {
+    context.systemPicker.queueSaveTarget('Drive');
+
+    await expect(declinePlaintext()).rejects.toThrow(OperationCanceled);
+    expect(await listDrivePaths()).toEqual([]);
+  });
+
+  describe('a document to overwrite', () => {
+    beforeEach(async () => {
+      const target = await context.documentStore.addFile('Drive/Old.asc', new Uint8Array(10));
+      jest.spyOn(context.systemPicker, 'pickSaveTarget').mockResolvedValue(target);
+    });
+
+    test.each([
+      ['a cancel', declinePlaintext],
+      ['a failure before the first byte', exportDeletedFile],
+    ])('survives %s', async (_cause, runExport) => {
+      await expect(runExport()).rejects.toThrow();
+
+      const documents = await context.documentStore.listDirectory(driveUri);
+      expect(documents).toMatchObject([{ name: 'Old.asc', sizeBytes: 10 }]);
+    });
+
+    test('is deleted once it is partly overwritten, even at its old size', async () => {
+      const file = await addTestFile(context.services, 'a.jpg');
+      context.documentStore.freeBytes = 10;
+
+      const result = exportToSaveTarget(context.services, file);
+
+      await expect(result).rejects.toMatchObject({ code: 'diskFull' });
+      expect(await listDrivePaths()).toEqual([]);
+    });
+  });
 });
 
 describe('exportToDirectory', () => {
