@@ -43,10 +43,13 @@ export interface FileProperties {
   recipientKeyIds: string[];
 }
 
+/** What only writing or opening a file tells. */
 export interface SignatureState {
   signed: boolean;
   sigStatus: SignatureStatus;
   signerKeyId: string | null;
+  /** True once the bytes are known to hold no second message, which the key manager would ignore. */
+  isSingleMessage: boolean;
 }
 
 /** The columns of a row in `files`. Times are ISO 8601. */

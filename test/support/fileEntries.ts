@@ -23,6 +23,7 @@ export function buildFileEntry(overrides: Partial<FileEntry> = {}): FileEntry {
     signed: false,
     sigStatus: 'none',
     signerKeyId: null,
+    isSingleMessage: true,
     sizeBytes: 1000,
     sha256: null,
     capturedAt: null,

@@ -5,7 +5,13 @@ import type { Database } from '../Database';
 import { buildSql, type SqlStatement } from '../sql';
 
 type BooleanField =
-  'encrypted' | 'containsPlaintext' | 'armor' | 'signed' | 'hasNote' | 'isFavorite';
+  | 'encrypted'
+  | 'containsPlaintext'
+  | 'armor'
+  | 'signed'
+  | 'isSingleMessage'
+  | 'hasNote'
+  | 'isFavorite';
 
 type FileRow = Omit<FileEntry, BooleanField | 'recipientKeyIds'> &
   Record<BooleanField, number> & { recipientKeyIds: string };
@@ -15,6 +21,7 @@ const SELECT_FILES = buildSql`
     f.contains_plaintext AS containsPlaintext, f.recipient_key_ids AS recipientKeyIds,
     f.sig_status AS sigStatus, f.signer_key_id AS signerKeyId, f.size_bytes AS sizeBytes, f.sha256,
     f.captured_at AS capturedAt, f.modified_at AS modifiedAt,
+    f.is_single_message AS isSingleMessage,
     d.location, d.path || '/' || f.name AS path, d.name AS directoryName,
     f.is_favorite AS isFavorite, d.trashed_at AS trashedAt,
     thumbnail.id AS thumbnailId, target.id AS noteTargetId, target.kind AS noteTargetType,
@@ -38,6 +45,7 @@ function convertRow(row: FileRow): FileEntry {
     containsPlaintext: row.containsPlaintext === 1,
     armor: row.armor === 1,
     signed: row.signed === 1,
+    isSingleMessage: row.isSingleMessage === 1,
     hasNote: row.hasNote === 1,
     isFavorite: row.isFavorite === 1,
     recipientKeyIds: row.recipientKeyIds.split(' ').filter(Boolean),

@@ -37,6 +37,7 @@ function listAssignments(changes: FileChanges): { column: SqlStatement; value: S
     signed: changes.signed,
     sig_status: changes.sigStatus,
     signer_key_id: changes.signerKeyId,
+    is_single_message: changes.isSingleMessage,
     size_bytes: changes.sizeBytes,
     sha256: changes.sha256,
     pending_sha256: changes.pendingSha256,

@@ -26,6 +26,7 @@ async function isCacheable(dependencies: CryptoDependencies, file: FileEntry): P
   return (
     dependencies.settingsStore.getSettings().noteCache &&
     file.encrypted &&
+    file.isSingleMessage &&
     file.kind === 'note' &&
     (file.sigStatus === 'valid' || file.sigStatus === 'none') &&
     (await listSignatures(dependencies, file)).length === 0

@@ -6,11 +6,12 @@ import type { SignatureResult } from '@/types/keys';
 import { AppError, hasErrorCode, OperationCanceled } from '@/utils/errors';
 
 import { recoverReplacements } from '../files/replaceFile';
+import { getInitialSignatureState } from '../files/signatureStates';
 import { listOwnerKeys } from '../keys/keyLookup';
 import { refreshFile } from '../scan/reconcileFiles';
 import type { CryptoDependencies } from '../Services';
 import { deleteStaleSignatures, verifyDetachedSignatures } from './detachedSignatures';
-import { findMessageInput } from './messageInput';
+import { findMessageInput, isKnownReadable } from './messageInput';
 import { recordVerification } from './recordVerification';
 
 export interface OpenOptions {
@@ -102,7 +103,14 @@ async function checkStoredBytes(
     getDecryptedContent(decryption, output),
   );
   const sigStatus = isChanged ? 'invalid' : status;
-  const verification = { sha256, signed: status !== 'none', sigStatus, signerKeyId };
+  const isSingleMessage = file.encrypted && !isChanged;
+  const verification = {
+    sha256,
+    signed: status !== 'none',
+    sigStatus,
+    signerKeyId,
+    isSingleMessage,
+  };
   return { verification, actualSha256, decryption };
 }
 
@@ -132,6 +140,10 @@ export async function checkFile(
       return { ...check, file: await recordVerification(dependencies, file, verification) };
     }
   } catch (error) {
+    if (hasErrorCode(error, 'fileHasSeveralBlocks') && isKnownReadable(file)) {
+      // A 0.1.0 row describes only the first message.
+      await recordVerification(dependencies, file, getInitialSignatureState(file));
+    }
     if (!hasErrorCode(error, 'fileDamaged', 'fileNotFound')) throw error;
     await recoverReplacements(dependencies);
     if (!(await isOutdated(dependencies, file))) {

@@ -45,7 +45,8 @@ export async function findMessageInput(
     return { bytes: await readMessageInText(fileStore, file) };
   }
   if (file.encrypted) {
-    if (!isKnownReadable(file)) await assertNoSecondMessage(fileStore, path, file.armor);
+    const needsSearch = !file.isSingleMessage || !isKnownReadable(file);
+    if (needsSearch) await assertNoSecondMessage(fileStore, path, file.armor);
     return { path };
   }
   const { type } = await readMessageHeader(fileStore, path);

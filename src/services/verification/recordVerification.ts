@@ -7,7 +7,14 @@ import type { StorageDependencies } from '../Services';
 
 type Verification = SignatureState & Pick<FileRecord, 'kind' | 'sha256'>;
 
-const VERIFIED_FIELDS = ['signed', 'sigStatus', 'signerKeyId', 'kind', 'sha256'] as const;
+const VERIFIED_FIELDS = [
+  'signed',
+  'sigStatus',
+  'signerKeyId',
+  'isSingleMessage',
+  'kind',
+  'sha256',
+] as const;
 
 /** Stores what a check of `file` found, unless the app has replaced the file meanwhile. */
 export async function recordVerification(
