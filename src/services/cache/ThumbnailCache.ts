@@ -25,11 +25,13 @@ export class ThumbnailCache {
    * is off. Returns whether it has one now: a failure costs only the thumbnail, so it is not thrown.
    */
   async ensureThumbnail(file: FileEntry, imagePath: string): Promise<boolean> {
-    if (!this.dependencies.settingsStore.getSettings().thumbCache) return false;
+    if (!this.isEnabled()) return false;
     try {
       const isCached = file.thumbnailId !== null && (await this.loadUri(file.thumbnailId)) !== null;
       if (!isCached) await this.createThumbnail(file.id, imagePath);
-      return true;
+      // The cache may have been turned off and cleared before this entry was written.
+      if (!this.isEnabled()) await this.dependencies.encryptedCache.clearEntries('thumbnail');
+      return this.isEnabled();
     } catch (error) {
       if (error instanceof AppError) return false;
       throw error;
@@ -41,20 +43,23 @@ export class ThumbnailCache {
     return this.urisById.get(thumbnailId) ?? null;
   }
 
-  /** Decrypts a thumbnail into memory and returns its data URI, or null on a cache miss. */
+  /** Returns the data URI of a thumbnail, or null on a cache miss. Only an active app retains it. */
   async loadUri(thumbnailId: string): Promise<string | null> {
     const { encryptedCache, plaintextStore } = this.dependencies;
-    if (!this.urisById.has(thumbnailId)) {
-      const bytes = await encryptedCache.readEntry('thumbnail', thumbnailId);
-      if (!bytes || plaintextStore.state.getState().isLocked) return null;
-      const base64 = Buffer.from(bytes).toString('base64');
-      this.urisById.set(thumbnailId, `data:image/jpeg;base64,${base64}`);
-    }
-    return this.getLoadedUri(thumbnailId);
+    if (this.urisById.has(thumbnailId)) return this.getLoadedUri(thumbnailId);
+    const bytes = await encryptedCache.readEntry('thumbnail', thumbnailId);
+    if (!bytes || plaintextStore.state.getState().isLocked) return null;
+    const uri = `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`;
+    if (plaintextStore.isAppActive()) this.urisById.set(thumbnailId, uri);
+    return uri;
   }
 
   clearMemory(): void {
     this.urisById.clear();
+  }
+
+  private isEnabled(): boolean {
+    return this.dependencies.settingsStore.getSettings().thumbCache;
   }
 
   private createThumbnail(fileId: string, imagePath: string): Promise<void> {

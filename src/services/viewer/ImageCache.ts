@@ -23,7 +23,10 @@ export class ImageCache {
   async findImage(fileId: string): Promise<ViewerContent | null> {
     const image = this.imagesByFileId.get(fileId);
     if (!image) return null;
-    if (!(await this.isImageUsable(image))) {
+    const isUsable = await this.isImageUsable(image);
+    // The copy may have been deleted or replaced during the check.
+    if (this.imagesByFileId.get(fileId) !== image) return null;
+    if (!isUsable) {
       await this.deleteImage(fileId);
       return null;
     }

@@ -1,4 +1,5 @@
 import { getFile } from '@/database/files/fileLookups';
+import { enterBackground } from '@/services/appLifecycle';
 import { deleteFile } from '@/services/files/deleteFile';
 import { AppError } from '@/utils/errors';
 import { createTestServices, type TestServiceOptions } from '@test/support/createTestServices';
@@ -9,6 +10,8 @@ import {
   listPathsBelow,
 } from '@test/support/testFiles';
 import { createTestImage, readImageSize } from '@test/support/testImages';
+
+import { setCacheEnabled } from '../clearCaches';
 
 async function createPhotoWithThumbnail(options?: TestServiceOptions) {
   const context = await createTestServices(options);
@@ -79,4 +82,29 @@ test('keeps no cache file whose row could not be written', async () => {
   await services.thumbnailCache.ensureThumbnail(photo, photo.path);
 
   expect(await listPathsBelow(fileStore, storagePaths.filesDirectory)).toEqual([]);
+});
+
+test('keeps no thumbnail that was being made when the cache was turned off', async () => {
+  const { services, fileStore, imageProcessor } = await createTestServices();
+  const photo = await addExternalFile(services, 'a.jpg', createTestImage());
+  jest.spyOn(imageProcessor, 'transformImage').mockImplementationOnce(async (path, request) => {
+    await setCacheEnabled(services, 'thumbCache', false);
+    await fileStore.copyFile(path, request.outputPath);
+    return { width: 1, height: 1 };
+  });
+
+  await services.thumbnailCache.ensureThumbnail(photo, photo.path);
+
+  expect(await getFile(services.database, photo.id)).toMatchObject({ thumbnailId: null });
+});
+
+test('does not keep a thumbnail in memory whose read ends in the background', async () => {
+  const { services, file } = await createPhotoWithThumbnail();
+  const thumbnailId = file.thumbnailId ?? '';
+  const loading = services.thumbnailCache.loadUri(thumbnailId);
+
+  await enterBackground(services);
+
+  expect(await loading).not.toBeNull();
+  expect(services.thumbnailCache.getLoadedUri(thumbnailId)).toBeNull();
 });

@@ -66,3 +66,14 @@ test('holds at most MAX_CACHED_IMAGE_COUNT photos', async () => {
 
   expect(await findPlaintextPaths(services)).toHaveLength(MAX_CACHED_IMAGE_COUNT);
 });
+
+test('does not return a copy that was deleted while its file was being hashed', async () => {
+  const { services, fileStore, firstFile, viewFile } = await createTestLoader({ imageCache: true });
+  await viewFile(firstFile.id);
+  jest.spyOn(fileStore, 'computeSha256').mockImplementationOnce(async (path) => {
+    await services.imageCache.deleteImage(firstFile.id);
+    return fileStore.computeSha256(path);
+  });
+
+  expect(await services.imageCache.findImage(firstFile.id)).toBeNull();
+});
