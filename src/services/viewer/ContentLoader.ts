@@ -123,7 +123,10 @@ export class ContentLoader {
       // For a recipient whose secret key it lacks, OpenKeychain shows a prompt that can only be
       // canceled. The next load, without `tryOtherKeys`, names the real cause again.
       if (error instanceof OperationCanceled && this.otherKeyFileIds.delete(fileId)) return null;
-      return { status: 'failed', file: await findFile(this.dependencies.database, fileId), error };
+      const { database, plaintextStore } = this.dependencies;
+      // Leaving the foreground deletes the `viewer` area during a load, which repeats on return.
+      if (hasErrorCode(error, 'fileNotFound') && !plaintextStore.isAppActive()) return null;
+      return { status: 'failed', file: await findFile(database, fileId), error };
     }
   }
 

@@ -210,3 +210,19 @@ test('reloads a changed photo whose old plaintext cannot be deleted', async () =
 
   expect(await waitForResult(firstFile.id)).toMatchObject({ status: 'loaded' });
 });
+
+test('opens a photo on return if the app left the foreground as its plaintext was moved', async () => {
+  const { services, fileStore, loader, firstFile, waitForResult } = await createTestLoader();
+  const { plaintextStore } = services;
+  jest.spyOn(fileStore, 'renamePath').mockImplementationOnce(async (...args) => {
+    await plaintextStore.handleBackground();
+    return fileStore.renamePath(...args);
+  });
+  loader.requestFiles([firstFile.id]);
+  await waitForState(plaintextStore.state, () => !plaintextStore.isAppActive());
+  await flushMicrotasks();
+
+  await plaintextStore.handleForeground();
+
+  expect(await waitForResult(firstFile.id)).toMatchObject({ status: 'loaded' });
+});
