@@ -87,3 +87,17 @@ test('names the cause again after the prompt of "Try my other keys" is canceled'
 
   expect(await screen.findByText('This file was not encrypted to your key.')).toBeOnTheScreen();
 });
+
+test('an invalid ZIP offers Copy out in place of Unzip', async () => {
+  const { services, fileStore, keys } = await createTestServices();
+  const { path } = await addTestFile(services, 'Tax.zip', { content: buildZip('a.jpg.gpg') });
+  const bytes = await encryptBytes(buildZip('b.jpg.gpg'), { recipients: [keys.owner] });
+  await fileStore.writeBytes(path, bytes);
+  await renderApp(services);
+
+  await pressButton(/^Tax/);
+  await screen.findByText('b.jpg.gpg');
+
+  expect(await screen.findByRole('button', { name: 'Copy out' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Unzip' })).toBeNull();
+});

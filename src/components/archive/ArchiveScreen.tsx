@@ -86,14 +86,10 @@ export function ArchiveScreen({ fileId }: { fileId: string }) {
     );
   }
 
-  const canUnzip = !error && entries?.some(({ errorCode }) => errorCode === null);
+  const canUnzip =
+    !error && file?.sigStatus !== 'invalid' && entries?.some(({ errorCode }) => errorCode === null);
   const footer = file && canUnzip && (
-    <Button
-      label="Unzip"
-      icon={PackageOpen}
-      isDisabled={file.sigStatus === 'invalid'}
-      onPress={() => unzipAndShowFiles(file)}
-    />
+    <Button label="Unzip" icon={PackageOpen} onPress={() => unzipAndShowFiles(file)} />
   );
   const isUnusable = Boolean(error ?? entries) && !canUnzip;
   return (
