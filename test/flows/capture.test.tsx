@@ -6,7 +6,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
 import { waitForCaptureJobs } from '@test/support/testCapture';
 import { findPlaintextPaths, listFileNames, listFiles } from '@test/support/testFiles';
-import { getTestKeys } from '@test/support/testKeys';
+import { getTestKeys, revokeKeyPair } from '@test/support/testKeys';
 import { pressButton, typeText } from '@test/support/userActions';
 
 test('shows a failed photo with its cause while toasts are off', async () => {
@@ -86,7 +86,7 @@ test('reports an expired recipient key before the shutter', async () => {
   expect(await screen.findByText('New photos will not open for Clinic')).toBeOnTheScreen();
 });
 
-test('disables the shutter when the owner key has expired', async () => {
+test('marks the owner chip and disables the shutter when the owner key has expired', async () => {
   const { clinic } = await getTestKeys();
 
   await openCamera({ ownKeyId: clinic.keyId });
@@ -94,6 +94,19 @@ test('disables the shutter when the owner key has expired', async () => {
   await screen.findByText('Photos cannot be encrypted');
   expect(screen.getByRole('button', { name: 'Open OpenKeychain' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'You, key cannot be used' })).toBeOnTheScreen();
+});
+
+test('marks the owner chip on return from revoking the key', async () => {
+  const revokedKey = await revokeKeyPair((await getTestKeys()).owner);
+  const { openKeychain } = await openCamera();
+  expect(screen.getByLabelText('You')).toBeOnTheScreen();
+
+  await setAppState('background');
+  openKeychain.addSecretKey(revokedKey);
+  await setAppState('active');
+
+  expect(await screen.findByLabelText('You, key cannot be used')).toBeOnTheScreen();
 });
 
 test('asks for the permission when Camera first opens, and not again after a refusal', async () => {

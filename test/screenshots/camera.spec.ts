@@ -102,6 +102,7 @@ test('keys and a directory that disappear', async ({ app, device, page, openScen
   await app.captureState('recipient-refusal', 'Remove this recipient to continue');
   await device.removeKey('Owner');
   await app.pressButtons('Back', 'Close camera', 'Open camera');
+  await app.waitForText('You, key cannot be used');
   await app.captureState('owner-key-missing', 'Photos cannot be encrypted');
 
   expect(app.defects).toEqual([]);

@@ -3,6 +3,7 @@ import { RecipientChips } from '@/components/recipients/RecipientChips';
 import { MediaTheme } from '@/components/shell/MediaTheme';
 import { useCapture } from '@/hooks/camera/useCapture';
 import { useCaptureTarget } from '@/hooks/camera/useCaptureTarget';
+import { useIsOwnerKeyUnusable } from '@/hooks/camera/useUnusableKeys';
 
 import { CaptureNotice } from './CaptureNotice';
 import { CaptureView } from './CaptureView';
@@ -21,6 +22,7 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
   const capture = useCapture();
   const { target, recipientKeyIds, setRecipientKeyIds, setDirectoryId } =
     useCaptureTarget(directoryId);
+  const isOwnerKeyUnusable = useIsOwnerKeyUnusable();
   const recipientProps = { keyIds: recipientKeyIds, onChange: setRecipientKeyIds };
 
   return (
@@ -32,7 +34,14 @@ export function CameraScreen({ directoryId, onClose }: CameraScreenProps) {
         directoryControl={
           target && <DirectoryChip directory={target.directory} onChange={setDirectoryId} />
         }
-        recipientControl={<RecipientChips {...recipientProps} canSaveAsDefault isCentered />}
+        recipientControl={
+          <RecipientChips
+            {...recipientProps}
+            canSaveAsDefault
+            isCentered
+            isOwnerKeyUnusable={isOwnerKeyUnusable}
+          />
+        }
         lastPhotoControl={<LastPhotoButton capture={capture} />}
         idleControl={target && <SeriesChips capture={capture} directory={target.directory} />}
         notices={

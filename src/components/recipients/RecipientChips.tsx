@@ -22,13 +22,10 @@ interface RecipientChipsProps {
   onChange: (keyIds: string[]) => unknown;
   canSaveAsDefault?: boolean;
   isCentered?: boolean;
+  isOwnerKeyUnusable?: boolean;
 }
 
-function RecipientChip({ recipient, onPress }: { recipient: Recipient; onPress: () => void }) {
-  const name = getRecipientName(recipient);
-  if (recipient.usability === 'usable') {
-    return <Chip label={name} icon={User} isSelected onPress={onPress} />;
-  }
+function UnusableKeyChip({ name, onPress }: { name: string; onPress: () => void }) {
   return (
     <Chip
       label={name}
@@ -41,12 +38,19 @@ function RecipientChip({ recipient, onPress }: { recipient: Recipient; onPress: 
   );
 }
 
+function RecipientChip({ recipient, onPress }: { recipient: Recipient; onPress: () => void }) {
+  const name = getRecipientName(recipient);
+  if (recipient.usability !== 'usable') return <UnusableKeyChip name={name} onPress={onPress} />;
+  return <Chip label={name} icon={User} isSelected onPress={onPress} />;
+}
+
 /** One scrolling row that shows who can open a file. Each chip opens the recipient picker. */
 export function RecipientChips({
   keyIds,
   onChange,
   canSaveAsDefault,
   isCentered,
+  isOwnerKeyUnusable,
 }: RecipientChipsProps) {
   const { data: recipients } = useRecipients(keyIds);
   const openPicker = useExclusiveHandler(async () => {
@@ -62,7 +66,11 @@ export function RecipientChips({
       style={styles.row}
       contentContainerStyle={[styles.content, isCentered && styles.centered]}
     >
-      <Chip label={OWNER_NAME} icon={Lock} onPress={openPicker} />
+      {isOwnerKeyUnusable ? (
+        <UnusableKeyChip name={OWNER_NAME} onPress={openPicker} />
+      ) : (
+        <Chip label={OWNER_NAME} icon={Lock} onPress={openPicker} />
+      )}
       {/* Without their names the recipients still apply, so the row must not show the owner alone. */}
       {!recipients && keyIds.length > 0 && (
         <Chip
