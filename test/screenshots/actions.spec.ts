@@ -69,7 +69,7 @@ test('plain copies', async ({ app, device, page, openScenario }) => {
   await app.captureState('plain-copy-actions', /^Plain copy$/);
   await app.closeOverlay();
   await app.pressButtons(/^Contract\.pdf/);
-  await app.captureState('plain-copy-document', 'cannot show this file');
+  await app.captureState('plain-copy-unreadable-pdf', 'This PDF could not be read');
   await app.pressButtons('Back', /^Garbled note/);
   await app.captureState('plain-copy-note', 'on Monday');
   await app.pressButtons('Back');

@@ -15,6 +15,13 @@ async function copyInFile(app: Walkthrough, page: Page, name: string, bytes: Uin
   });
 }
 
+async function createFormPdf(): Promise<PDFDocument> {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.getForm().createTextField('Amount');
+  return pdf;
+}
+
 test('reading a PDF', async ({ app, device, page, openScenario }) => {
   await openScenario('sample');
   await device.failCalls('pdfRenderer.renderPage', '"pageIndex":2');
@@ -46,9 +53,7 @@ test('a PDF that replaced another file', async ({ app, device, openScenario }) =
 });
 
 test('documents that need another app', async ({ app, device, page, openScenario }) => {
-  const pdf = await PDFDocument.create();
-  pdf.addPage();
-  pdf.getForm().createTextField('Amount');
+  const pdf = await createFormPdf();
   await openScenario('empty');
   await copyInFile(app, page, 'Claim.pdf', await pdf.save({ useObjectStreams: false }));
   await app.pressButtons(/^Claim,/);
@@ -69,6 +74,41 @@ test('documents that need another app', async ({ app, device, page, openScenario
   await device.overwriteFile('Offer.docx.asc', 'Letter.docx.asc');
   await app.pressButtons(/^Offer,/);
   await app.captureState('other-document-invalid', 'does not hand it to another app');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('the plain copy of a PDF', async ({ app, device, page, openScenario }) => {
+  await openScenario('sample');
+  await device.failCalls('pdfRenderer.renderPage', '"pageIndex":2');
+  await device.holdCalls('pdfRenderer.renderPage', '"pageIndex":3');
+  await app.pressButtons(/^Tax 2026,/, 'Select', /^Tax return,/, 'More', 'Decrypt');
+  await app.pressButtons(/^Tax return\.pdf/);
+  await page.getByTestId('viewer-page').first().waitFor();
+  await app.captureState('plain-copy', 'Page 1 of 4');
+  await app.pressButtons('Next page', 'Next page');
+  await app.captureState('plain-copy-page-failure', 'This page did not open');
+  await app.pressButtons('Next page');
+  await app.captureState('plain-copy-page-loading', 'Page 4 of 4');
+
+  expect(app.defects).toEqual([]);
+});
+
+test('plain copies that need another app', async ({ app, page, openScenario }) => {
+  const pdf = await createFormPdf();
+  await openScenario('empty');
+  await copyInFile(app, page, 'Claim.pdf', await pdf.save({ useObjectStreams: false }));
+  pdf.encrypt({ userPassword: 'test' });
+  await copyInFile(app, page, 'Payslip.pdf', await pdf.save());
+  await copyInFile(app, page, 'Letter.docx', new Uint8Array(16));
+  await app.pressButtons('Select', /^Claim,/, /^Payslip,/, /^Letter,/, 'More', 'Decrypt');
+  await app.pressButtons(/^Claim\.pdf/);
+  await page.getByTestId('viewer-page').waitFor();
+  await app.captureState('plain-copy-form', 'Form entries may be missing');
+  await app.pressButtons('Back', /^Payslip\.pdf/);
+  await app.captureState('plain-copy-password', 'This PDF has a password');
+  await app.pressButtons('Back', /^Letter\.docx/);
+  await app.captureState('plain-copy-other-document', 'cannot show this file');
 
   expect(app.defects).toEqual([]);
 });

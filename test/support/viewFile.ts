@@ -6,7 +6,8 @@ import type { FileEntry } from '@/types/files';
 import { waitForState } from '@/utils/waitForState';
 
 async function viewPages(services: Services, content: ViewerContent): Promise<void> {
-  const loader = new PdfPageLoader(services, content);
+  const path = content.plaintextPath ?? content.file.path;
+  const loader = new PdfPageLoader(services, { ...content, path });
   for (let pageIndex = 0; pageIndex < content.pageCount; pageIndex += 1) {
     loader.requestPage(pageIndex);
     await waitForState(loader.state, ({ resultsByIndex }) => resultsByIndex.has(pageIndex));

@@ -1,22 +1,23 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import File from 'lucide-react-native/icons/file';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/primitives/Button';
 import { EmptyState } from '@/components/primitives/EmptyState';
 import { Text } from '@/components/primitives/Text';
+import { describePdfFailure } from '@/components/viewer/failureDescription';
+import { OpenInOtherAppButton } from '@/components/viewer/OpenInOtherAppButton';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PlainCopyContent } from '@/services/fileCryptography/plainCopies';
-import { PDF_MIME_TYPE } from '@/utils/contentTypes';
 
 import { openCopyInOtherApp } from './plainCopyActions';
+import { PlainCopyPdf } from './PlainCopyPdf';
 import { ZoomableImage } from './ZoomableImage';
 
 export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
   const services = useServices();
   const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
+  const openInOtherApp = () => openCopyInOtherApp(services, copy);
 
   if (copy.contentType.kind === 'photo' && !hasDecodeFailed) {
     const uri = services.fileStore.getImageUri(copy.path);
@@ -31,15 +32,13 @@ export function PlainCopyPreview({ copy }: { copy: PlainCopyContent }) {
       </ScrollView>
     );
   }
-  const isPdf = copy.contentType.mimeType === PDF_MIME_TYPE;
-  const message = isPdf ? 'To read it in Sealfolio, open the encrypted PDF.' : undefined;
+  if (copy.pageCount > 0) return <PlainCopyPdf copy={copy} onOpenInOtherApp={openInOtherApp} />;
+  const description = copy.pdfError
+    ? describePdfFailure(copy.pdfError)
+    : { title: 'Sealfolio cannot show this file' };
   return (
-    <EmptyState icon={File} title="This screen cannot show this file" message={message}>
-      <Button
-        icon={ExternalLink}
-        label="Open in another app"
-        onPress={() => openCopyInOtherApp(services, copy)}
-      />
+    <EmptyState icon={File} {...description}>
+      <OpenInOtherAppButton onPress={openInOtherApp} />
     </EmptyState>
   );
 }

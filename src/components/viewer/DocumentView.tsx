@@ -17,9 +17,10 @@ import { withFileContent } from '@/services/verification/fileContent';
 import { REOPEN_OPTIONS, type ViewerContent } from '@/services/viewer/viewerContent';
 import type { FileEntry } from '@/types/files';
 import { isSignatureName } from '@/utils/attachmentNames';
-import { getUserMessage, hasErrorCode } from '@/utils/errors';
 
+import { describePdfFailure } from './failureDescription';
 import { FileDetails } from './FileDetails';
+import { bindOpenInOtherApp } from './openInOtherAppAction';
 import { OpenInOtherAppButton } from './OpenInOtherAppButton';
 import { StatusCard } from './StatusCard';
 
@@ -69,12 +70,7 @@ function SignatureSummary({ file }: DocumentProps) {
 }
 
 function describeDocument({ contentType, openPgpType, pdfError }: ViewerContent) {
-  if (pdfError) {
-    const message = hasErrorCode(pdfError, 'pdfPasswordRequired')
-      ? 'You need another app to enter it.'
-      : 'It is damaged or in a format that this phone cannot show.';
-    return { tone: 'warning', title: getUserMessage(pdfError), message } as const;
-  }
+  if (pdfError) return describePdfFailure(pdfError);
   const typeName = contentType.extension.slice(1).toUpperCase();
   const documentTitle = typeName ? `${typeName} document` : 'Document';
   const isNested = openPgpType === 'encrypted' || openPgpType === 'unencrypted';
@@ -83,6 +79,7 @@ function describeDocument({ contentType, openPgpType, pdfError }: ViewerContent)
 }
 
 function DocumentSummary({ file, content }: DocumentProps) {
+  const services = useServices();
   const description = describeDocument(content);
   if (file.sigStatus === 'invalid') {
     const message = 'It failed its check, so Sealfolio does not hand it to another app.';
@@ -90,7 +87,7 @@ function DocumentSummary({ file, content }: DocumentProps) {
   }
   return (
     <EmptyState icon={FileText} {...description}>
-      <OpenInOtherAppButton file={file} />
+      <OpenInOtherAppButton onPress={bindOpenInOtherApp(services, file)} />
     </EmptyState>
   );
 }

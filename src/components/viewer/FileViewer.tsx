@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/primitives/Screen';
 import { SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
 import { useContentLoader } from '@/hooks/viewer/useContentLoader';
 
 import { DecryptionSpinner } from './DecryptionSpinner';
 import { DocumentView } from './DocumentView';
 import { OpenFailure } from './OpenFailure';
+import { bindOpenInOtherApp } from './openInOtherAppAction';
 import { getPhotoPaging, type PagingProps } from './pagingActions';
 import { PdfView } from './PdfView';
 import { PhotoPager } from './PhotoPager';
@@ -19,12 +21,18 @@ import { ViewerHeader } from './ViewerHeader';
 
 /** Opens the file at `position` and shows it as its content requires. */
 export function FileViewer({ position, onMoveToIndex }: PagingProps) {
+  const services = useServices();
   const { file } = position;
   const { loader, resultsByFileId } = useContentLoader(position);
   const result = resultsByFileId.get(file.id);
   const content = result?.status === 'loaded' ? result : null;
   // Held here, because `PdfView` unmounts in the background and on lock.
   const [pageIndex, setPageIndex] = useState(0);
+  const statusCard = (
+    <View style={styles.statusCard}>
+      <StatusCard file={file} content={content} />
+    </View>
+  );
 
   function renderBody() {
     if (result?.status === 'failed') {
@@ -47,9 +55,7 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
             onMoveToIndex={onMoveToIndex}
             onDecodeFailure={(failedContent) => loader.reportDecodeFailure(failedContent)}
           />
-          <View style={styles.statusCard}>
-            <StatusCard file={file} content={content} />
-          </View>
+          {statusCard}
         </>
       );
     }
@@ -59,8 +65,18 @@ export function FileViewer({ position, onMoveToIndex }: PagingProps) {
     }
     if (content?.file.kind !== file.kind) return <DecryptionSpinner />;
     if (content.pageCount === 0) return <DocumentView file={file} content={content} />;
+    // `content.file.path` is outdated after a rename.
+    const path = content.plaintextPath ?? file.path;
     return (
-      <PdfView file={file} content={content} pageIndex={pageIndex} onMoveToIndex={setPageIndex} />
+      <>
+        <PdfView
+          source={{ ...content, path }}
+          pageIndex={pageIndex}
+          onMoveToIndex={setPageIndex}
+          onOpenInOtherApp={bindOpenInOtherApp(services, file)}
+        />
+        {statusCard}
+      </>
     );
   }
 

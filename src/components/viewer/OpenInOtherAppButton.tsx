@@ -1,24 +1,15 @@
 import { Button, type ButtonProps } from '@/components/primitives/Button';
-import { useServices } from '@/contexts/ServicesContext';
-import type { FileEntry } from '@/types/files';
-import { selectFile } from '@/utils/selection';
+import type { PressHandler } from '@/components/primitives/types';
 
 import { openInOtherAppAction } from './openInOtherAppAction';
 
 interface OpenInOtherAppButtonProps extends Pick<ButtonProps, 'variant'> {
-  file: FileEntry;
+  /** Undefined hides the button. */
+  onPress: PressHandler | undefined;
 }
 
-export function OpenInOtherAppButton({ file, variant }: OpenInOtherAppButtonProps) {
-  const services = useServices();
-  const selection = selectFile(file);
-  if (!openInOtherAppAction.isAvailable(selection)) return null;
-  return (
-    <Button
-      label={openInOtherAppAction.label}
-      icon={openInOtherAppAction.icon}
-      variant={variant}
-      onPress={() => openInOtherAppAction.runAction(services, selection)}
-    />
-  );
+export function OpenInOtherAppButton({ onPress, variant }: OpenInOtherAppButtonProps) {
+  if (!onPress) return null;
+  const { label, icon } = openInOtherAppAction;
+  return <Button label={label} icon={icon} variant={variant} onPress={onPress} />;
 }

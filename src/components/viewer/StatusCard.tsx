@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
@@ -18,7 +17,8 @@ import type { FileEntry } from '@/types/files';
 import { formatCount, formatDate } from '@/utils/format';
 import { selectFile } from '@/utils/selection';
 
-import { openInOtherAppAction } from './openInOtherAppAction';
+import { FormWarningRow } from './FormWarningRow';
+import { bindOpenInOtherApp } from './openInOtherAppAction';
 import { SignatureRow } from './SignatureRow';
 
 async function explainWeakEncryption(services: Services): Promise<void> {
@@ -63,8 +63,6 @@ export function StatusCard({ file, content }: StatusCardProps) {
   const services = useServices();
   const canEncrypt = file.trashedAt === null && encryptAction.isAvailable(selectFile(file));
   const encryptFile = () => encryptAction.runAction(services, selectFile(file));
-  const canOpenInOtherApp = openInOtherAppAction.isAvailable(selectFile(file));
-  const openInOtherApp = () => openInOtherAppAction.runAction(services, selectFile(file));
   return (
     <RowGroup>
       {file.containsPlaintext && (
@@ -85,15 +83,7 @@ export function StatusCard({ file, content }: StatusCardProps) {
           onPress={() => explainWeakEncryption(services)}
         />
       )}
-      {content?.hasForm && (
-        <ListRow
-          icon={EyeOff}
-          iconTone="warning"
-          title="Form entries may be missing"
-          subtitle={canOpenInOtherApp ? 'Tap to see them in another app' : undefined}
-          onPress={canOpenInOtherApp ? openInOtherApp : undefined}
-        />
-      )}
+      {content?.hasForm && <FormWarningRow onOpenInOtherApp={bindOpenInOtherApp(services, file)} />}
       <SignatureRow file={file} />
       {file.hasNote && <NoteRow file={file} />}
     </RowGroup>

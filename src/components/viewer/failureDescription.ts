@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Tone } from '@/constants/colors';
 import type { ErrorCode } from '@/constants/errorMessages';
-import { getErrorCode, getUserMessage, OperationCanceled } from '@/utils/errors';
+import { getErrorCode, getUserMessage, hasErrorCode, OperationCanceled } from '@/utils/errors';
 
 export type FailureAction = 'retry' | 'unlock' | 'sharePublicKey' | 'tryOtherKeys' | 'openBackup';
 
@@ -110,4 +110,11 @@ export function describeFailure(error: unknown): FailureDescription {
     actions: ['retry'],
     ...DESCRIPTIONS[code],
   };
+}
+
+export function describePdfFailure(pdfError: unknown) {
+  const message = hasErrorCode(pdfError, 'pdfPasswordRequired')
+    ? 'You need another app to enter it.'
+    : 'It is damaged or in a format that this phone cannot show.';
+  return { tone: 'warning', title: getUserMessage(pdfError), message } as const;
 }

@@ -1,8 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 
 import type { FileAction } from '@/components/files/actions/FileAction';
+import type { Services } from '@/services/Services';
 import { openInOtherApp } from '@/services/viewer/openInOtherApp';
 import { REOPEN_OPTIONS } from '@/services/viewer/viewerContent';
+import type { FileEntry } from '@/types/files';
+import { selectFile } from '@/utils/selection';
 
 import { confirmOpenInOtherApp } from './confirmOpenInOtherApp';
 
@@ -18,3 +21,10 @@ export const openInOtherAppAction: FileAction = {
     return true;
   },
 };
+
+/** Returns the press handler, or undefined if `file` must not reach another app. */
+export function bindOpenInOtherApp(services: Services, file: FileEntry) {
+  const selection = selectFile(file);
+  if (!openInOtherAppAction.isAvailable(selection)) return undefined;
+  return () => openInOtherAppAction.runAction(services, selection);
+}

@@ -3,13 +3,15 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { PdfPageLoader } from '@/services/viewer/PdfPageLoader';
-import type { ViewerContent } from '@/services/viewer/viewerContent';
+import { PdfPageLoader, type PdfSource } from '@/services/viewer/PdfPageLoader';
 
 /** Keeps the pages around `pageIndex` rendered for as long as the screen has focus. */
-export function usePdfPageLoader(content: ViewerContent, pageIndex: number) {
+export function usePdfPageLoader({ path, pageCount, file }: PdfSource, pageIndex: number) {
   const services = useServices();
-  const loader = useMemo(() => new PdfPageLoader(services, content), [services, content]);
+  const loader = useMemo(
+    () => new PdfPageLoader(services, { path, pageCount, file }),
+    [services, path, pageCount, file],
+  );
 
   useFocusEffect(
     useCallback(() => {

@@ -2,12 +2,13 @@ import { Buffer } from 'buffer';
 
 import { MAX_NOTE_BYTES } from '@/constants/limits';
 import type { DirectoryItem } from '@/types/fileStore';
-import type { ContentType } from '@/utils/contentTypes';
+import { PDF_MIME_TYPE, type ContentType } from '@/utils/contentTypes';
 import { joinPath } from '@/utils/paths';
 
 import { readContentType } from '../files/readContentType';
 import { listDirectoryIfPresent } from '../files/listDirectoryIfPresent';
 import type { Services } from '../Services';
+import { inspectPdf, type PdfInspection } from '../viewer/inspectPdf';
 
 // A copy is stored as `<file ID>/<name>`. The native purge job deletes it, so it has no index row.
 
@@ -19,7 +20,7 @@ export interface PlainCopy extends DirectoryItem {
   path: string;
 }
 
-export interface PlainCopyContent extends PlainCopy {
+export interface PlainCopyContent extends PlainCopy, PdfInspection {
   contentType: ContentType;
   /** Set for text of at most `MAX_NOTE_BYTES`. */
   text: string | null;
@@ -54,7 +55,7 @@ export async function listPlainCopies(dependencies: Dependencies): Promise<Plain
 
 /** `fileId` is a route parameter, so it becomes a path only if the listing has it. */
 export async function loadPlainCopy(
-  dependencies: Dependencies,
+  dependencies: Dependencies & Pick<Services, 'pdfRenderer'>,
   fileId: string,
 ): Promise<PlainCopyContent | null> {
   const { fileStore } = dependencies;
@@ -64,7 +65,9 @@ export async function loadPlainCopy(
   const contentType = await readContentType(fileStore, copy.path, copy.name);
   const isShortText = contentType.kind === 'note' && copy.sizeBytes <= MAX_NOTE_BYTES;
   const text = isShortText ? Buffer.from(await fileStore.readBytes(copy.path)).toString() : null;
-  return { ...copy, contentType, text };
+  const isPdf = contentType.mimeType === PDF_MIME_TYPE;
+  const pdfState = isPdf ? await inspectPdf(dependencies, copy.path) : { pageCount: 0 };
+  return { ...copy, contentType, text, ...pdfState };
 }
 
 export function deletePlainCopy(dependencies: Dependencies, fileId: string): Promise<void> {

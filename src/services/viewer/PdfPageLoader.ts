@@ -1,14 +1,21 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import type { FileEntry } from '@/types/files';
 import { ignoreFailure } from '@/utils/errors';
 import { getParentPath, joinPath } from '@/utils/paths';
 
 import type { ViewerDependencies } from './loadContent';
-import type { ViewerContent } from './viewerContent';
 
 /** An A4 page at 257 dpi, which is a bitmap of 25 MB. */
 export const PAGE_IMAGE_OPTIONS = { longEdgePixels: 3000, quality: 90 };
+
+export interface PdfSource {
+  path: string;
+  pageCount: number;
+  /** Gets the first page as its thumbnail. Not set for a plain copy, which can be outdated. */
+  file?: FileEntry;
+}
 
 export type PageResult =
   { status: 'rendered'; path: string; aspectRatio: number } | { status: 'failed'; error: unknown };
@@ -25,7 +32,7 @@ export class PdfPageLoader {
 
   constructor(
     private readonly dependencies: ViewerDependencies,
-    private readonly content: ViewerContent,
+    private readonly source: PdfSource,
   ) {}
 
   /** Renders again after the background, a lock or a purge. Returns the unsubscribe function. */
@@ -38,7 +45,7 @@ export class PdfPageLoader {
 
   requestPage(pageIndex: number): void {
     this.pageIndexes = [pageIndex, pageIndex + 1, pageIndex - 1].filter(
-      (index) => index >= 0 && index < this.content.pageCount,
+      (index) => index >= 0 && index < this.source.pageCount,
     );
     void this.discardResults((index) => !this.pageIndexes.includes(index));
     this.scheduleRender();
@@ -81,12 +88,11 @@ export class PdfPageLoader {
 
   private async renderPage(pageIndex: number): Promise<PageResult> {
     const { cryptoProvider, fileStore, pdfRenderer, plaintextStore } = this.dependencies;
-    const { file, plaintextPath } = this.content;
     const outputPath = joinPath(plaintextStore.getAreaPath('viewer'), cryptoProvider.createUuid());
     try {
       await fileStore.createDirectory(getParentPath(outputPath));
       const request = { ...PAGE_IMAGE_OPTIONS, pageIndex, outputPath };
-      const { width, height } = await pdfRenderer.renderPage(plaintextPath ?? file.path, request);
+      const { width, height } = await pdfRenderer.renderPage(this.source.path, request);
       return { status: 'rendered', path: outputPath, aspectRatio: width / height };
     } catch (error) {
       await this.deleteImage(outputPath);
@@ -95,9 +101,9 @@ export class PdfPageLoader {
   }
 
   private async publishResult(pageIndex: number, result: PageResult): Promise<void> {
-    const { file } = this.content;
+    const { file } = this.source;
     this.state.setState({ resultsByIndex: new Map(this.getResults()).set(pageIndex, result) });
-    if (pageIndex === 0 && result.status === 'rendered' && file.sigStatus !== 'invalid') {
+    if (pageIndex === 0 && result.status === 'rendered' && file && file.sigStatus !== 'invalid') {
       this.thumbnailWrite ??= this.dependencies.thumbnailCache.ensureThumbnail(file, result.path);
       await ignoreFailure(this.thumbnailWrite);
     }

@@ -1,12 +1,12 @@
 import { readMessageHeader } from '@/security/packets/messageHeader';
 import type { FileEntry } from '@/types/files';
 import { PDF_MIME_TYPE } from '@/utils/contentTypes';
-import { hasErrorCode } from '@/utils/errors';
 import { waitForState } from '@/utils/waitForState';
 
 import type { CryptoDependencies, Services } from '../Services';
 import type { OpenOptions } from '../verification/checkFile';
 import { withFileContent, type FileContent } from '../verification/fileContent';
+import { inspectPdf } from './inspectPdf';
 import type { ViewerContent } from './viewerContent';
 
 export type ViewerDependencies = CryptoDependencies & Pick<Services, 'imageCache' | 'pdfRenderer'>;
@@ -18,17 +18,6 @@ function isCacheable(
 ): boolean {
   const isStatusFinal = sigStatus === 'valid' || sigStatus === 'none';
   return settingsStore.getSettings().imageCache && kind === 'photo' && isStatusFinal;
-}
-
-async function inspectPdf({ fileStore, pdfRenderer }: ViewerDependencies, path: string) {
-  try {
-    const pageCount = await pdfRenderer.getPageCount(path);
-    const range = { offset: 0, length: (await fileStore.getFileStat(path))?.sizeBytes ?? 0 };
-    return { pageCount, hasForm: (await fileStore.findText(path, '/AcroForm', range)) !== null };
-  } catch (error) {
-    if (!hasErrorCode(error, 'pdfPasswordRequired', 'pdfUnreadable')) throw error;
-    return { pageCount: 0, pdfError: error };
-  }
 }
 
 async function retainContent(

@@ -4,12 +4,13 @@ import type { FileEntry } from '@/types/files';
 import type { ContentType } from '@/utils/contentTypes';
 
 import type { OpenOptions } from '../verification/checkFile';
+import type { PdfInspection } from './inspectPdf';
 
 /** For a file that has opened once already, possibly with a key other than the owner's. */
 export const REOPEN_OPTIONS: OpenOptions = { tryOtherKeys: true };
 
 /** What decrypting and verifying a file showed. */
-export interface ViewerContent {
+export interface ViewerContent extends PdfInspection {
   file: FileEntry;
   contentType: ContentType;
   /** Set for a document, whose content may itself be a key or a signature. */
@@ -17,12 +18,6 @@ export interface ViewerContent {
   encryption: DecryptResult['encryption'];
   /** The decrypted photo or readable PDF. Null for other content, and if it is stored as plaintext. */
   plaintextPath: string | null;
-  /** Zero unless the content is a readable PDF. */
-  pageCount: number;
-  /** True if an uncompressed PDF object names a form, whose entries Android does not render. */
-  hasForm?: boolean;
-  /** Why a PDF is not readable. */
-  pdfError?: unknown;
 }
 
 /** True if both entries describe the same stored bytes. Null stands for a deleted file. */

@@ -17,7 +17,8 @@ async function openPdf({ pageCount = 12, isEncrypted = true, settings = {} } = {
   loader.requestFiles([file.id]);
   const content = await waitForResult(file.id);
   if (content?.status !== 'loaded') throw content?.error;
-  const pageLoader = new PdfPageLoader(services, content);
+  const source = { ...content, path: content.plaintextPath ?? file.path };
+  const pageLoader = new PdfPageLoader(services, source);
   pageLoader.subscribeToChanges();
 
   async function viewPage(pageIndex: number) {
@@ -28,7 +29,7 @@ async function openPdf({ pageCount = 12, isEncrypted = true, settings = {} } = {
   }
 
   const listRenderedIndexes = () => [...pageLoader.state.getState().resultsByIndex.keys()];
-  return { ...context, file, content, pageLoader, viewPage, listRenderedIndexes };
+  return { ...context, file, source, pageLoader, viewPage, listRenderedIndexes };
 }
 
 type PdfContext = Awaited<ReturnType<typeof openPdf>>;
@@ -136,10 +137,10 @@ test.each([
   { sigStatus: 'valid', hasThumbnail: true },
   { sigStatus: 'invalid', hasThumbnail: false },
 ] as const)('caches the first page of a $sigStatus file: $hasThumbnail', async (expected) => {
-  const { services, file, content, pageLoader, viewPage } = await openPdf({
+  const { services, file, source, pageLoader, viewPage } = await openPdf({
     settings: { thumbCache: true },
   });
-  content.file = { ...content.file, sigStatus: expected.sigStatus };
+  source.file = { ...source.file, sigStatus: expected.sigStatus };
 
   await viewPage(0);
   await pageLoader.releasePages();
