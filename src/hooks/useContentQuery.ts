@@ -1,7 +1,9 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useId, useState } from 'react';
 
 import type { OpenOptions } from '@/services/verification/checkFile';
+import { hasErrorCode } from '@/utils/errors';
 
 interface Attempt {
   retryCount: number;
@@ -14,12 +16,15 @@ export function useContentQuery<Content>(
   loadContent: (openOptions?: OpenOptions) => Promise<Content>,
 ) {
   const screenId = useId();
+  const isFocused = useIsFocused();
   const [attempt, setAttempt] = useState<Attempt>({ retryCount: 0 });
   const { data: content, error } = useQuery({
     queryKey: [...key, screenId, attempt],
     queryFn: () => loadContent(attempt.openOptions),
     // Closing a passphrase prompt resumes the app, and a refetch would prompt again.
     refetchOnWindowFocus: false,
+    // Enabling the query again refetches it, because another screen can repair a damaged file.
+    enabled: ({ state }) => isFocused || !hasErrorCode(state.error, 'fileDamaged'),
   });
 
   function reloadContent(openOptions?: OpenOptions): void {
