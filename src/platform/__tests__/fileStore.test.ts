@@ -107,7 +107,7 @@ test.each([
   'deletePath',
   'computeSha256',
 ] as const)('%s rejects with an AppError that has the native code', async (method) => {
-  jest.mocked(fileModule[method]).mockRejectedValue({ code: 'diskFull', message: 'failed' });
+  jest.mocked(fileModule[method]).mockRejectedValueOnce({ code: 'diskFull', message: 'failed' });
 
   await expect(fileStore[method]('/a', '/b')).rejects.toMatchObject({
     name: 'AppError',

@@ -16,7 +16,9 @@ test('reads an undecryptable secret as null', async () => {
 });
 
 test('reports any other failure to read a secret', async () => {
-  jest.mocked(getItemAsync).mockRejectedValue(new Error('Invalid key provided to SecureStore.'));
+  jest
+    .mocked(getItemAsync)
+    .mockRejectedValueOnce(new Error('Invalid key provided to SecureStore.'));
 
   await expect(secretStore.getItem('cache/key')).rejects.toMatchObject({ code: 'storageFailed' });
 });
