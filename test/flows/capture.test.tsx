@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDirectory } from '@/services/directories/createDirectory';
+import { loadRecipients } from '@/services/keys/recipients';
 import { holdFrames, openCamera, takePhoto, waitForEncryption } from '@test/support/cameraActions';
 import { createTestServices } from '@test/support/createTestServices';
 import { renderApp, setAppState } from '@test/support/renderApp';
@@ -99,7 +100,9 @@ test('marks the owner chip and disables the shutter when the owner key has expir
 
 test('marks the owner chip on return from revoking the key', async () => {
   const revokedKey = await revokeKeyPair((await getTestKeys()).owner);
-  const { openKeychain } = await openCamera();
+  const { openKeychain, services } = await openCamera();
+  // Requests run in order, so this ends after Camera's first check, which a resume would join.
+  await act(() => loadRecipients(services, [revokedKey.keyId]));
   expect(screen.getByLabelText('You')).toBeOnTheScreen();
 
   await setAppState('background');

@@ -93,7 +93,9 @@ export async function modifyByte(
   offset?: number,
 ): Promise<void> {
   const bytes = Buffer.from(await fileStore.readBytes(path));
-  const index = offset ?? Math.floor(bytes.length / 2);
+  const middleIndex = Math.floor(bytes.length / 2);
+  // Armor with a changed line feed still decrypts, and the length of a signed message varies.
+  const index = offset ?? (bytes[middleIndex] === 0x0a ? middleIndex - 1 : middleIndex);
   bytes.writeUInt8(bytes.readUInt8(index) ^ 1, index);
   await fileStore.writeBytes(path, bytes);
 }
