@@ -6,8 +6,8 @@ import { createTestServices, type TestContext } from '@test/support/createTestSe
 import { createTestPdf } from '@test/support/FakePdfRenderer';
 import { addDetachedSignature } from '@test/support/fileCryptography';
 import { renderApp, setAppState } from '@test/support/renderApp';
-import { addTestFile, findPlaintextPaths } from '@test/support/testFiles';
-import { pressButton } from '@test/support/userActions';
+import { addExternalFile, addTestFile, findPlaintextPaths } from '@test/support/testFiles';
+import { pressButton, typeText } from '@test/support/userActions';
 
 let context: TestContext;
 
@@ -32,6 +32,22 @@ test('turns pages with the buttons and with a screen reader', async () => {
   fireEvent(await findPage('Page 2 of 12'), 'accessibilityAction', {
     nativeEvent: { actionName: 'next' },
   });
+
+  expect(await findPage('Page 3 of 12')).toBeOnTheScreen();
+});
+
+test('renders further pages of an unencrypted PDF after it is renamed', async () => {
+  const file = await addExternalFile(context.services, 'Return.pdf', createTestPdf(12));
+  await renderApp(context.services);
+  await act(async () => openFile(file));
+  await findPage('Page 1 of 12');
+  for (const name of ['More', 'Rename']) await pressButton(name);
+  await typeText('Name', 'Tax');
+  await pressButton('Rename');
+  await screen.findByRole('heading', { name: 'Tax' });
+
+  await pressButton('Next page');
+  await pressButton('Next page');
 
   expect(await findPage('Page 3 of 12')).toBeOnTheScreen();
 });
