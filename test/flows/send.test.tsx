@@ -82,8 +82,24 @@ test('names the file that failed and keeps the choices', async () => {
 
   expect(await screen.findByText('Page 2.jpg.asc')).toBeOnTheScreen();
   expect(screen.getByText(/^This file is damaged/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Select the other files/)).toBeOnTheScreen();
   await pressButton('Close');
   expect(await screen.findByRole('checkbox', { name: 'Accountant' })).toBeChecked();
+});
+
+test('suggests no other files when the only file fails', async () => {
+  await modifyByte(context.fileStore, pagePaths[1] ?? '');
+  await screen.findByText('Send 3 photos');
+  await pressSystemBack();
+  await pressButton('Deselect all');
+  await pressButton(/^Page 2/);
+  await pressButton('Send');
+  await pressControl('checkbox', 'Accountant');
+
+  await pressButton('Encrypt and send');
+
+  expect(await screen.findByText('Nothing was sent')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Select the other files/)).toBeNull();
 });
 
 test('Back closes an unchanged sheet and keeps the selection', async () => {

@@ -8,11 +8,16 @@ import { SourceFileError } from '@/services/send/SourceFileError';
 import type { Services } from '@/services/Services';
 import { showToast } from '@/store/toastStore';
 
-/** Names the cause of `error` and each file that it is due to. */
-export async function showSendFailure(title: string, error: unknown): Promise<void> {
+/** Names the cause of `error` and each file that it is due to. `fileCount` is null if unknown. */
+export async function showSendFailure(
+  title: string,
+  error: unknown,
+  fileCount: number | null,
+): Promise<void> {
   if (error instanceof SourceFileError) {
     const failures = error.files.map((item) => ({ item, error }));
-    const message = isRetryable({ error }) ? undefined : 'Select the other files and send again.';
+    const canSendOtherFiles = failures.length !== fileCount && !isRetryable({ error });
+    const message = canSendOtherFiles ? 'Select the other files and send again.' : undefined;
     await showFailures({ title, message, failures, canRetry: false });
   } else {
     await showTaskFailure(title, error);
@@ -30,7 +35,8 @@ export async function runSend(services: Services, request: SendRequest): Promise
     if (!isShared) showToast({ tone: 'success', message: `${name} saved` });
     return true;
   } catch (error) {
-    await showSendFailure(isShared ? 'Nothing was sent' : 'Nothing was saved', error);
+    const title = isShared ? 'Nothing was sent' : 'Nothing was saved';
+    await showSendFailure(title, error, request.files.length);
     return false;
   }
 }

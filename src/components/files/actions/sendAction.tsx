@@ -29,7 +29,8 @@ export const sendAction: FileAction = {
       ));
       return isSent ?? false;
     } catch (error) {
-      await showSendFailure('This cannot be sent', error);
+      const fileCount = directories.length > 0 ? null : files.length;
+      await showSendFailure('This cannot be sent', error, fileCount);
       return false;
     }
   },
