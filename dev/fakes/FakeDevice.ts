@@ -4,7 +4,7 @@ import type { PermissionStatus } from '@/types/imaging';
 import { FakePermission } from './FakePermission';
 
 export class FakeDevice implements Device {
-  readonly appVersion = '0.2.0';
+  readonly appVersion = '0.3.0';
   readonly storagePermission = new FakePermission('granted');
   vibrationCount = 0;
   appSettingsOpenCount = 0;
