@@ -88,6 +88,16 @@ test('unusual ZIPs', async ({ app, openScenario }) => {
   expect(app.defects).toEqual([]);
 });
 
+test('a ZIP that replaced another file', async ({ app, device, openScenario }) => {
+  await openScenario('sample');
+  await device.overwriteFile('Blood panel.jpg.asc', 'Move 2026.zip');
+  await app.pressButtons(/^Blood panel,/);
+  await app.waitForText('Old lease');
+  await app.captureState('zip-invalid', 'Changed after it was saved');
+
+  expect(app.defects).toEqual([]);
+});
+
 test('more files than a sheet or a dialog lists at once', async ({ app, device, openScenario }) => {
   const names = Array.from({ length: 60 }, (_, index) => `Scan ${index + 1}.jpg.gpg`);
   await openScenario('empty');
