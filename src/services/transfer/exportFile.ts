@@ -96,7 +96,7 @@ export async function exportToDirectory(
 ): Promise<void> {
   const { documentStore, fileStore } = dependencies;
   const { directoryUri, name, path } = item;
-  await guardExport(fileStore, item, confirmPlaintext);
+  const containsPlaintext = await guardExport(fileStore, item, confirmPlaintext);
   const temporaryUri = await documentStore.createFile(directoryUri, PARTIAL_EXPORT_NAME);
   try {
     await documentStore.copyFromPath(path, temporaryUri);
@@ -109,6 +109,8 @@ export async function exportToDirectory(
     await documentStore.renameDocument(temporaryUri, name, directoryUri);
   } catch {
     await ignoreFailure(documentStore.deleteDocument(temporaryUri));
+    // Another app may have changed the source during the first copy.
+    await guardExport(fileStore, { ...item, containsPlaintext }, confirmPlaintext);
     const uri = await documentStore.createFile(directoryUri, name);
     await writeDocument(dependencies, path, { uri, sizeBytes: 0 });
   }

@@ -209,6 +209,20 @@ describe('exportToDirectory', () => {
     ]);
   });
 
+  test('refuses the write in place if the source has become plaintext', async () => {
+    const { services, documentStore, fileStore } = context;
+    const file = await addTestFile(services, 'a.jpg');
+    jest.spyOn(documentStore, 'renameDocument').mockImplementation(async () => {
+      await fileStore.writeBytes(file.path, createTestImage());
+      throw new AppError('storageFailed', 'Rename not supported');
+    });
+
+    const { failures } = await exportSelection({ files: [file], directories: [] });
+
+    expect(failures).toMatchObject([{ error: { code: 'plaintextNotAllowed' } }]);
+    expect(await listDrivePaths()).toEqual([]);
+  });
+
   test('keeps only complete files when the drive fills up', async () => {
     const firstFile = await addTestFile(context.services, 'a.jpg');
     const secondFile = await addTestFile(context.services, 'b.jpg');
