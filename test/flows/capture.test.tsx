@@ -87,7 +87,7 @@ test('reports an expired recipient key before the shutter', async () => {
   expect(await screen.findByText('New photos will not open for Clinic')).toBeOnTheScreen();
 });
 
-test('marks the owner chip and disables the shutter when the owner key has expired', async () => {
+test('disables the shutter when the owner key has expired', async () => {
   const { clinic } = await getTestKeys();
 
   await openCamera({ ownKeyId: clinic.keyId });
@@ -95,7 +95,14 @@ test('marks the owner chip and disables the shutter when the owner key has expir
   await screen.findByText('Photos cannot be encrypted');
   expect(screen.getByRole('button', { name: 'Open OpenKeychain' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'You, key cannot be used' })).toBeOnTheScreen();
+});
+
+test('marks the owner chip when the owner key has expired', async () => {
+  const { clinic } = await getTestKeys();
+
+  await openCamera({ ownKeyId: clinic.keyId });
+
+  expect(await screen.findByRole('button', { name: 'You, key cannot be used' })).toBeOnTheScreen();
 });
 
 test('marks the owner chip on return from revoking the key', async () => {

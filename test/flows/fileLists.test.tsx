@@ -58,10 +58,9 @@ describe('files that arrive after "Select all"', () => {
     const runAction = jest.spyOn(moveAction, 'runAction').mockResolvedValue(true);
     await selectAllEntries(LIST_PAGE_SIZE + 2);
 
-    for (const { id, directoryId } of (await listFiles(services)).slice(-1)) {
-      await act(() => duplicateFile(services, id, directoryId));
-      await act(() => deleteFile(services, id, { includeNotes: false }));
-    }
+    const lastFileId = (await listFiles(services)).at(-1)?.id ?? '';
+    await act(() => duplicateFile(services, lastFileId, 'appPublic'));
+    await act(() => deleteFile(services, lastFileId, { includeNotes: false }));
     await pressButton('Move');
 
     expect(await screen.findByText(/^The list changed/)).toBeOnTheScreen();
